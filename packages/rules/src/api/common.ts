@@ -1,0 +1,24 @@
+import { z } from 'zod'
+import { daySchema } from '../days'
+import { problem, refusing } from '../problems'
+
+export const API_PREFIX = '/api/v1'
+
+export const errorReplySchema = z.object({
+  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+})
+export type ErrorReply = z.infer<typeof errorReplySchema>
+
+/** The `code` of a resident's 401. */
+export const signOutReasonSchema = z.enum(['signed_out', 'moved_to_new_phone', 'account_deleted'])
+export type SignOutReason = z.infer<typeof signOutReasonSchema>
+
+/** A paged reply carries `next`; passing it back as `cursor` gives the following page. */
+export const pageQuerySchema = z.object({ cursor: z.string().max(200).optional() })
+export const nextCursorSchema = z.string().nullable()
+
+const BACKWARDS = problem('backwards_period', '開始日は終了日以前にしてください。', 'The first day must not be after the last.')
+
+/** Both days are included. */
+export const periodSchema = z.object({ from: daySchema, to: daySchema }).refine(({ from, to }) => from <= to, refusing(BACKWARDS, 'from'))
+export type Period = z.infer<typeof periodSchema>

@@ -1,0 +1,27 @@
+import { z } from 'zod'
+import { mealSchema } from '../meals'
+import { stepDaySchema } from '../steps'
+import { vitalReadingSchema } from '../vitals'
+import { nextCursorSchema } from './common'
+
+export const stepsReplySchema = z.object({
+  days: z.array(stepDaySchema.omit({ readAt: true }).extend({
+    /** Credited once the day has closed; for today, expected. */
+    points: z.number(),
+    kcal: z.number(),
+    weightAssumed: z.boolean(),
+  })),
+})
+export type StepsReply = z.infer<typeof stepsReplySchema>
+
+export const vitalsReplySchema = z.object({ vitals: z.array(vitalReadingSchema) })
+export type VitalsReply = z.infer<typeof vitalsReplySchema>
+
+/** A page of `GET /history`, which fills an empty phone with everything the resident has recorded. */
+export const historyPageSchema = z.object({
+  steps: z.array(stepDaySchema),
+  vitals: z.array(vitalReadingSchema),
+  meals: z.array(mealSchema),
+  next: nextCursorSchema,
+})
+export type HistoryPage = z.infer<typeof historyPageSchema>

@@ -1,0 +1,41 @@
+import { z } from 'zod'
+import { joinCodeSchema } from '../codes'
+import { daySchema } from '../days'
+import { deviceSchema } from '../device'
+import { problem, refusing } from '../problems'
+import { birthYearSchema, MAX_GROUPS, nicknameSchema, sexSchema } from '../profile'
+import { idSchema } from '../text'
+
+const TERMS_NOT_ACCEPTED = problem('terms_required', '利用規約への同意が必要です。', 'Please agree to the terms first.')
+
+export const registerBodySchema = z.object({
+  requestId: idSchema,
+  nickname: nicknameSchema,
+  birthYear: birthYearSchema,
+  termsAccepted: z.boolean().refine(accepted => accepted, refusing(TERMS_NOT_ACCEPTED)),
+  device: deviceSchema,
+  sex: sexSchema.nullish(),
+  companyCode: joinCodeSchema.nullish(),
+  groupCodes: z.array(joinCodeSchema).max(MAX_GROUPS).nullish(),
+})
+export type RegisterBody = z.infer<typeof registerBodySchema>
+
+const teamSchema = z.object({ id: z.string(), name: z.string() })
+
+/** The reply of `GET /me`. */
+export const residentSchema = z.object({
+  id: z.string(),
+  nickname: z.string(),
+  birthYear: z.number(),
+  sex: sexSchema.nullable(),
+  registeredOn: daySchema,
+  /** From the latest checkup that was not rejected. */
+  heightCm: z.number().nullable(),
+  company: teamSchema.nullable(),
+  groups: z.array(teamSchema),
+})
+export type Resident = z.infer<typeof residentSchema>
+
+/** The reply of register and of a transfer claim. */
+export const signInReplySchema = z.object({ token: z.string(), user: residentSchema })
+export type SignInReply = z.infer<typeof signInReplySchema>

@@ -1,0 +1,18 @@
+import { z } from 'zod'
+
+export const MAX_SYNC_ITEMS = 500
+
+/** Items are judged one at a time, by `judgeStepDay`, `judgeVital` and `judgeMeal`, so that one bad item costs no other. */
+export const syncBodySchema = z.object({
+  steps: z.array(z.unknown()).optional(),
+  vitals: z.array(z.unknown()).optional(),
+  meals: z.array(z.unknown()).optional(),
+})
+export type SyncBody = z.infer<typeof syncBodySchema>
+
+export const syncReplySchema = z.object({
+  balance: z.number(),
+  /** `key` is the item's id, or its date for steps. */
+  refused: z.array(z.object({ key: z.string(), code: z.string(), message: z.string() })),
+})
+export type SyncReply = z.infer<typeof syncReplySchema>
