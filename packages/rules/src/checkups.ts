@@ -1,0 +1,43 @@
+import type { Day } from './days'
+import { z } from 'zod'
+import { fiscalYearOf } from './days'
+import { DIASTOLIC, measure, PRESSURE_ORDER, SYSTOLIC, WEIGHT } from './measures'
+import { problem, refusing } from './problems'
+import { textSchema } from './text'
+import { optionalTyped } from './typed-input'
+
+export const CHECKUP_POINTS = 50
+
+const HEIGHT = measure({ name: { ja: '身長', en: 'Height' }, min: 100, max: 220, decimals: 1, unit: 'cm', typedUnits: ['センチメートル', 'センチ'] })
+const HBA1C = measure({ name: { ja: 'HbA1c', en: 'HbA1c' }, min: 3, max: 20, decimals: 1, unit: '%', typedUnits: ['パーセント'] })
+const LDL = measure({ name: { ja: 'LDLコレステロール', en: 'LDL cholesterol' }, min: 20, max: 500, decimals: 0, unit: 'mg/dL' })
+
+/** The results of a checkup, in the order of the form. Each is optional. */
+export const CHECKUP_MEASURES = { heightCm: HEIGHT, weightKg: WEIGHT, systolic: SYSTOLIC, diastolic: DIASTOLIC, hba1c: HBA1C, ldl: LDL }
+export type CheckupMeasureName = keyof typeof CHECKUP_MEASURES
+export const CHECKUP_MEASURE_NAMES = Object.keys(CHECKUP_MEASURES) as CheckupMeasureName[]
+
+function perMeasure<Schema>(schemaOf: (name: CheckupMeasureName) => Schema): Record<CheckupMeasureName, Schema> {
+  return Object.fromEntries(CHECKUP_MEASURE_NAMES.map(name => [name, schemaOf(name)])) as Record<CheckupMeasureName, Schema>
+}
+
+const HALF_A_PRESSURE = problem('pressure_incomplete', '血圧は、上と下の両方を入力してください。', 'Enter both blood pressure numbers.')
+
+export const checkupResultsSchema = z.object(perMeasure(name => CHECKUP_MEASURES[name].schema.optional()))
+  .refine(({ systolic, diastolic }) => systolic !== undefined || diastolic === undefined, refusing(HALF_A_PRESSURE, 'systolic'))
+  .refine(({ systolic, diastolic }) => diastolic !== undefined || systolic === undefined, refusing(HALF_A_PRESSURE, 'diastolic'))
+  .refine(({ systolic, diastolic }) => !systolic || !diastolic || systolic > diastolic, refusing(PRESSURE_ORDER, 'systolic'))
+export type CheckupResults = z.infer<typeof checkupResultsSchema>
+
+export const typedCheckupResults = z.object(perMeasure(name => optionalTyped(CHECKUP_MEASURES[name].typed)))
+  .transform((results): CheckupResults => results)
+  .pipe(checkupResultsSchema)
+
+export const venueSchema = textSchema({ max: 60 })
+export const rejectionReasonSchema = textSchema({ max: 200, multiline: true })
+
+/** The fiscal year that an approved checkup pays for, or null for a year that ended before the resident registered. */
+export function payingYearOf(checkupDate: Day, registeredOn: Day): number | null {
+  const year = fiscalYearOf(checkupDate)
+  return year >= fiscalYearOf(registeredOn) ? year : null
+}

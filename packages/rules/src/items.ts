@@ -1,0 +1,17 @@
+import { z } from 'zod'
+import { problem, refusing } from './problems'
+import { textSchema } from './text'
+import { typedPoints } from './typed-input'
+
+// What events, surveys and courses have in common.
+
+/** A point is a yen, so the ceiling keeps a typing slip from costing the city a fortune. */
+const MAX_ITEM_POINTS = 10_000
+
+const POINTS_OUT_OF_RANGE = problem('out_of_range', 'ポイントは0〜10,000の整数で入力してください。', 'Points must be a whole number from 0 to 10,000.')
+
+/** The points an officer sets on an item. */
+export const itemPointsSchema = z.number().refine(points => Number.isInteger(points) && points >= 0 && points <= MAX_ITEM_POINTS, refusing(POINTS_OUT_OF_RANGE))
+export const typedItemPoints = typedPoints.pipe(itemPointsSchema)
+
+export const itemTitleSchema = textSchema({ max: 60 })
