@@ -1,0 +1,22 @@
+.sky-high { stop-color: #F6B987 }
+.sky-low { stop-color: #FEF0D2 }
+.water-far { stop-color: #F6E2C0 }
+.water-near { stop-color: #6FA9C4 }
+.sun { fill: #FFF4D9 }
+.peak { fill: #A487A6 }
+.peak-shade { fill: #937799 }
+.hill-far { fill: #D5A878 }
+.hill { fill: #C98A4B }
+.field { fill: #E9C566 }
+.bank { fill: #CFA043 }
+.road { fill: #FAEBCB }
+.cedar { fill: #4C6B4A }
+.leaf-dark { fill: #B8352B }
+.leaf { fill: #E25A32 }
+.leaf-light { fill: #F59A3C }
+.roof { fill: #4D4A63 }
+.ridge { fill: #38364B }
+.window { fill: #FFD98A }
+.flower { fill: #C8372D }
+.falling { fill: #E25A32 }
+.summer, .winter, .snow, .snowcap { display: none }

@@ -1,0 +1,22 @@
+.sky-high { stop-color: #9FD3F0 }
+.sky-low { stop-color: #FDF1EA }
+.water-far { stop-color: #BFE6F2 }
+.water-near { stop-color: #63B4DF }
+.sun { fill: #FFF6D6 }
+.peak { fill: #93A9D6 }
+.peak-shade { fill: #8298C9 }
+.hill-far { fill: #A9CDB4 }
+.hill { fill: #86BE86 }
+.field { fill: #BBDC8C }
+.bank { fill: #8FC46F }
+.road { fill: #F6E9CC }
+.cedar { fill: #3F8467 }
+.leaf-dark { fill: #EE93AE }
+.leaf { fill: #F9BCCD }
+.leaf-light { fill: #FFE0E8 }
+.roof { fill: #4B5A78 }
+.ridge { fill: #36425C }
+.window { fill: #9CC3DB }
+.flower { fill: #FFE05C }
+.falling { fill: #F9B0C5 }
+.summer, .winter, .snow { display: none }

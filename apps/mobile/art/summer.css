@@ -1,0 +1,21 @@
+.sky-high { stop-color: #3F9FE6 }
+.sky-low { stop-color: #D9F3FB }
+.water-far { stop-color: #A5E3F2 }
+.water-near { stop-color: #2E9BDB }
+.sun { fill: #FFF3B0 }
+.peak { fill: #5C93C4 }
+.peak-shade { fill: #4D83B6 }
+.hill-far { fill: #6FB79B }
+.hill { fill: #479F6A }
+.field { fill: #93CF6B }
+.bank { fill: #62B356 }
+.road { fill: #F6E6BE }
+.cedar { fill: #1F6B52 }
+.leaf-dark { fill: #23774B }
+.leaf { fill: #3A9A58 }
+.leaf-light { fill: #72C267 }
+.roof { fill: #42526F }
+.ridge { fill: #2F3B54 }
+.window { fill: #9CC3DB }
+.flower { fill: #FFD233 }
+.winter, .snow, .snowcap, .falling { display: none }

@@ -1,0 +1,21 @@
+.sky-high { stop-color: #7FAEE0 }
+.sky-low { stop-color: #FBE9E4 }
+.water-far { stop-color: #C3DDF0 }
+.water-near { stop-color: #5E97CC }
+.sun { fill: #FFF4E0 }
+.peak { fill: #8DA2CE }
+.peak-shade { fill: #7A8FC0 }
+.hill-far { fill: #BCCDE6 }
+.hill { fill: #DCE7F5 }
+.field { fill: #F8FBFF }
+.bank { fill: #E1EBF8 }
+.road { fill: #DDE2EE }
+.cedar { fill: #3B6B6A }
+.leaf-dark { fill: #CFDDF2 }
+.leaf { fill: #EEF4FC }
+.leaf-light { fill: #FFFFFF }
+.roof { fill: #66779A }
+.ridge { fill: #FFFFFF }
+.window { fill: #FFD27A }
+.flower { fill: #D8413A }
+.summer, .falling { display: none }

@@ -1,0 +1,35 @@
+import type { Day } from '@health-points/rules/days'
+import type { ReactElement } from 'react'
+import { Image } from 'expo-image'
+import { StyleSheet, View } from 'react-native'
+import { Mascot } from './mascot'
+
+// A city shows its own photos by replacing these four files. Any size works: they are cropped to fill the frame.
+const FROM_DECEMBER: number[] = [
+  require('../../assets/scenery/winter.jpg'),
+  require('../../assets/scenery/spring.jpg'),
+  require('../../assets/scenery/summer.jpg'),
+  require('../../assets/scenery/autumn.jpg'),
+]
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: 1.8, borderRadius: 16, overflow: 'hidden' },
+  mascot: { position: 'absolute', right: 8, bottom: 2 },
+})
+
+interface SceneryProps {
+  day: Day
+  cheering?: boolean
+}
+
+export function Scenery({ day, cheering }: SceneryProps): ReactElement {
+  const season = Math.floor(Number(day.slice(5, 7)) % 12 / 3)
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Image source={FROM_DECEMBER[season]} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <View style={styles.mascot}>
+        <Mascot size={116} cheering={cheering} />
+      </View>
+    </View>
+  )
+}
