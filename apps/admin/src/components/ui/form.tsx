@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react'
+import type { FieldValues, Path } from 'react-hook-form'
+import type { SchemaForm } from '@/hooks/use-schema-form'
+import { Button, Group, Stack } from '@mantine/core'
+import { FormProvider, useFormState } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { messageOf, Refusal } from '@/api/client'
+import { Failure } from './failure'
+import { LeaveGuard } from './leave-guard'
+
+export interface FormProps<Typed extends FieldValues, Parsed> {
+  form: SchemaForm<Typed, Parsed>
+  /** May navigate away once it has saved. What it throws is shown, and the values stay. */
+  onSubmit: (values: Parsed) => Promise<unknown>
+  submitLabel?: string
+  /** Buttons beside the one that submits. */
+  actions?: ReactNode
+  /** For a form whose values are not worth a question before leaving. */
+  disposable?: boolean
+  children: ReactNode
+}
+
+export function Form<Typed extends FieldValues, Parsed>({ form, onSubmit, submitLabel, actions, disposable, children }: FormProps<Typed, Parsed>): ReactNode {
+  const { t } = useTranslation()
+  const { errors: { root, ...fieldErrors }, isDirty, isSubmitting } = useFormState({ control: form.control })
+  const failure = root?.message ?? (Object.keys(fieldErrors).length > 1 ? t('common.checkFields') : undefined)
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values)
+      form.reset(form.getValues())
+    }
+    catch (error) {
+      // Only a box that holds text is sure to have a place for the message.
+      const field = error instanceof Refusal ? error.field as Path<Typed> | undefined : undefined
+      form.setError(field && typeof form.getValues(field) === 'string' ? field : 'root', { message: messageOf(error) }, { shouldFocus: true })
+    }
+  })
+
+  return (
+    <FormProvider {...form}>
+      <form noValidate onSubmit={event => void submit(event)}>
+        <Stack>
+          {children}
+          {failure && <Failure message={failure} />}
+          <Group>
+            <Button type="submit" loading={isSubmitting}>{submitLabel ?? t('common.save')}</Button>
+            {actions}
+          </Group>
+        </Stack>
+      </form>
+      {isDirty && !isSubmitting && !disposable && <LeaveGuard />}
+    </FormProvider>
+  )
+}

@@ -1,0 +1,28 @@
+import { createBrowserRouter, Navigate } from 'react-router'
+import { CrashPage, NotFoundPage } from '@/components/shell/fallback-pages'
+import { Shell } from '@/components/shell/shell'
+import { checkupRoutes } from './checkups'
+import { courseRoutes } from './courses'
+import { eventRoutes } from './events'
+import { redemptionRoutes } from './redemptions'
+import { reportRoutes } from './reports'
+import { surveyRoutes } from './surveys'
+import { teamRoutes } from './teams'
+
+export const router = createBrowserRouter([{
+  Component: Shell,
+  children: [{
+    ErrorBoundary: CrashPage,
+    children: [
+      { index: true, element: <Navigate to="/checkups" replace /> },
+      ...checkupRoutes,
+      ...eventRoutes,
+      ...surveyRoutes,
+      ...courseRoutes,
+      ...teamRoutes,
+      ...redemptionRoutes,
+      ...reportRoutes,
+      { path: '*', Component: NotFoundPage },
+    ],
+  }],
+}], { basename: '/admin' })
