@@ -1,0 +1,19 @@
+import type { Wording } from '@health-points/rules/problems'
+import { ApiFailure } from '@/lib/http'
+import { phoneLanguage } from './client'
+
+const CONNECTION_NEEDED: Wording = {
+  ja: 'インターネット接続が必要です。電波のよい場所で、もう一度お試しください。',
+  en: 'Connection needed. Please try again where you have a signal.',
+}
+const UNEXPECTED: Wording = {
+  ja: 'うまくいきませんでした。もう一度お試しください。',
+  en: 'That did not work. Please try again.',
+}
+
+/** What to tell the resident about a failed call or save: the service's own words when it gave any. */
+export function failureText(error: unknown): string {
+  if (!(error instanceof ApiFailure))
+    return UNEXPECTED[phoneLanguage()]
+  return error.kind === 'unreachable' ? CONNECTION_NEEDED[phoneLanguage()] : error.message
+}

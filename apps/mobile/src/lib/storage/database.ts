@@ -1,0 +1,63 @@
+import { MIGRATIONS } from './migrations'
+
+export type SqlValue = string | number | null
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface Connection {
+  execAsync: (script: string) => Promise<void>
+  getAllAsync: <Row>(statement: string, values: SqlValue[]) => Promise<Row[]>
+}
+
+export interface Sql {
+  query: <Row = never>(statement: string, ...values: SqlValue[]) => Promise<Row[]>
+}
+
+export interface Database extends Sql {
+  /** All or nothing. Inside `work`, use the `sql` it is given: the database itself waits for the transaction to end. */
+  transaction: <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>
+}
+
+/** Only the browser build can meet this: one tab at a time may hold its database. */
+export class SecondTabError extends Error {
+  override name = 'SecondTabError'
+}
+
+async function atomically<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
+  await connection.execAsync('BEGIN IMMEDIATE')
+  try {
+    const result = await work()
+    await connection.execAsync('COMMIT')
+    return result
+  }
+  catch (error) {
+    // SQLite rolls back by itself when the disk is full; the first error is the one to report.
+    await connection.execAsync('ROLLBACK').catch(() => {})
+    throw error
+  }
+}
+
+async function migrate(connection: Connection, migrations: readonly string[]): Promise<Connection> {
+  // Deleted health records are overwritten, not left in free pages.
+  await connection.execAsync('PRAGMA secure_delete = ON')
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', [])
+  for (let version = row?.user_version ?? 0; version < migrations.length; version++)
+    await atomically(connection, () => connection.execAsync(`${migrations[version]}; PRAGMA user_version = ${version + 1}`))
+  return connection
+}
+
+/** Connects at the first use. Work runs one piece at a time, so no statement can stray into another's transaction. */
+export function createDatabase(connect: () => Promise<Connection>, migrations = MIGRATIONS): Database {
+  let connection: Connection | undefined
+  let last: Promise<unknown> = Promise.resolve()
+
+  function inTurn<Result>(work: (open: Connection) => Promise<Result>): Promise<Result> {
+    const result = last.then(async () => work(connection ??= await migrate(await connect(), migrations)))
+    last = result.catch(() => {})
+    return result
+  }
+
+  return {
+    query: (statement, ...values) => inTurn(open => open.getAllAsync(statement, values)),
+    transaction: work => inTurn(open => atomically(open, () => work({ query: (statement, ...values) => open.getAllAsync(statement, values) }))),
+  }
+}
