@@ -10,13 +10,16 @@ export async function downloadFile(url: string, params?: object): Promise<void> 
   URL.revokeObjectURL(link.href)
 }
 
-/** A picture as a `data:` address, which needs no releasing afterwards. */
-export async function fetchPicture(url: string): Promise<string> {
-  const { data } = await send<Blob>({ url, responseType: 'blob' })
+export function readAsDataUrl(file: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader()
     reader.onload = () => resolve(String(reader.result))
     reader.onerror = () => reject(reader.error)
-    reader.readAsDataURL(data)
+    reader.readAsDataURL(file)
   })
+}
+
+/** A picture as a `data:` address, which needs no releasing afterwards. */
+export async function fetchPicture(url: string): Promise<string> {
+  return readAsDataUrl((await send<Blob>({ url, responseType: 'blob' })).data)
 }

@@ -1,0 +1,58 @@
+import type { CourseKind } from '@health-points/rules/courses'
+import type { ReactNode } from 'react'
+import { courseKindSchema, toKilometres } from '@health-points/rules/courses'
+import { Anchor, Button } from '@mantine/core'
+import { useTranslation } from 'react-i18next'
+import { Link, useParams } from 'react-router'
+import { DataTable } from '@/components/ui/data-table'
+import { Page } from '@/components/ui/page'
+import { QueryView } from '@/components/ui/query-view'
+import { useCourse, useCourses } from '@/hooks/queries/courses'
+import { formatNumber } from '@/lib/format'
+import { CourseEditor } from './course-editor'
+import { blankCourse, valuesOf } from './course-values'
+
+export function CourseListPage(): ReactNode {
+  const { t } = useTranslation()
+  const courses = useCourses()
+  return (
+    <Page
+      title={t('courses.title')}
+      actions={courseKindSchema.options.map(kind => <Button key={kind} component={Link} to={`new/${kind}`}>{t(`courses.${kind}.add`)}</Button>)}
+    >
+      <QueryView query={courses}>
+        {rows => (
+          <DataTable
+            rows={rows}
+            rowKey={course => course.id}
+            empty={t('courses.empty')}
+            columns={[
+              { header: t('courses.name'), cell: ({ id, name }) => <Anchor component={Link} to={id}>{name}</Anchor> },
+              { header: t('courses.kind'), cell: ({ kind }) => t(`courses.${kind}.name`) },
+              { header: t('courses.length'), numeric: true, cell: ({ lengthM }) => formatNumber(toKilometres(lengthM)) },
+              { header: t('courses.stopCount'), numeric: true, cell: ({ stops }) => stops.length },
+              { header: t('courses.points'), numeric: true, cell: ({ points }) => formatNumber(points) },
+              { header: t('courses.state'), cell: ({ listed }) => t(listed ? 'courses.listed' : 'courses.unlisted') },
+            ]}
+          />
+        )}
+      </QueryView>
+    </Page>
+  )
+}
+
+export function NewCoursePage({ kind }: { kind: CourseKind }): ReactNode {
+  const { t } = useTranslation()
+  return <Page title={t(`courses.${kind}.add`)} backTo="/courses"><CourseEditor key={kind} initial={blankCourse(kind)} /></Page>
+}
+
+export function EditCoursePage(): ReactNode {
+  const { t } = useTranslation()
+  const { id = '' } = useParams()
+  const course = useCourse(id)
+  return (
+    <Page title={t('courses.edit')} description={t('courses.editHelp')} backTo="/courses">
+      <QueryView query={course}>{saved => <CourseEditor key={id} id={id} initial={valuesOf(saved)} />}</QueryView>
+    </Page>
+  )
+}
