@@ -1,0 +1,161 @@
+CREATE TABLE "wrong_guesses" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"forgotten_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"resident_id" uuid,
+	"day" date NOT NULL,
+	"amount" integer NOT NULL,
+	"reason" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"title" text
+);
+--> statement-breakpoint
+CREATE TABLE "meals" (
+	"resident_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"slot" text NOT NULL,
+	"id" uuid NOT NULL,
+	"eaten" boolean NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"counted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "meals_pkey" PRIMARY KEY("resident_id","date","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "step_days" (
+	"resident_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"steps" integer NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL,
+	"phone_serial" smallint DEFAULT 1 NOT NULL,
+	"counted" boolean DEFAULT true NOT NULL,
+	"source" text NOT NULL,
+	CONSTRAINT "step_days_pkey" PRIMARY KEY("resident_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "vitals" (
+	"resident_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text,
+	"value1" double precision,
+	"value2" smallint,
+	"value3" smallint,
+	"measured_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"counted_on" date,
+	CONSTRAINT "vitals_pkey" PRIMARY KEY("resident_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"resident_id" uuid,
+	"request_id" uuid,
+	"points" integer NOT NULL,
+	"link_code" text NOT NULL,
+	"status" text DEFAULT 'issued' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"claimed_by_officer" text,
+	"claim_request_id" text,
+	CONSTRAINT "redemptions_link_code" UNIQUE("link_code")
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"resident_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	CONSTRAINT "group_members_pkey" PRIMARY KEY("resident_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "residents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"nickname" text NOT NULL,
+	"birth_year" smallint NOT NULL,
+	"sex" text,
+	"company_id" uuid,
+	"height_cm" double precision,
+	"sample" boolean DEFAULT false NOT NULL,
+	"registered_on" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"registration" text,
+	"device_id" text,
+	"phone_serial" smallint DEFAULT 1 NOT NULL,
+	"token_hash" text,
+	"token_salt" text,
+	"balance" integer DEFAULT 0 NOT NULL,
+	"pending_day" date,
+	"revision" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "residents_registration" UNIQUE("registration"),
+	CONSTRAINT "residents_token_hash" UNIQUE("token_hash"),
+	CONSTRAINT "residents_no_debt" CHECK ("residents"."balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "retired_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"join_code" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "companies_join_code" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"join_code" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "groups_join_code" UNIQUE("join_code")
+);
+--> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "meals" ADD CONSTRAINT "meals_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "step_days" ADD CONSTRAINT "step_days_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "vitals" ADD CONSTRAINT "vitals_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "residents" ADD CONSTRAINT "residents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_key" ON "ledger" USING btree ("resident_id","day","reason","ref_id");
+--> statement-breakpoint
+CREATE INDEX "step_days_date" ON "step_days" USING btree ("date");
+--> statement-breakpoint
+CREATE INDEX "vitals_measured" ON "vitals" USING btree ("resident_id","measured_at");
+--> statement-breakpoint
+CREATE UNIQUE INDEX "redemptions_request" ON "redemptions" USING btree ("resident_id","request_id");
+--> statement-breakpoint
+CREATE INDEX "redemptions_open" ON "redemptions" USING btree ("resident_id","expires_at") WHERE "redemptions"."status" = 'issued';
+--> statement-breakpoint
+CREATE INDEX "redemptions_created" ON "redemptions" USING btree ("created_at","id");
+--> statement-breakpoint
+CREATE INDEX "redemptions_status" ON "redemptions" USING btree ("status","created_at","id");
+--> statement-breakpoint
+CREATE INDEX "group_members_group" ON "group_members" USING btree ("group_id");
+--> statement-breakpoint
+CREATE INDEX "residents_company" ON "residents" USING btree ("company_id") WHERE "residents"."company_id" is not null;
+--> statement-breakpoint
+CREATE INDEX "residents_deleted" ON "residents" USING btree ("deleted_at") WHERE "residents"."deleted_at" is not null;

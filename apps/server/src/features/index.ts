@@ -1,0 +1,39 @@
+import type { Feature } from '../context'
+import { accountFeature } from './account'
+import { checkupsFeature } from './checkups'
+import { coursesFeature } from './courses'
+import { eventsFeature } from './events'
+import { guessesFeature } from './guesses'
+import { ledgerFeature } from './ledger'
+import { officersFeature } from './officers'
+import { photosFeature } from './photos'
+import { rankingsFeature } from './rankings'
+import { recordsFeature } from './records'
+import { redemptionsFeature } from './redemptions'
+import { reportsFeature } from './reports'
+import { residentsFeature } from './residents'
+import { surveysFeature } from './surveys'
+import { syncFeature } from './sync'
+import { teamsFeature } from './teams'
+import { transferFeature } from './transfer'
+
+/** Jobs that are due together run in this order. */
+export const FEATURES: readonly Feature[] = [
+  residentsFeature,
+  syncFeature,
+  recordsFeature,
+  ledgerFeature,
+  redemptionsFeature,
+  transferFeature,
+  accountFeature,
+  officersFeature,
+  teamsFeature,
+  reportsFeature,
+  photosFeature,
+  checkupsFeature,
+  eventsFeature,
+  surveysFeature,
+  coursesFeature,
+  rankingsFeature,
+  guessesFeature,
+]

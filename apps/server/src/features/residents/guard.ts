@@ -1,0 +1,60 @@
+import type { SignOutReason } from '@health-points/rules/api/common'
+import type { Problem } from '@health-points/rules/problems'
+import type { FastifyRequest } from 'fastify'
+import type { Db } from '../../db/database'
+import type { ResidentRow } from './tables'
+import { problem } from '@health-points/rules/problems'
+import { eq } from 'drizzle-orm'
+import { coalesce } from '../../db/coalesce'
+import { prepared } from '../../db/database'
+import { bearerToken } from '../../http/bearer'
+import { Refusal } from '../../http/refusal'
+import { hashSecret } from '../../secrets'
+import { residents, retiredTokens } from './tables'
+
+export type SignedInResident = Pick<ResidentRow, 'id' | 'nickname' | 'birthYear' | 'companyId' | 'heightCm' | 'registeredOn'> & { tokenHash: string }
+
+const SIGN_OUTS: Record<SignOutReason, Problem> = {
+  signed_out: problem('signed_out', 'このスマートフォンは登録されていません。', 'This phone is not signed in.'),
+  moved_to_new_phone: problem('moved_to_new_phone', 'アカウントは新しいスマートフォンに引き継がれました。', 'Your account has moved to a new phone.'),
+  account_deleted: problem('account_deleted', 'このアカウントは削除されました。', 'This account has been deleted.'),
+}
+
+export function tokenHashOf(request: FastifyRequest): string {
+  const token = bearerToken(request)
+  if (!token)
+    throw new Refusal(401, SIGN_OUTS.signed_out)
+  return hashSecret(token)
+}
+
+/** The 401 for a token that no resident holds. */
+export async function signedOut(db: Db, tokenHash: string): Promise<Refusal> {
+  const [retired] = await db.select().from(retiredTokens).where(eq(retiredTokens.tokenHash, tokenHash))
+  return new Refusal(401, SIGN_OUTS[retired?.reason ?? 'signed_out'])
+}
+
+/** From here on, a repeat of the register or claim call is given no token. */
+export async function markTokenUsed(db: Db, tokenHash: string): Promise<void> {
+  await db.update(residents).set({ tokenSalt: null }).where(eq(residents.tokenHash, tokenHash))
+}
+
+const findByTokens = prepared<SignedInResident & { firstUse: boolean }>('residents-by-token', `
+  select id, nickname, birth_year as "birthYear", company_id as "companyId", height_cm as "heightCm",
+    registered_on as "registeredOn", token_hash as "tokenHash", token_salt is not null as "firstUse"
+  from residents where token_hash = any($1::text[])`)
+
+export function residentGuard(db: Db): (request: FastifyRequest) => Promise<SignedInResident> {
+  const findByToken = coalesce(async (hashes: string[]) => {
+    const found = await findByTokens(db, hashes)
+    return hashes.map(hash => found.find(resident => resident.tokenHash === hash))
+  })
+  return async (request) => {
+    const tokenHash = tokenHashOf(request)
+    const resident = await findByToken(tokenHash)
+    if (!resident)
+      throw await signedOut(db, tokenHash)
+    if (resident.firstUse)
+      await markTokenUsed(db, tokenHash)
+    return resident
+  }
+}

@@ -1,0 +1,55 @@
+import type { SignOutReason } from '@health-points/rules/api/common'
+import type { Sex } from '@health-points/rules/profile'
+import { sql } from 'drizzle-orm'
+import { boolean, check, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { instant } from '../../db/columns'
+import { companies, groups } from '../teams/tables'
+
+export const residents = pgTable('residents', {
+  id: uuid().primaryKey().defaultRandom(),
+  nickname: text().notNull(),
+  birthYear: smallint().notNull(),
+  sex: text().$type<Sex>(),
+  companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
+  /** From the latest checkup that was not rejected. */
+  heightCm: doublePrecision(),
+  sample: boolean().notNull().default(false),
+  registeredOn: date().notNull(),
+  createdAt: instant().notNull(),
+  deletedAt: instant(),
+
+  /** A hash of the registration's request id, by which a retry is recognised. */
+  registration: text().unique('residents_registration'),
+  deviceId: text(),
+  /** Goes up by one each time the account moves. */
+  phoneSerial: smallint().notNull().default(1),
+  tokenHash: text().unique('residents_token_hash'),
+  /** Lets a retry be given the same token. Cleared when the token is first used. */
+  tokenSalt: text(),
+
+  /** The sum of the resident's ledger rows. Only the ledger module changes it. */
+  balance: integer().notNull().default(0),
+  /** The day whose step points are expected but not yet credited. Every sync settles it, so there is at most one. */
+  pendingDay: date(),
+  /** Goes up whenever the row is locked, so that a sync can tell that what it read is still true. */
+  revision: integer().notNull().default(0),
+}, table => [
+  check('residents_no_debt', sql`${table.balance} >= 0`),
+  index('residents_company').on(table.companyId).where(sql`${table.companyId} is not null`),
+  index('residents_deleted').on(table.deletedAt).where(sql`${table.deletedAt} is not null`),
+])
+export type ResidentRow = typeof residents.$inferSelect
+
+export const groupMembers = pgTable('group_members', {
+  residentId: uuid().notNull().references(() => residents.id, { onDelete: 'cascade' }),
+  groupId: uuid().notNull().references(() => groups.id, { onDelete: 'cascade' }),
+}, table => [
+  primaryKey({ name: 'group_members_pkey', columns: [table.residentId, table.groupId] }),
+  index('group_members_group').on(table.groupId),
+])
+
+/** Lets a phone be told why it was signed out. It names no resident, so it outlasts a purge. */
+export const retiredTokens = pgTable('retired_tokens', {
+  tokenHash: text().primaryKey(),
+  reason: text().$type<SignOutReason>().notNull(),
+})

@@ -1,0 +1,51 @@
+import type { z } from 'zod'
+import type { Api, Context } from '../context'
+import type { RouteEntry } from './callers'
+import swagger from '@fastify/swagger'
+import { errorReplySchema } from '@health-points/rules/api/common'
+import { judge } from '@health-points/rules/problems'
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod'
+import { guardRoutes } from './callers'
+import { limitRates } from './limits'
+import { NOT_FOUND, Refusal } from './refusal'
+
+const BEARER = { type: 'http', scheme: 'bearer' } as const
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }
+
+async function describeRoutes(api: Api): Promise<void> {
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Municipal Health Points', version: '1' },
+      components: { securitySchemes: { resident: BEARER, officer: BEARER, operator: BEARER } },
+    },
+    transform: (route) => {
+      const response = { ...route.schema.response as object, default: errorReplySchema }
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } })
+    },
+  })
+  api.get('/openapi.json', { config: { caller: 'public' }, schema: { hide: true } }, () => api.swagger())
+}
+
+/** Everything under /api/v1. */
+export async function serveApi(api: Api, context: Context, table: RouteEntry[]): Promise<void> {
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const judged = judge(schema, input)
+    return judged.ok ? { value: judged.value } : { error: new Refusal(422, judged.problem, judged.field) }
+  })
+  api.setSerializerCompiler(serializerCompiler)
+  // A route of its own, or the browser build's fallback page would answer.
+  api.all('/*', { schema: { hide: true } }, () => {
+    throw new Refusal(404, NOT_FOUND)
+  })
+  api.addHook('onRequest', (_request, reply, done) => {
+    void reply.headers(API_HEADERS)
+    done()
+  })
+  await limitRates(api, context)
+  guardRoutes(api, context, table)
+  await describeRoutes(api)
+  // Each in a scope of its own, so that one feature's body parsers and hooks reach no other.
+  for (const { routes } of context.features)
+    await api.register(async (scope: Api) => routes?.(scope, context))
+}

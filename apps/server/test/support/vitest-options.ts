@@ -1,0 +1,1 @@
+export const SERVICE_TESTS = { include: ['test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 120_000 }
