@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import { hide as hideSplash } from 'expo-splash-screen'
+import { useEffect } from 'react'
+import { ScreenStack } from '@/components/navigation/screen-stack'
+import { useStage } from '@/hooks/use-stage'
+import { DataProvider } from '@/providers/data-provider'
+
+export { CrashScreen as ErrorBoundary } from '@/components/crash/crash-screen'
+
+function Stages(): ReactNode {
+  const stage = useStage()
+  useEffect(() => hideSplash(), [])
+  return (
+    <ScreenStack>
+      <Stack.Screen name="index" options={{ animation: 'none' }} />
+      <Stack.Protected guard={stage === 'welcome'}>
+        <Stack.Screen name="(welcome)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'permissions'}>
+        <Stack.Screen name="permissions" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'home'}>
+        <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+    </ScreenStack>
+  )
+}
+
+export default function RootLayout(): ReactNode {
+  return <DataProvider><Stages /></DataProvider>
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+/** Has a phone's screen reader speak a message when it appears. Browsers do that for `role="alert"`. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message)
+      AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+}

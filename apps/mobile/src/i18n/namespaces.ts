@@ -1,0 +1,18 @@
+import { checkups } from './texts/checkups'
+import { common } from './texts/common'
+import { courses } from './texts/courses'
+import { events } from './texts/events'
+import { gate } from './texts/gate'
+import { home } from './texts/home'
+import { more } from './texts/more'
+import { onboarding } from './texts/onboarding'
+import { permissions } from './texts/permissions'
+import { points } from './texts/points'
+import { ranking } from './texts/ranking'
+import { records } from './texts/records'
+import { reminders } from './texts/reminders'
+import { surveys } from './texts/surveys'
+import { sync } from './texts/sync'
+import { transfer } from './texts/transfer'
+
+export const namespaces = { checkups, common, courses, events, gate, home, more, onboarding, permissions, points, ranking, records, reminders, surveys, sync, transfer }

@@ -1,0 +1,76 @@
+import { defineTexts } from '../define-texts'
+
+export const permissions = defineTexts({
+  ja: {
+    openSettings: '設定を開く',
+    inPhoneSettings: 'スマートフォンの「設定」で、このアプリに許可してください。',
+    inBrowserSettings: 'ブラウザのサイト設定で許可してください。',
+    progress: 'はじめの設定 {{step}} / {{steps}}',
+    skip: 'あとで設定する',
+    ifSkipped: '許可しない場合',
+    changeLater: 'あとから「その他」でいつでも変えられます。',
+    steps: {
+      title: '歩数の読み取り',
+      purpose: 'スマートフォンのヘルスケア機能から、毎日の歩数を自動で読み取ります。読み取るのは歩数だけです。',
+      effect: '歩数を数えられず、歩数のポイントがつかないことがあります。',
+      allow: '歩数の読み取りを許可する',
+    },
+    notifications: {
+      title: '通知',
+      purpose: '記録の時間や、歩数の送信忘れをお知らせします。血圧などの数値は通知に出ません。',
+      off: '通知がオフです',
+      effect: '記録や送信のお知らせは届きません。',
+      allow: '通知を許可する',
+    },
+    location: {
+      title: '位置情報',
+      purpose: '市内のウォーキングコースで、チェックポイントを通ったことを確かめます。使うのはコースを歩いている間だけです。',
+      off: '位置情報がオフです',
+      effect: 'チェックポイントの通過を確かめられないため、市内のウォーキングコースは使えません。',
+      allow: '位置情報を許可する',
+    },
+    camera: {
+      title: 'カメラ',
+      purpose: 'イベント会場のQRコードの読み取りと、健診結果の撮影に使います。',
+      off: 'カメラがオフです',
+      effect: 'QRコードの読み取りと健診結果の撮影はできません。イベントの受付は、コードの入力でできます。',
+      allow: 'カメラを許可する',
+    },
+  },
+  en: {
+    openSettings: 'Open settings',
+    inPhoneSettings: 'Allow it for this app in your phone’s settings.',
+    inBrowserSettings: 'Allow it in your browser’s site settings.',
+    progress: 'Setting up: {{step}} of {{steps}}',
+    skip: 'Skip for now',
+    ifSkipped: 'If you skip this',
+    changeLater: 'You can change this at any time under More.',
+    steps: {
+      title: 'Reading your steps',
+      purpose: 'The app reads each day’s steps from your phone’s health platform. It reads steps and nothing else.',
+      effect: 'Your steps may not be counted, and then they earn no points.',
+      allow: 'Allow reading steps',
+    },
+    notifications: {
+      title: 'Notifications',
+      purpose: 'The app reminds you to record, and to send steps before they stop earning. Readings never appear in a notification.',
+      off: 'Notifications are off',
+      effect: 'No reminders are sent.',
+      allow: 'Allow notifications',
+    },
+    location: {
+      title: 'Location',
+      purpose: 'On the city’s walking courses, the app checks that you pass each checkpoint. It uses your location only while you walk a course.',
+      off: 'Location is off',
+      effect: 'The city’s walking courses are unavailable, because checkpoints cannot be confirmed.',
+      allow: 'Allow location',
+    },
+    camera: {
+      title: 'Camera',
+      purpose: 'The camera scans the QR code at an event and photographs your checkup results.',
+      off: 'The camera is off',
+      effect: 'You cannot scan QR codes or photograph checkup results. You can still check in to an event by typing its code.',
+      allow: 'Allow the camera',
+    },
+  },
+})

@@ -1,0 +1,3 @@
+export function feelPress(): void {}
+
+export function feelSuccess(): void {}
