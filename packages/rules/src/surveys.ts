@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { problem, refusing } from './problems'
+import { judge, problem, refuse, refusing } from './problems'
 import { textSchema } from './text'
 
 export const MAX_QUESTIONS = 30
@@ -13,16 +13,24 @@ const ONE_CHOICE_ONLY = problem('one_choice_only', '1つだけ選んでくださ
 
 const asked = { text: textSchema({ max: 200 }), required: z.boolean() }
 
-export const optionsSchema = z.array(textSchema({ max: 100 }))
+const optionsSchema = z.array(textSchema({ max: 100 }))
   .min(2)
   .max(MAX_OPTIONS)
   .refine(options => new Set(options).size === options.length, refusing(REPEATED_OPTION))
 
-export const questionSchema = z.discriminatedUnion('kind', [
-  z.object({ ...asked, kind: z.enum(['single', 'multiple']), options: optionsSchema }),
-  z.object({ ...asked, kind: z.literal('text') }),
-])
+/** One option a line, as typed or pasted from a document or a spreadsheet's column. */
+const typedOptions = z.string().transform((typed, context) => {
+  const judged = judge(optionsSchema, typed.split(/[\r\n]/).filter(line => line.trim()))
+  return judged.ok ? judged.value : refuse(context, judged.problem)
+})
+
+const choiceQuestionSchema = z.object({ ...asked, kind: z.enum(['single', 'multiple']), options: optionsSchema })
+const textQuestionSchema = z.object({ ...asked, kind: z.literal('text') })
+
+const questionSchema = z.discriminatedUnion('kind', [choiceQuestionSchema, textQuestionSchema])
 export type Question = z.infer<typeof questionSchema>
+
+export const typedQuestion = z.discriminatedUnion('kind', [choiceQuestionSchema.extend({ options: typedOptions }), textQuestionSchema])
 
 export const questionsSchema = z.array(questionSchema).min(1).max(MAX_QUESTIONS)
 

@@ -6,7 +6,7 @@ import { checkInObstacle, typedCapacity } from '../src/events'
 import { typedItemPoints } from '../src/items'
 import { MAX_PHOTO_BYTES, photoSchema } from '../src/photos'
 import { judge } from '../src/problems'
-import { answerSheetSchema, questionSchema } from '../src/surveys'
+import { answerSheetSchema, typedQuestion } from '../src/surveys'
 
 /** The parsed value, or `field: code` of the refusal. */
 function outcome(schema: z.ZodType, input: unknown): unknown {
@@ -80,8 +80,9 @@ describe('surveys', () => {
     expect(outcome(answerSheetSchema(questions), { answers })).toEqual(expected)
   })
 
-  it('needs two different options for a choice', () => {
-    const asking = (options: string[]) => outcome(questionSchema, { kind: 'single', text: 'Which?', required: true, options })
-    expect([asking(['Yes']), asking(['Yes', ' Yes '])]).toEqual(['options: too_few', 'options: repeated_option'])
+  it('reads options one to a line, and needs two different ones', () => {
+    const asking = (options: string) => outcome(typedQuestion, { kind: 'single', text: 'Which?', required: true, options })
+    expect(asking('はい\t\r\n\u3000\r\n いいえ\r\n')).toMatchObject({ options: ['はい', 'いいえ'] })
+    expect([asking('Yes'), asking('Yes\n Yes ')]).toEqual(['options: too_few', 'options: repeated_option'])
   })
 })

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react'
+import { Anchor, Button } from '@mantine/core'
+import { useDisclosure } from '@mantine/hooks'
+import { useTranslation } from 'react-i18next'
+import { Link } from 'react-router'
+import { useEvents } from '@/hooks/queries/events'
+import { formatInstant, formatNumber } from '@/lib/format'
+import { Page } from '../ui/page'
+import { PagedTable } from '../ui/paged-table'
+import { EventDialog } from './event-dialog'
+
+export function EventsPage(): ReactNode {
+  const { t } = useTranslation()
+  const events = useEvents()
+  const [adding, { open, close }] = useDisclosure()
+  return (
+    <Page title={t('events.title')} actions={<Button onClick={open}>{t('events.add')}</Button>}>
+      <PagedTable
+        query={events}
+        rowsOf={page => page.events}
+        rowKey={event => event.id}
+        empty={t('events.none')}
+        columns={[
+          { header: t('events.name'), cell: event => <Anchor component={Link} to={`/events/${event.id}`}>{event.title}</Anchor> },
+          { header: t('events.startsAt'), cell: event => formatInstant(event.startsAt) },
+          { header: t('events.place'), cell: event => event.place },
+          { header: t('events.points'), cell: event => formatNumber(event.points), numeric: true },
+          { header: t('events.capacity'), cell: event => formatNumber(event.capacity), numeric: true },
+          { header: t('events.seatsTaken'), cell: event => formatNumber(event.seatsTaken), numeric: true },
+          { header: t('events.attended'), cell: event => formatNumber(event.attended), numeric: true },
+        ]}
+      />
+      {adding && <EventDialog onClose={close} />}
+    </Page>
+  )
+}

@@ -1,0 +1,22 @@
+import type { AttendancePage, EventBody, ManagedEvent, ManagedEventPage } from '@health-points/rules/api/events'
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
+import type { PagedQuery } from '../use-paged-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { fetchAttendance, fetchEvent, fetchEvents, saveEvent } from '@/api/events'
+import { usePagedQuery } from '../use-paged-query'
+
+export function useEvents(): PagedQuery<ManagedEventPage> {
+  return usePagedQuery(['events'], fetchEvents)
+}
+
+export function useEvent(id: string): UseQueryResult<ManagedEvent> {
+  return useQuery({ queryKey: ['event', id], queryFn: () => fetchEvent(id) })
+}
+
+export function useAttendance(id: string): PagedQuery<AttendancePage> {
+  return usePagedQuery(['attendance', id], cursor => fetchAttendance(id, cursor))
+}
+
+export function useSaveEvent(id?: string): UseMutationResult<ManagedEvent, Error, EventBody> {
+  return useMutation({ mutationFn: event => saveEvent(id, event) })
+}
