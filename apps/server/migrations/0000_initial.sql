@@ -14,6 +14,11 @@ CREATE TABLE "ledger" (
 	"title" text
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "meals" (
 	"resident_id" uuid NOT NULL,
 	"date" date NOT NULL,
