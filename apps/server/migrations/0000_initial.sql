@@ -14,6 +14,20 @@ CREATE TABLE "ledger" (
 	"title" text
 );
 --> statement-breakpoint
+CREATE TABLE "officer_sign_ins" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"officer_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "officers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"password_salt" text NOT NULL,
+	"password_hash" text NOT NULL,
+	CONSTRAINT "officers_name" UNIQUE("name")
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"jpeg" "bytea" NOT NULL
@@ -71,6 +85,13 @@ CREATE TABLE "redemptions" (
 	"claimed_by_officer" text,
 	"claim_request_id" text,
 	CONSTRAINT "redemptions_link_code" UNIQUE("link_code")
+);
+--> statement-breakpoint
+CREATE TABLE "export_log" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "export_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"officer" text NOT NULL,
+	"exported_at" timestamp (3) with time zone NOT NULL,
+	"subject" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "group_members" (
@@ -131,6 +152,8 @@ CREATE TABLE "job_runs" (
 --> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE set null ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "officer_sign_ins" ADD CONSTRAINT "officer_sign_ins_officer_id_officers_id_fk" FOREIGN KEY ("officer_id") REFERENCES "public"."officers"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "meals" ADD CONSTRAINT "meals_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "step_days" ADD CONSTRAINT "step_days_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
@@ -146,6 +169,8 @@ ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk"
 ALTER TABLE "residents" ADD CONSTRAINT "residents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_key" ON "ledger" USING btree ("resident_id","day","reason","ref_id");
+--> statement-breakpoint
+CREATE INDEX "officer_sign_ins_officer" ON "officer_sign_ins" USING btree ("officer_id");
 --> statement-breakpoint
 CREATE INDEX "step_days_date" ON "step_days" USING btree ("date");
 --> statement-breakpoint
@@ -164,3 +189,7 @@ CREATE INDEX "group_members_group" ON "group_members" USING btree ("group_id");
 CREATE INDEX "residents_company" ON "residents" USING btree ("company_id") WHERE "residents"."company_id" is not null;
 --> statement-breakpoint
 CREATE INDEX "residents_deleted" ON "residents" USING btree ("deleted_at") WHERE "residents"."deleted_at" is not null;
+--> statement-breakpoint
+CREATE INDEX "companies_name" ON "companies" USING btree ("name","id");
+--> statement-breakpoint
+CREATE INDEX "groups_name" ON "groups" USING btree ("name","id");

@@ -1,3 +1,4 @@
 import type { RouteObject } from 'react-router'
+import { TeamsPage } from '@/components/teams/teams-page'
 
-export const teamRoutes: RouteObject[] = []
+export const teamRoutes: RouteObject[] = [{ path: 'teams', Component: TeamsPage }]

@@ -17,7 +17,7 @@ export type SignOutReason = z.infer<typeof signOutReasonSchema>
 export const pageQuerySchema = z.object({ cursor: z.string().max(200).optional() })
 export const nextCursorSchema = z.string().nullable()
 
-const BACKWARDS = problem('backwards_period', '開始日は終了日以前にしてください。', 'The first day must not be after the last.')
+export const BACKWARDS = problem('backwards_period', '開始日は終了日以前にしてください。', 'The first day must not be after the last.')
 
 /** Both days are included. */
 export const periodSchema = z.object({ from: daySchema, to: daySchema }).refine(({ from, to }) => from <= to, refusing(BACKWARDS, 'from'))

@@ -1,6 +1,10 @@
 import type { Context } from '../../context'
+import { addOfficer, renewPassword } from './roster'
 
-/** Returns the lines for `local` to print. */
-export async function ensureFirstOfficer(_context: Context): Promise<string[]> {
-  return []
+const NAME = 'demo'
+
+/** Returns the lines for `local` to print. Only a hash is kept, so each start makes a new password in order to show one. */
+export async function ensureFirstOfficer({ db }: Context): Promise<string[]> {
+  const password = await renewPassword(db, NAME) ?? await addOfficer(db, NAME)
+  return ['Console sign-in (the password is new at every start)', `  Officer:  ${NAME}`, `  Password: ${password}`, '']
 }
