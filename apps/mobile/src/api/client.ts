@@ -1,16 +1,11 @@
-import type { Language } from '@health-points/rules/problems'
-import { pickLanguage } from '@health-points/rules/problems'
-import { getLocales } from 'expo-localization'
+import { env } from '@/config/env'
+import { currentLanguage } from '@/i18n/language'
 import { createApi } from '@/lib/http'
 import { session } from '@/stores/session-store'
 
-export function phoneLanguage(): Language {
-  return pickLanguage(getLocales().map(locale => locale.languageTag))
-}
-
 export const api = createApi({
-  origin: process.env.EXPO_PUBLIC_API_URL ?? '',
+  origin: env.apiOrigin,
   token: () => session.store.getState().account?.token,
-  language: phoneLanguage,
+  language: currentLanguage,
   onSignedOut: session.signOut,
 })

@@ -1,6 +1,6 @@
 import type { Wording } from '@health-points/rules/problems'
+import { currentLanguage } from '@/i18n/language'
 import { ApiFailure } from '@/lib/http'
-import { phoneLanguage } from './client'
 
 const CONNECTION_NEEDED: Wording = {
   ja: 'インターネット接続が必要です。電波のよい場所で、もう一度お試しください。',
@@ -14,6 +14,6 @@ const UNEXPECTED: Wording = {
 /** What to tell the resident about a failed call or save: the service's own words when it gave any. */
 export function failureText(error: unknown): string {
   if (!(error instanceof ApiFailure))
-    return UNEXPECTED[phoneLanguage()]
-  return error.kind === 'unreachable' ? CONNECTION_NEEDED[phoneLanguage()] : error.message
+    return UNEXPECTED[currentLanguage()]
+  return error.kind === 'unreachable' ? CONNECTION_NEEDED[currentLanguage()] : error.message
 }

@@ -1,9 +1,12 @@
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
+import { useStore } from 'zustand'
+import { phone } from '@/lib/phone'
 
 const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange)
 
-/** False when the phone has no network, or the last call did not reach the service. */
+/** False when the phone has no network, or the last sync did not reach the service. A hint to show, never a reason not to try. */
 export function useOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline())
+  const reachable = useStore(phone.sync.status, status => status.reachable)
+  return useSyncExternalStore(subscribe, () => onlineManager.isOnline()) && reachable
 }

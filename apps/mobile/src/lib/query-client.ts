@@ -15,6 +15,9 @@ export const queryClient = new QueryClient({
   },
 })
 
+/** For reads of the phone's own records. They are in SQLite already, so this one is not persisted. */
+export const recordsClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } } })
+
 const savedCache = accountSetting('query-cache', z.string())
 
 /** A query whose last refresh failed is saved as its last good reply. */

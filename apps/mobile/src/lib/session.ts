@@ -5,6 +5,7 @@ import type { Database, Sql } from './storage/database'
 import { signOutReasonSchema } from '@health-points/rules/api/common'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
+import { ApiFailure } from './http'
 import { defineSetting } from './storage/settings'
 
 const accountSchema = z.object({ id: z.string(), token: z.string(), registeredOn: z.string() })
@@ -24,6 +25,8 @@ export interface SessionState {
 export interface Session {
   store: StoreApi<SessionState>
   restore: () => Promise<void>
+  /** The signed-in account. Throws when there is none, or it is no longer the `expected` one. */
+  require: (expected?: Account) => Account
   signIn: (reply: SignInReply) => Promise<void>
   finishPermissions: () => Promise<void>
   /** Unsent entries stay, tagged with their owner, except for `account_deleted`, which wipes the phone entirely. */
@@ -60,6 +63,12 @@ export function createSession(database: Database): Session {
         farewell: await savedFarewell.read(sql) ?? null,
       })))
       restored = true
+    },
+    require(expected) {
+      const { account } = store.getState()
+      if (!account || (expected && expected.token !== account.token))
+        throw new ApiFailure('signedOut')
+      return account
     },
     async signIn({ token, user }) {
       const account = { id: user.id, token, registeredOn: user.registeredOn }

@@ -2,14 +2,18 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { useEffect, useState } from 'react'
+import { setBackgroundSync } from '@/lib/background-task'
 import { watchConnectivity } from '@/lib/connectivity'
-import { cachePersistence, queryClient } from '@/lib/query-client'
-import { session } from '@/stores/session-store'
+import { keepInSync } from '@/lib/keep-in-sync'
+import { phone } from '@/lib/phone'
+import { cachePersistence, queryClient, recordsClient } from '@/lib/query-client'
+import { stepCounters } from '@/lib/steps/step-counters'
+import { useSession } from '@/stores/session-store'
 
 const persistence = { queryClient, ...cachePersistence }
 
 async function restore(): Promise<void> {
-  await session.restore()
+  await phone.open()
   // An unreadable cache is thrown away by the library and refilled from the service.
   await persistQueryClientRestore(persistence).catch(() => {})
 }
@@ -17,6 +21,7 @@ async function restore(): Promise<void> {
 /** Mount it behind the device gate. Children render once the session and the cache have been read from SQLite. */
 export function DataProvider({ children }: PropsWithChildren): ReactNode {
   const [opened, setOpened] = useState<boolean | Error>(false)
+  const token = useSession(state => state.account?.token)
 
   useEffect(() => {
     restore().then(() => setOpened(true), setOpened)
@@ -25,9 +30,20 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (opened !== true)
       return
-    const stops = [watchConnectivity(), persistQueryClientSubscribe(persistence)]
+    const stops = [
+      watchConnectivity(),
+      persistQueryClientSubscribe(persistence),
+      phone.records.subscribe(() => void recordsClient.invalidateQueries()),
+    ]
     return () => stops.forEach(stop => stop())
   }, [opened])
+
+  useEffect(() => {
+    if (opened !== true)
+      return
+    setBackgroundSync(token !== undefined)
+    return token ? keepInSync(phone, stepCounters.sensor) : undefined
+  }, [opened, token])
 
   if (opened instanceof Error)
     throw opened

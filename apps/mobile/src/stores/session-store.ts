@@ -2,15 +2,17 @@ import type { SignInReply } from '@health-points/rules/api/register'
 import type { SessionState } from '@/lib/session'
 import { useStore } from 'zustand'
 import { cacheKeys } from '@/api/cache-keys'
-import { queryClient } from '@/lib/query-client'
+import { queryClient, recordsClient } from '@/lib/query-client'
 import { createSession } from '@/lib/session'
 import { database } from '@/lib/storage'
 
 export const session = createSession(database)
 
 session.store.subscribe((state, before) => {
-  if (before.account && !state.account)
+  if (before.account && !state.account) {
     queryClient.clear()
+    recordsClient.clear()
+  }
 })
 
 export function useSession<Slice>(select: (state: SessionState) => Slice): Slice {

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import type { Access } from '@/lib/steps/step-counter'
+import { useMutation } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { ListRow } from '@/components/ui/list-row'
+import { Screen } from '@/components/ui/screen'
+import { Text } from '@/components/ui/text'
+import { useStepStatus } from '@/hooks/use-step-status'
+import { useSyncStatus } from '@/hooks/use-sync-status'
+import { useFormat } from '@/i18n/use-format'
+import { refreshNow } from '@/lib/phone'
+import { StepGuidance } from './step-guidance'
+import { usePlatformName } from './use-platform-name'
+
+/** No library can see the platform's account, so this gives the advice and never claims a match. */
+export function StepSourceStatus(): ReactNode {
+  const { t } = useTranslation('sync', { keyPrefix: 'source' })
+  const format = useFormat()
+  const names = { platform: usePlatformName() }
+  const { state, platform, sensor, lastReadAt } = useStepStatus()
+  const { lastSyncedAt } = useSyncStatus()
+  const refresh = useMutation({ mutationFn: refreshNow })
+  const describe = (access: Access): string => t(state === 'checking' ? 'checking' : `access.${access}`)
+  const when = (atMs: number | null): string => atMs === null ? t('never') : format.dayAndTime(atMs)
+  return (
+    <Screen back title={t('title')}>
+      <StepGuidance thorough />
+      <Card flush>
+        <ListRow icon="heart-outline" title={names.platform} detail={platform === 'granted' && state !== 'linked' ? t('linkedEmpty') : describe(platform)} />
+        <ListRow divided icon="walk-outline" title={t('sensor')} detail={describe(sensor)} />
+        <ListRow divided icon="time-outline" title={t('lastRead')} detail={when(lastReadAt)} />
+        <ListRow divided icon="cloud-upload-outline" title={t('lastSent')} detail={when(lastSyncedAt)} />
+      </Card>
+      <Button label={t('readNow')} busy={refresh.isPending} onPress={() => refresh.mutate()} />
+      <Card title={t('accountTitle')}>
+        <Text>{t('account', names)}</Text>
+      </Card>
+      <Text variant="note" color="secondary">{t('differences', names)}</Text>
+    </Screen>
+  )
+}

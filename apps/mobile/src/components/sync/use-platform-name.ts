@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+
+/** What the phone calls its health platform. */
+export function usePlatformName(): string {
+  return useTranslation('sync').t(`platformName.${Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'other'}`)
+}

@@ -1,0 +1,45 @@
+import type { Period } from '@health-points/rules/api/common'
+import type { Weighing } from '@health-points/rules/calories'
+import type { Day } from '@health-points/rules/days'
+import type { StepDay } from '@health-points/rules/steps'
+import type { VitalReading, VitalType } from '@health-points/rules/vitals'
+import type { UseQueryResult } from '@tanstack/react-query'
+import type { Entry } from '@/lib/records/entry'
+import type { DayLog, Refusal } from '@/lib/records/record-reads'
+import { useQuery } from '@tanstack/react-query'
+import { records } from '@/lib/phone'
+import { recordsClient } from '@/lib/query-client'
+import { readLeftBehind } from '@/lib/records/record-reads'
+import { database } from '@/lib/storage'
+
+function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>): UseQueryResult<Data> {
+  return useQuery({ queryKey, queryFn }, recordsClient)
+}
+
+export function useDayLog(day: Day): UseQueryResult<DayLog> {
+  return useRecords(['day', day], () => records.dayLog(day))
+}
+
+export function useStepDays(period: Period): UseQueryResult<StepDay[]> {
+  return useRecords(['steps', period], () => records.stepDays(period))
+}
+
+export function useVitals(type: VitalType, period: Period): UseQueryResult<VitalReading[]> {
+  return useRecords(['vitals', type, period], () => records.vitals(type, period))
+}
+
+export function useWeighings(period: Period): UseQueryResult<Weighing[]> {
+  return useRecords(['weighings', period], () => records.weighings(period))
+}
+
+export function useLatestVitals(): UseQueryResult<Partial<Record<VitalType, VitalReading>>> {
+  return useRecords(['latest'], records.latestVitals)
+}
+
+export function useRefusals(): UseQueryResult<Refusal[]> {
+  return useRecords(['refusals'], records.refusals)
+}
+
+export function useLeftBehind(owner: string | undefined): UseQueryResult<Entry[]> {
+  return useRecords(['left-behind', owner], async () => owner ? readLeftBehind(database, owner) : [])
+}

@@ -1,0 +1,7 @@
+import type { StepStatus } from '@/lib/steps/step-reader'
+import { useStore } from 'zustand'
+import { phone } from '@/lib/phone'
+
+export function useStepStatus(): StepStatus {
+  return useStore(phone.steps.status)
+}

@@ -1,0 +1,7 @@
+import type { SyncStatus } from '@/lib/sync/sync-engine'
+import { useStore } from 'zustand'
+import { phone } from '@/lib/phone'
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(phone.sync.status)
+}

@@ -1,0 +1,14 @@
+import { BackgroundTaskResult } from 'expo-background-task'
+import { defineTask } from 'expo-task-manager'
+import { BACKGROUND_SYNC } from './background-task'
+import { isSupportedDevice } from './device/gate'
+
+// The system may start the app for this task alone, without any screen, so it has to pass the gate by itself.
+defineTask(BACKGROUND_SYNC, async () => {
+  if (await isSupportedDevice()) {
+    const { phone } = require('./phone') as typeof import('./phone')
+    await phone.open()
+    await phone.refreshNow()
+  }
+  return BackgroundTaskResult.Success
+})

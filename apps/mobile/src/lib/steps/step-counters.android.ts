@@ -1,0 +1,13 @@
+import type { StepCounters } from './step-counter'
+import { Pedometer } from 'expo-sensors'
+import { Linking } from 'react-native'
+import * as HealthConnect from 'react-native-health-connect'
+import { accountSetting, database } from '../storage'
+import { createHealthConnect } from './health-connect'
+import { createAndroidPedometer } from './pedometer'
+import { dayCountsSchema } from './step-counter'
+
+export const stepCounters: StepCounters = {
+  platform: createHealthConnect(HealthConnect, accountSetting('typed-steps', dayCountsSchema), url => Linking.openURL(url)),
+  sensor: createAndroidPedometer({ library: Pedometer, now: () => Date.now(), openSettings: () => Linking.openSettings() }, database),
+}

@@ -1,0 +1,118 @@
+import type { StoreApi } from 'zustand/vanilla'
+import type { Account } from '../session'
+import type { SendOptions } from './send-queue'
+import { MINUTE_MS } from '@health-points/rules/days'
+import { z } from 'zod'
+import { createStore } from 'zustand/vanilla'
+import { ApiFailure } from '../http'
+import { oneAtATime } from '../one-at-a-time'
+import { defineSetting } from '../storage/settings'
+import { downloadHistory } from './history'
+import { sendQueue } from './send-queue'
+
+const FIRST_RETRY_MS = 2000
+const LONGEST_RETRY_MS = 5 * MINUTE_MS
+
+export interface SyncStatus {
+  syncing: boolean
+  /** When the queue was last emptied. */
+  lastSyncedAt: number | null
+  /** True until the account's earlier records have all arrived. */
+  downloadingHistory: boolean
+  /** False when the last try got no answer from the service. */
+  reachable: boolean
+}
+
+export interface SyncEngine {
+  status: StoreApi<SyncStatus>
+  /** Sends the queue, then fetches any missing history. A failure rejects, and is also retried with backoff. */
+  run: () => Promise<void>
+  /** Plans a run, unless one with a shorter wait is planned already. */
+  runSoon: (delayMs: number) => void
+  /** Drops any planned run and reads the status of the account that is signed in now. */
+  reset: () => Promise<void>
+}
+
+/** Calls `work` after `delayMs`, unless the function it returns is called first. */
+type After = (delayMs: number, work: () => void) => () => void
+
+export interface SyncOptions extends SendOptions {
+  after: After
+  /** Other features' unsent work. One that throws is retried with the queue. */
+  extraSenders: ReadonlyArray<() => Promise<void>>
+  onSynced: () => void
+}
+
+const IDLE: SyncStatus = { syncing: false, lastSyncedAt: null, downloadingHistory: false, reachable: true }
+
+/** Doubles each time. The random part keeps a whole city from coming back in the same second after an outage. */
+function retryDelay(failures: number): number {
+  return Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.75 + Math.random() / 4)
+}
+
+export function createSyncEngine(options: SyncOptions): SyncEngine {
+  const { api, session, store, now, after, extraSenders, onSynced } = options
+  const status = createStore<SyncStatus>(() => IDLE)
+  const savedSyncTime = defineSetting(store.database, 'account', 'last-synced-at', z.number())
+  let failures = 0
+  let planned: { delayMs: number, cancel: () => void } | undefined
+
+  function dropPlan(): void {
+    planned?.cancel()
+    planned = undefined
+  }
+
+  async function exchange(account: Account): Promise<void> {
+    await sendQueue(options, account)
+    const lastSyncedAt = now()
+    await store.write(account, sql => savedSyncTime.write(lastSyncedAt, sql).then(() => false))
+    status.setState({ lastSyncedAt, reachable: true })
+    const extras = await Promise.allSettled(extraSenders.map(send => send()))
+    onSynced()
+    await downloadHistory(api, store, account, () => status.setState({ downloadingHistory: true }))
+    status.setState({ downloadingHistory: false })
+    const failed = extras.find(extra => extra.status === 'rejected')
+    if (failed)
+      throw failed.reason
+  }
+
+  const run = oneAtATime(async () => {
+    dropPlan()
+    const account = session.require()
+    status.setState({ syncing: true })
+    try {
+      await exchange(account)
+      failures = 0
+    }
+    catch (error) {
+      if (session.store.getState().account === account) {
+        status.setState({ reachable: !(error instanceof ApiFailure && error.kind === 'unreachable') })
+        plan(retryDelay(++failures))
+      }
+      throw error
+    }
+    finally {
+      status.setState({ syncing: false })
+    }
+  })
+
+  function plan(delayMs: number): void {
+    dropPlan()
+    planned = { delayMs, cancel: after(delayMs, () => void run().catch(() => {})) }
+  }
+
+  return {
+    status,
+    run,
+    runSoon(delayMs) {
+      if (!planned || delayMs < planned.delayMs)
+        plan(delayMs)
+    },
+    async reset() {
+      dropPlan()
+      failures = 0
+      status.setState(IDLE)
+      status.setState({ lastSyncedAt: await savedSyncTime.read() ?? null })
+    },
+  }
+}
