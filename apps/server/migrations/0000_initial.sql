@@ -176,6 +176,8 @@ CREATE INDEX "step_days_date" ON "step_days" USING btree ("date");
 --> statement-breakpoint
 CREATE INDEX "vitals_measured" ON "vitals" USING btree ("resident_id","measured_at");
 --> statement-breakpoint
+CREATE INDEX "vitals_counted" ON "vitals" USING btree ("resident_id","counted_on");
+--> statement-breakpoint
 CREATE UNIQUE INDEX "redemptions_request" ON "redemptions" USING btree ("resident_id","request_id");
 --> statement-breakpoint
 CREATE INDEX "redemptions_open" ON "redemptions" USING btree ("resident_id","expires_at") WHERE "redemptions"."status" = 'issued';

@@ -9,6 +9,13 @@ import { guardRoutes } from './callers'
 import { limitRates } from './limits'
 import { NOT_FOUND, Refusal } from './refusal'
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Shown in the OpenAPI document when the handler checks more than the body's schema does. */
+    documentedBody?: z.ZodType
+  }
+}
+
 const BEARER = { type: 'http', scheme: 'bearer' } as const
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }
 
@@ -21,7 +28,8 @@ async function describeRoutes(api: Api): Promise<void> {
     },
     transform: (route) => {
       const response = { ...route.schema.response as object, default: errorReplySchema }
-      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } })
+      const body = route.route.config?.documentedBody ?? route.schema.body
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, body, response } })
     },
   })
   api.get('/openapi.json', { config: { caller: 'public' }, schema: { hide: true } }, () => api.swagger())

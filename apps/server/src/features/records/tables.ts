@@ -37,6 +37,7 @@ export const vitals = pgTable('vitals', {
 }, table => [
   primaryKey({ name: 'vitals_pkey', columns: [table.residentId, table.id] }),
   index('vitals_measured').on(table.residentId, table.measuredAt),
+  index('vitals_counted').on(table.residentId, table.countedOn),
 ])
 
 export const meals = pgTable('meals', {

@@ -41,11 +41,11 @@ export async function markTokenUsed(db: Db, tokenHash: string): Promise<void> {
 const findByTokens = prepared<SignedInResident & { firstUse: boolean }>('residents-by-token', `
   select id, nickname, birth_year as "birthYear", company_id as "companyId", height_cm as "heightCm",
     registered_on as "registeredOn", token_hash as "tokenHash", token_salt is not null as "firstUse"
-  from residents where token_hash = any($1::text[])`)
+  from json_array_elements_text($1::text::json) as hash, lateral (select * from residents where token_hash = hash limit 1) resident`)
 
 export function residentGuard(db: Db): (request: FastifyRequest) => Promise<SignedInResident> {
   const findByToken = coalesce(async (hashes: string[]) => {
-    const found = await findByTokens(db, hashes)
+    const found = await findByTokens(db, JSON.stringify(hashes))
     return hashes.map(hash => found.find(resident => resident.tokenHash === hash))
   })
   return async (request) => {
