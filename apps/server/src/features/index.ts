@@ -6,7 +6,6 @@ import { eventsFeature } from './events'
 import { guessesFeature } from './guesses'
 import { ledgerFeature } from './ledger'
 import { officersFeature } from './officers'
-import { photosFeature } from './photos'
 import { rankingsFeature } from './rankings'
 import { recordsFeature } from './records'
 import { redemptionsFeature } from './redemptions'
@@ -29,7 +28,6 @@ export const FEATURES: readonly Feature[] = [
   officersFeature,
   teamsFeature,
   reportsFeature,
-  photosFeature,
   checkupsFeature,
   eventsFeature,
   surveysFeature,

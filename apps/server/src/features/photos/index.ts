@@ -1,3 +1,0 @@
-import type { Feature } from '../../context'
-
-export const photosFeature: Feature = {}
