@@ -1,3 +1,43 @@
+CREATE TABLE "checkups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"venue" text NOT NULL,
+	"results" jsonb NOT NULL,
+	"photo_key" uuid,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"rejection_reason" text,
+	"points" integer DEFAULT 0 NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"reviewed_by" text,
+	CONSTRAINT "checkups_photo" UNIQUE("photo_key")
+);
+--> statement-breakpoint
+CREATE TABLE "event_entries" (
+	"resident_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	"attended_at" timestamp (3) with time zone,
+	CONSTRAINT "event_entries_pkey" PRIMARY KEY("resident_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"place" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"points" integer NOT NULL,
+	"qr_secret" text NOT NULL,
+	"manual_code" text NOT NULL,
+	"seats_taken" integer DEFAULT 0 NOT NULL,
+	"attended" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "events_within_capacity" CHECK ("events"."seats_taken" between 0 and "events"."capacity")
+);
+--> statement-breakpoint
 CREATE TABLE "wrong_guesses" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -129,6 +169,25 @@ CREATE TABLE "retired_tokens" (
 	"reason" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "survey_answers" (
+	"resident_id" uuid NOT NULL,
+	"survey_id" uuid NOT NULL,
+	"answers" jsonb NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "survey_answers_pkey" PRIMARY KEY("resident_id","survey_id")
+);
+--> statement-breakpoint
+CREATE TABLE "surveys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"points" integer NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL,
+	"questions" jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"questions_locked" boolean DEFAULT false NOT NULL,
+	"answer_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -150,6 +209,14 @@ CREATE TABLE "job_runs" (
 	"started_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "checkups" ADD CONSTRAINT "checkups_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "checkups" ADD CONSTRAINT "checkups_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE set null ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "officer_sign_ins" ADD CONSTRAINT "officer_sign_ins_officer_id_officers_id_fk" FOREIGN KEY ("officer_id") REFERENCES "public"."officers"("id") ON DELETE cascade ON UPDATE no action;
@@ -167,6 +234,18 @@ ALTER TABLE "group_members" ADD CONSTRAINT "group_members_resident_id_residents_
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "survey_answers" ADD CONSTRAINT "survey_answers_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "survey_answers" ADD CONSTRAINT "survey_answers_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+CREATE UNIQUE INDEX "checkups_request" ON "checkups" USING btree ("resident_id","request_id");
+--> statement-breakpoint
+CREATE INDEX "checkups_queue" ON "checkups" USING btree ("status","submitted_at","id");
+--> statement-breakpoint
+CREATE INDEX "event_entries_attendance" ON "event_entries" USING btree ("event_id","registered_at","resident_id");
+--> statement-breakpoint
+CREATE INDEX "events_start" ON "events" USING btree ("starts_at","id");
 --> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_key" ON "ledger" USING btree ("resident_id","day","reason","ref_id");
 --> statement-breakpoint
@@ -191,6 +270,10 @@ CREATE INDEX "group_members_group" ON "group_members" USING btree ("group_id");
 CREATE INDEX "residents_company" ON "residents" USING btree ("company_id") WHERE "residents"."company_id" is not null;
 --> statement-breakpoint
 CREATE INDEX "residents_deleted" ON "residents" USING btree ("deleted_at") WHERE "residents"."deleted_at" is not null;
+--> statement-breakpoint
+CREATE INDEX "survey_answers_export" ON "survey_answers" USING btree ("survey_id","submitted_at","resident_id");
+--> statement-breakpoint
+CREATE INDEX "surveys_closing" ON "surveys" USING btree ("closes_at","id");
 --> statement-breakpoint
 CREATE INDEX "companies_name" ON "companies" USING btree ("name","id");
 --> statement-breakpoint

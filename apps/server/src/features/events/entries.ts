@@ -1,0 +1,113 @@
+import type { CheckInBody, CheckInReply, CityEvent, EntryStatus } from '@health-points/rules/api/events'
+import type { SQL } from 'drizzle-orm'
+import type { Context } from '../../context'
+import type { Db } from '../../db/database'
+import type { SignedInResident } from '../residents/guard'
+import type { EventRow } from './tables'
+import { dayOf } from '@health-points/rules/days'
+import { checkInObstacle, EVENT_OVER, isEventOver, NOT_THIS_EVENTS_QR, qrTextOf } from '@health-points/rules/events'
+import { problem } from '@health-points/rules/problems'
+import { and, eq, inArray, sql } from 'drizzle-orm'
+import { Refusal } from '../../http/refusal'
+import { isSameSecret } from '../../secrets'
+import { limitGuesses } from '../guesses/limit-guesses'
+import { payOnce } from '../ledger/ledger'
+import { lockCaller } from '../residents/lock-caller'
+import { findEvent, lockEvent } from './find'
+import { eventEntries, events } from './tables'
+import { describeEvent } from './upcoming'
+
+const MAX_WRONG_CODES = 10
+
+const FULL = problem('event_full', '定員に達したため、申し込みは締め切られました。', 'This event is full, so registration has closed.')
+const NOT_REGISTERED = problem('not_registered', '受付の前に、このイベントに申し込んでください。', 'Please register for this event before checking in.')
+const ALREADY_ATTENDED = problem('already_attended', '受付が済んでいるため、取り消せません。', 'You have checked in, so this cannot be cancelled.')
+const WRONG_CODE = problem('wrong_code', '受付コードが違います。会場の掲示をお確かめください。', 'That is not this event’s code. Please check the sheet at the venue.')
+
+interface Seat {
+  tx: Db
+  event: EventRow
+  entry: EntryStatus | null
+  /** Picks the resident's row of `eventEntries`. */
+  ownEntry: SQL | undefined
+}
+
+function withSeat<Result>(db: Db, caller: SignedInResident, eventId: string, change: (seat: Seat) => Promise<Result>): Promise<Result> {
+  const ownEntry = and(eq(eventEntries.residentId, caller.id), eq(eventEntries.eventId, eventId))
+  return db.transaction(async (tx) => {
+    await lockCaller(tx, caller)
+    const event = await lockEvent(tx, eventId)
+    const [entry] = await tx.select().from(eventEntries).where(ownEntry)
+    return change({ tx, event, entry: entry?.status ?? null, ownEntry })
+  })
+}
+
+async function recount({ tx, event }: Seat, counts: Partial<Pick<EventRow, 'seatsTaken' | 'attended'>>): Promise<EventRow> {
+  await tx.update(events).set(counts).where(eq(events.id, event.id))
+  return { ...event, ...counts }
+}
+
+export function takeSeat({ db, now }: Context, caller: SignedInResident, eventId: string): Promise<CityEvent> {
+  return withSeat(db, caller, eventId, async (seat) => {
+    const { tx, event, entry } = seat
+    if (entry === 'registered' || entry === 'attended')
+      return describeEvent(event, entry)
+    if (isEventOver(event.startsAt.getTime(), now()))
+      throw new Refusal(422, EVENT_OVER)
+    if (event.seatsTaken >= event.capacity)
+      throw new Refusal(422, FULL)
+    const registration = { status: 'registered', registeredAt: new Date(now()) } as const
+    await tx.insert(eventEntries)
+      .values({ residentId: caller.id, eventId, ...registration })
+      .onConflictDoUpdate({ target: [eventEntries.residentId, eventEntries.eventId], set: registration })
+    return describeEvent(await recount(seat, { seatsTaken: event.seatsTaken + 1 }), 'registered')
+  })
+}
+
+export function giveUpSeat({ db }: Context, caller: SignedInResident, eventId: string): Promise<CityEvent> {
+  return withSeat(db, caller, eventId, async (seat) => {
+    const { tx, event, entry, ownEntry } = seat
+    if (entry === 'attended')
+      throw new Refusal(422, ALREADY_ATTENDED)
+    if (entry !== 'registered')
+      return describeEvent(event, entry)
+    await tx.update(eventEntries).set({ status: 'cancelled' }).where(ownEntry)
+    return describeEvent(await recount(seat, { seatsTaken: event.seatsTaken - 1 }), 'cancelled')
+  })
+}
+
+function verifyProof(event: EventRow, proof: CheckInBody): void {
+  if (proof.by === 'qr' && !isSameSecret(proof.text, qrTextOf(event.qrSecret)))
+    throw new Refusal(422, NOT_THIS_EVENTS_QR, 'text')
+  if (proof.by === 'code' && !isSameSecret(proof.code, event.manualCode))
+    throw new Refusal(422, WRONG_CODE, 'code')
+}
+
+export async function checkIn(context: Context, caller: SignedInResident, eventId: string, proof: CheckInBody): Promise<CheckInReply> {
+  const { db, now } = context
+  // The secrets never change, so they are compared before any lock is taken.
+  const secrets = await findEvent(db, eventId)
+  await limitGuesses(context, { kind: 'check-in', who: caller.id, max: MAX_WRONG_CODES }, async () => verifyProof(secrets, proof))
+
+  return withSeat(db, caller, eventId, async (seat) => {
+    const { tx, event, entry, ownEntry } = seat
+    if (entry === 'attended')
+      return { event: describeEvent(event, entry), awarded: 0 }
+    const obstacle = checkInObstacle(event.startsAt.getTime(), now()) ?? (entry === 'registered' ? null : NOT_REGISTERED)
+    if (obstacle)
+      throw new Refusal(422, obstacle)
+    await tx.update(eventEntries).set({ status: 'attended', attendedAt: new Date(now()) }).where(ownEntry)
+    const awarded = await payOnce(tx, { residentId: caller.id, reason: 'event', refId: eventId, day: dayOf(now()), amount: event.points, title: event.title })
+    return { event: describeEvent(await recount(seat, { attended: event.attended + 1 }), 'attended'), awarded }
+  })
+}
+
+/** For a deleted account. An event that it attended keeps its counts. */
+export async function freeSeats(tx: Db, residentId: string): Promise<void> {
+  const held = and(eq(eventEntries.residentId, residentId), eq(eventEntries.status, 'registered'))
+  const heldEvents = inArray(events.id, tx.select({ id: eventEntries.eventId }).from(eventEntries).where(held))
+  // In a fixed order, so that two accounts closing at once cannot deadlock.
+  await tx.select({ id: events.id }).from(events).where(heldEvents).orderBy(events.id).for('update')
+  await tx.update(events).set({ seatsTaken: sql`${events.seatsTaken} - 1` }).where(heldEvents)
+  await tx.delete(eventEntries).where(held)
+}

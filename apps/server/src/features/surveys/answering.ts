@@ -1,0 +1,69 @@
+import type { AnswerBody, AnswerReply, Survey, SurveyPage } from '@health-points/rules/api/surveys'
+import type { SQL } from 'drizzle-orm'
+import type { Context } from '../../context'
+import type { Db } from '../../db/database'
+import type { SignedInResident } from '../residents/guard'
+import { dayOf } from '@health-points/rules/days'
+import { judge, problem } from '@health-points/rules/problems'
+import { answerSheetSchema } from '@health-points/rules/surveys'
+import { and, eq, gt, inArray, sql } from 'drizzle-orm'
+import { onlyRow } from '../../http/id-params'
+import { pageOf } from '../../http/paging'
+import { Refusal } from '../../http/refusal'
+import { byTime } from '../../http/time-paging'
+import { payOnce } from '../ledger/ledger'
+import { lockCaller } from '../residents/lock-caller'
+import { lockSurvey } from './find'
+import { surveyAnswers, surveys } from './tables'
+
+const PAGE_SIZE = 20
+
+const CLOSED = problem('survey_closed', 'このアンケートは締め切られました。', 'This survey has closed.')
+const QUESTIONS_CHANGED = problem('questions_changed', '質問が変更されました。新しい質問をお確かめのうえ、もう一度送信してください。', 'The questions have changed. Please look over the new ones and send again.')
+
+async function selectSurveys(db: Db, residentId: string, condition: SQL | undefined, order: SQL[] = []): Promise<Survey[]> {
+  const rows = await db.select({ survey: surveys, answeredAt: surveyAnswers.submittedAt })
+    .from(surveys)
+    .leftJoin(surveyAnswers, and(eq(surveyAnswers.surveyId, surveys.id), eq(surveyAnswers.residentId, residentId)))
+    .where(condition)
+    .orderBy(...order)
+    .limit(PAGE_SIZE + 1)
+  return rows.map(({ survey, answeredAt }) => ({ ...survey, closesAt: survey.closesAt.toISOString(), answered: answeredAt !== null }))
+}
+
+export async function listOpen({ db, now }: Context, residentId: string, cursor?: string): Promise<SurveyPage> {
+  const { order, afterCursor } = byTime([surveys.closesAt, surveys.id], 'asc', cursor)
+  const fetched = await selectSurveys(db, residentId, and(gt(surveys.closesAt, new Date(now())), afterCursor), order)
+  const { rows, next } = pageOf(fetched, PAGE_SIZE, survey => [survey.closesAt, survey.id])
+  return { surveys: rows, next }
+}
+
+export async function showSurvey(db: Db, residentId: string, id: string): Promise<Survey> {
+  return onlyRow(await selectSurveys(db, residentId, eq(surveys.id, id)))
+}
+
+/** The first answer stands. A repeat, such as a retry after a lost reply, succeeds and changes nothing. */
+export function answerSurvey({ db, now }: Context, caller: SignedInResident, surveyId: string, { revision, answers }: AnswerBody): Promise<AnswerReply> {
+  return db.transaction(async (tx) => {
+    await lockCaller(tx, caller)
+    const survey = await lockSurvey(tx, surveyId)
+    if (await tx.$count(surveyAnswers, and(eq(surveyAnswers.residentId, caller.id), eq(surveyAnswers.surveyId, surveyId))))
+      return { awarded: 0 }
+    if (now() >= survey.closesAt.getTime())
+      throw new Refusal(422, CLOSED)
+    if (revision !== survey.revision)
+      throw new Refusal(422, QUESTIONS_CHANGED)
+    const sheet = judge(answerSheetSchema(survey.questions), { answers })
+    if (!sheet.ok)
+      throw new Refusal(422, sheet.problem, sheet.field)
+
+    await tx.insert(surveyAnswers).values({ residentId: caller.id, surveyId, answers: sheet.value.answers, submittedAt: new Date(now()) })
+    await tx.update(surveys).set({ questionsLocked: true, answerCount: survey.answerCount + 1 }).where(eq(surveys.id, surveyId))
+    return { awarded: await payOnce(tx, { residentId: caller.id, reason: 'survey', refId: surveyId, day: dayOf(now()), amount: survey.points, title: survey.title }) }
+  })
+}
+
+export async function purgeAnswers(tx: Db, residentId: string): Promise<void> {
+  const removed = await tx.delete(surveyAnswers).where(eq(surveyAnswers.residentId, residentId)).returning({ surveyId: surveyAnswers.surveyId })
+  await tx.update(surveys).set({ answerCount: sql`${surveys.answerCount} - 1` }).where(inArray(surveys.id, removed.map(({ surveyId }) => surveyId)))
+}
