@@ -15,6 +15,35 @@ CREATE TABLE "checkups" (
 	CONSTRAINT "checkups_photo" UNIQUE("photo_key")
 );
 --> statement-breakpoint
+CREATE TABLE "course_photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "course_progress" (
+	"resident_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"checkpoints_hit" integer[] DEFAULT '{}' NOT NULL,
+	"legs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"awarded" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "course_progress_pkey" PRIMARY KEY("resident_id","course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"length_m" integer NOT NULL,
+	"points" integer NOT NULL,
+	"listed" boolean NOT NULL,
+	"stops" jsonb NOT NULL,
+	"last_stop_id" integer NOT NULL,
+	"former_places" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "event_entries" (
 	"resident_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -212,6 +241,12 @@ CREATE TABLE "job_runs" (
 ALTER TABLE "checkups" ADD CONSTRAINT "checkups_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "checkups" ADD CONSTRAINT "checkups_photo_key_photos_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "course_photos" ADD CONSTRAINT "course_photos_key_photos_key_fk" FOREIGN KEY ("key") REFERENCES "public"."photos"("key") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "course_progress" ADD CONSTRAINT "course_progress_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
+ALTER TABLE "course_progress" ADD CONSTRAINT "course_progress_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
 ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
 --> statement-breakpoint

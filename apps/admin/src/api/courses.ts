@@ -10,7 +10,7 @@ export async function fetchCourses(): Promise<ManagedCourse[]> {
 }
 
 export function fetchCourse(id: string): Promise<ManagedCourse> {
-  return request(managedCourseSchema, { url: `/courses/${encodeURIComponent(id)}` })
+  return request(managedCourseSchema, { url: `/courses/${id}` })
 }
 
 export function saveCourse(id: string | undefined, data: CourseBody): Promise<ManagedCourse> {

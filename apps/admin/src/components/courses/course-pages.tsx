@@ -3,11 +3,12 @@ import type { ReactNode } from 'react'
 import { courseKindSchema, toKilometres } from '@health-points/rules/courses'
 import { Anchor, Button } from '@mantine/core'
 import { useTranslation } from 'react-i18next'
-import { Link, useParams } from 'react-router'
+import { Link } from 'react-router'
 import { DataTable } from '@/components/ui/data-table'
 import { Page } from '@/components/ui/page'
 import { QueryView } from '@/components/ui/query-view'
 import { useCourse, useCourses } from '@/hooks/queries/courses'
+import { useIdParam } from '@/hooks/use-id-param'
 import { formatNumber } from '@/lib/format'
 import { CourseEditor } from './course-editor'
 import { blankCourse, valuesOf } from './course-values'
@@ -48,7 +49,7 @@ export function NewCoursePage({ kind }: { kind: CourseKind }): ReactNode {
 
 export function EditCoursePage(): ReactNode {
   const { t } = useTranslation()
-  const { id = '' } = useParams()
+  const id = useIdParam()
   const course = useCourse(id)
   return (
     <Page title={t('courses.edit')} description={t('courses.editHelp')} backTo="/courses">

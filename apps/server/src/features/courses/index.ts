@@ -1,3 +1,96 @@
-import type { Feature } from '../../context'
+import type { Api, Context, Feature } from '../../context'
+import { courseBodySchema, hitsBodySchema, managedCourseSchema, managedCoursesSchema, pickBodySchema, stopPhotoBodySchema, stopPhotoReplySchema, walkedCoursesSchema } from '@health-points/rules/api/courses'
+import { DAY_MS } from '@health-points/rules/days'
+import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
+import { idSchema } from '@health-points/rules/text'
+import { eq } from 'drizzle-orm'
+import { z } from 'zod'
+import { NOT_FOUND, Refusal } from '../../http/refusal'
+import { preparePhoto } from '../photos/prepare'
+import { createCourse, updateCourse } from './editing'
+import { finishUnseenWalks } from './finish-job'
+import { sendStopPhoto, storeStopPhoto, sweepStopPhotos } from './stop-photos'
+import { courses } from './tables'
+import { pickRoute, recordHits } from './walk-changes'
+import { listWalks, settleWalks } from './walks'
 
-export const coursesFeature: Feature = {}
+const params = z.object({ id: idSchema })
+
+function residentRoutes(api: Api, context: Context): void {
+  const config = { caller: 'resident' } as const
+  const response = { 200: walkedCoursesSchema }
+
+  api.get('/courses', {
+    config,
+    schema: { summary: 'The courses with the resident\'s progress, after paying for any that is complete', response },
+  }, async ({ resident }) => ({ courses: await listWalks(context, resident) }))
+
+  api.post('/courses/:id/hits', {
+    config,
+    schema: { summary: 'Report positions that passed checkpoints; each is checked again, and none is kept', params, body: hitsBodySchema, response },
+  }, async ({ resident, params: { id }, body }) => ({
+    courses: await settleWalks(context, resident, (tx, standing) => recordHits(tx, standing, id, body.hits)),
+  }))
+
+  api.post('/courses/:id/pick', {
+    config,
+    schema: { summary: 'Make a virtual course the active one', params, body: pickBodySchema, response },
+  }, async ({ resident, params: { id }, body }) => ({
+    courses: await settleWalks(context, resident, (tx, standing) => pickRoute(tx, standing, id, body.today)),
+  }))
+}
+
+function officerRoutes(api: Api, { db, now }: Context): void {
+  const config = { caller: 'officer' } as const
+
+  api.get('/admin/courses', {
+    config,
+    schema: { summary: 'Every course, listed or not', response: { 200: managedCoursesSchema } },
+  }, async () => ({ courses: await db.select().from(courses).orderBy(courses.createdAt, courses.name) }))
+
+  api.get('/admin/courses/:id', {
+    config,
+    schema: { summary: 'One course', params, response: { 200: managedCourseSchema } },
+  }, async (request) => {
+    const [course] = await db.select().from(courses).where(eq(courses.id, request.params.id))
+    if (!course)
+      throw new Refusal(404, NOT_FOUND)
+    return course
+  })
+
+  api.post('/admin/courses', {
+    config,
+    schema: { summary: 'Add a course', body: courseBodySchema, response: { 201: managedCourseSchema } },
+  }, async ({ body }, reply) => reply.code(201).send(await db.transaction(tx => createCourse(tx, body, now()))))
+
+  api.put('/admin/courses/:id', {
+    config,
+    schema: { summary: 'Change a course; stops that are sent with their ids keep residents\' passes', params, body: courseBodySchema, response: { 200: managedCourseSchema } },
+  }, ({ params: { id }, body }) => db.transaction(tx => updateCourse(tx, id, body, now())))
+
+  api.post('/admin/course-photos', {
+    config,
+    bodyLimit: PHOTO_BODY_LIMIT,
+    schema: { summary: 'Upload a photo for a stop', body: stopPhotoBodySchema, response: { 201: stopPhotoReplySchema } },
+  }, async ({ body }, reply) => {
+    const jpeg = await preparePhoto(body.photo)
+    return reply.code(201).send({ photoKey: await db.transaction(tx => storeStopPhoto(tx, jpeg, now())) })
+  })
+}
+
+export const coursesFeature: Feature = {
+  routes(api, context) {
+    residentRoutes(api, context)
+    officerRoutes(api, context)
+    for (const [caller, path] of [['resident', '/course-photos/:id'], ['officer', '/admin/course-photos/:id']] as const) {
+      api.get(path, {
+        config: { caller },
+        schema: { summary: 'A stop\'s photo, as a JPEG', params },
+      }, (request, reply) => sendStopPhoto(context.db, reply, request.params.id))
+    }
+  },
+  jobs: [
+    { name: 'finish-courses', everyMs: DAY_MS, run: finishUnseenWalks },
+    { name: 'sweep-stop-photos', everyMs: DAY_MS, run: sweepStopPhotos },
+  ],
+}
