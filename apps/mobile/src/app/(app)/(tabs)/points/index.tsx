@@ -1,8 +1,46 @@
 import type { ReactNode } from 'react'
+import { dayOf, yearOf } from '@health-points/rules/days'
+import { STEP_GOAL } from '@health-points/rules/steps'
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { Screen } from '@/components/ui/screen'
+import { BalanceCard } from '@/components/points/balance-card'
+import { HistoryRow } from '@/components/points/history-row'
+import { OpenCodes } from '@/components/points/open-codes'
+import { Button } from '@/components/ui/button'
+import { ListScreen } from '@/components/ui/list-screen'
+import { EmptyView } from '@/components/ui/states'
+import { Text } from '@/components/ui/text'
+import { usePoints } from '@/hooks/queries/use-points'
+import { useOpenCodes } from '@/hooks/queries/use-redemptions'
+import { useFormat } from '@/i18n/use-format'
 
 export default function PointsRoute(): ReactNode {
-  const { t } = useTranslation()
-  return <Screen title={t('tabs.points')} />
+  const { t } = useTranslation(['points', 'common'])
+  const format = useFormat()
+  const points = usePoints()
+  const openCodes = useOpenCodes()
+  const thisYear = yearOf(dayOf(points.dataUpdatedAt))
+  return (
+    <ListScreen
+      timed
+      title={t('common:tabs.points')}
+      query={points}
+      onRefresh={() => Promise.all([points.refetch(), openCodes.refetch()])}
+      items={points.data?.history ?? []}
+      keyOf={row => row.id}
+      renderItem={row => <HistoryRow row={row} thisYear={thisYear} />}
+      empty={<EmptyView icon="footsteps-outline" title={t('empty.title')} message={t('empty.message', { steps: format.number(STEP_GOAL) })} />}
+    >
+      {points.data && (
+        <>
+          <BalanceCard balance={points.data.balance}>
+            <Text variant="note" color="secondary">{t('worth')}</Text>
+            <Button label={t('redeem.title')} onPress={() => router.push('/points/redeem')} />
+          </BalanceCard>
+          <OpenCodes codes={openCodes.data ?? []} />
+          <Text variant="heading">{t('history')}</Text>
+        </>
+      )}
+    </ListScreen>
+  )
 }
