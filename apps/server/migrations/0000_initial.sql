@@ -233,6 +233,15 @@ CREATE TABLE "groups" (
 	CONSTRAINT "groups_join_code" UNIQUE("join_code")
 );
 --> statement-breakpoint
+CREATE TABLE "transfer_codes" (
+	"resident_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"claim" text,
+	CONSTRAINT "transfer_codes_code_hash" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL
@@ -274,6 +283,8 @@ ALTER TABLE "survey_answers" ADD CONSTRAINT "survey_answers_resident_id_resident
 --> statement-breakpoint
 ALTER TABLE "survey_answers" ADD CONSTRAINT "survey_answers_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE no action ON UPDATE no action;
 --> statement-breakpoint
+ALTER TABLE "transfer_codes" ADD CONSTRAINT "transfer_codes_resident_id_residents_id_fk" FOREIGN KEY ("resident_id") REFERENCES "public"."residents"("id") ON DELETE cascade ON UPDATE no action;
+--> statement-breakpoint
 CREATE UNIQUE INDEX "checkups_request" ON "checkups" USING btree ("resident_id","request_id");
 --> statement-breakpoint
 CREATE INDEX "checkups_queue" ON "checkups" USING btree ("status","submitted_at","id");
@@ -313,3 +324,5 @@ CREATE INDEX "surveys_closing" ON "surveys" USING btree ("closes_at","id");
 CREATE INDEX "companies_name" ON "companies" USING btree ("name","id");
 --> statement-breakpoint
 CREATE INDEX "groups_name" ON "groups" USING btree ("name","id");
+--> statement-breakpoint
+CREATE INDEX "transfer_codes_claim" ON "transfer_codes" USING btree ("claim");
