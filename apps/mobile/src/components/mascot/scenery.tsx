@@ -2,6 +2,7 @@ import type { Day } from '@health-points/rules/days'
 import type { ReactElement } from 'react'
 import { Image } from 'expo-image'
 import { StyleSheet, View } from 'react-native'
+import { radius } from '@/theme/scales'
 import { Mascot } from './mascot'
 
 // A city shows its own photos by replacing these four files. Any size works: they are cropped to fill the frame.
@@ -13,19 +14,22 @@ const FROM_DECEMBER: number[] = [
 ]
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 1.8, borderRadius: 16, overflow: 'hidden' },
+  frame: { width: '100%', aspectRatio: 1.8, overflow: 'hidden' },
+  rounded: { borderRadius: radius.card },
   mascot: { position: 'absolute', right: 8, bottom: 2 },
 })
 
 interface SceneryProps {
   day: Day
   cheering?: boolean
+  /** Square corners, for the top of a card. */
+  flush?: boolean
 }
 
-export function Scenery({ day, cheering }: SceneryProps): ReactElement {
+export function Scenery({ day, cheering, flush }: SceneryProps): ReactElement {
   const season = Math.floor(Number(day.slice(5, 7)) % 12 / 3)
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, !flush && styles.rounded]}>
       <Image source={FROM_DECEMBER[season]} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
       <View style={styles.mascot}>
         <Mascot size={116} cheering={cheering} />

@@ -1,8 +1,45 @@
+import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
+import type { ReadingDraft } from '@/lib/readings/reading-form'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Graphs } from '@/components/graphs/graphs'
+import { DailyLog } from '@/components/records/daily-log'
+import { DayPicker } from '@/components/records/day-picker'
+import { ReadingSheet } from '@/components/records/reading-sheet'
+import { useNoteDrafts } from '@/components/records/use-note-drafts'
+import { RefusedEntries } from '@/components/sync/refused-entries'
+import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
+import { Segments } from '@/components/ui/segments'
+import { useSyncStatus } from '@/hooks/use-sync-status'
+import { useToday } from '@/hooks/use-today'
+
+const VIEWS = ['log', 'graphs'] as const
+
+function DownloadNotice(): ReactNode {
+  const { t } = useTranslation('records')
+  return useSyncStatus().downloadingHistory && <Notice message={t('downloading')} />
+}
 
 export default function RecordsRoute(): ReactNode {
-  const { t } = useTranslation()
-  return <Screen title={t('tabs.records')} />
+  const { t } = useTranslation(['records', 'common'])
+  const today = useToday()
+  const drafts = useNoteDrafts()
+  const [view, setView] = useState<typeof VIEWS[number]>('log')
+  const [reading, setReading] = useState<ReadingDraft | null>(null)
+  // A day picked yesterday is forgotten, so that this morning's reading cannot land on it.
+  const [picked, setPicked] = useState<{ day: Day, on: Day }>()
+  const day = picked?.on === today && picked.day < today ? picked.day : today
+
+  return (
+    <Screen title={t('common:tabs.records')}>
+      <RefusedEntries />
+      <Segments label={t('views.label')} options={VIEWS.map(value => ({ value, label: t(`views.${value}`) }))} value={view} onChange={setView} />
+      {view === 'log' && <DayPicker day={day} today={today} onChange={chosen => setPicked({ day: chosen, on: today })} />}
+      {view === 'log' ? <DailyLog day={day} drafts={drafts} onOpen={setReading} /> : <Graphs today={today} />}
+      <DownloadNotice />
+      {reading && <ReadingSheet draft={reading} onClose={() => setReading(null)} />}
+    </Screen>
+  )
 }

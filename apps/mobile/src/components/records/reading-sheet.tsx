@@ -1,0 +1,102 @@
+import type { VitalReading } from '@health-points/rules/vitals'
+import type { ReactNode } from 'react'
+import type { ParsedReading, ReadingDraft, TypedReading } from '@/lib/readings/reading-form'
+import { dayOf } from '@health-points/rules/days'
+import { wordedIn } from '@health-points/rules/problems'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useMutation } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { describeVital } from '@/components/sync/describe-entry'
+import { Button } from '@/components/ui/button'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Notice } from '@/components/ui/notice'
+import { Sheet } from '@/components/ui/sheet'
+import { TextField } from '@/components/ui/text-field'
+import { useLanguage } from '@/i18n/language'
+import { useFormat } from '@/i18n/use-format'
+import { feelSuccess } from '@/lib/haptics'
+import { records } from '@/lib/phone'
+import { measuredAt, openingText, READING_FORMS } from '@/lib/readings/reading-form'
+
+interface ReadingSheetProps {
+  draft: ReadingDraft
+  onClose: () => void
+}
+
+function DeleteReading({ reading, onDeleted }: { reading: VitalReading, onDeleted: () => void }): ReactNode {
+  const { t } = useTranslation('records')
+  const format = useFormat()
+  const [asking, setAsking] = useState(false)
+  const deletion = useMutation({ mutationFn: () => records.deleteVital(reading.id), onSuccess: onDeleted })
+  return (
+    <>
+      {deletion.isError && <Notice tone="danger" message={t('saveFailed')} />}
+      <Button variant="danger" icon="trash-outline" label={t('readings.remove')} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        destructive
+        open={asking}
+        title={t('readings.removeTitle')}
+        message={`${format.dayAndTime(reading.measuredAt)}\n${describeVital(reading)}`}
+        confirmLabel={t('readings.removeConfirm')}
+        onCancel={() => setAsking(false)}
+        onConfirm={() => {
+          setAsking(false)
+          deletion.mutate()
+        }}
+      />
+    </>
+  )
+}
+
+export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
+  const { t } = useTranslation(['records', 'common'])
+  const format = useFormat()
+  const { type, saved } = draft
+  const { boxes, schema } = READING_FORMS[type]
+  // Made once, so that a second press of Save rewrites the reading and never adds another.
+  const [id] = useState(() => saved?.id ?? randomUUID())
+  const { control, handleSubmit, setError, setFocus, formState: { isDirty, errors } } = useForm<TypedReading, unknown, ParsedReading>({
+    resolver: zodResolver(schema, wordedIn(useLanguage())),
+    defaultValues: openingText(draft),
+  })
+
+  const save = handleSubmit(async ({ time, ...values }) => {
+    try {
+      await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
+      feelSuccess()
+      onClose()
+    }
+    catch {
+      setError('root', { message: t('saveFailed') })
+    }
+  })
+
+  return (
+    <Sheet title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
+      {boxes.map(({ name, label, measure, optional }, index) => {
+        const next = boxes[index + 1]
+        return (
+          <TextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`names.${label}`)}
+            unit={t(`units.${label}`)}
+            optional={optional}
+            keypad={measure.decimals ? 'decimal' : 'whole'}
+            autoFocus={!saved && index === 0}
+            enterKeyHint={next ? 'next' : 'done'}
+            onSubmitEditing={() => next ? setFocus(next.name) : void save()}
+          />
+        )
+      })}
+      <TextField control={control} name="time" label={t('readings.time')} hint={t('readings.timeHint', { day: format.day(dayOf(draft.atMs)) })} keypad="whole" selectTextOnFocus onSubmitEditing={() => void save()} />
+      {errors.root?.message !== undefined && <Notice tone="danger" message={errors.root.message} />}
+      <Button label={t('common:save')} onPress={() => void save()} />
+      {saved && <DeleteReading reading={saved} onDeleted={onClose} />}
+    </Sheet>
+  )
+}
