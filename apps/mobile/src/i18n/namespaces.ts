@@ -13,6 +13,7 @@ import { records } from './texts/records'
 import { reminders } from './texts/reminders'
 import { surveys } from './texts/surveys'
 import { sync } from './texts/sync'
+import { terms } from './texts/terms'
 import { transfer } from './texts/transfer'
 
-export const namespaces = { checkups, common, courses, events, gate, home, more, onboarding, permissions, points, ranking, records, reminders, surveys, sync, transfer }
+export const namespaces = { checkups, common, courses, events, gate, home, more, onboarding, permissions, points, ranking, records, reminders, surveys, sync, terms, transfer }

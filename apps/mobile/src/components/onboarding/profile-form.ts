@@ -1,0 +1,48 @@
+import type { RegisterBody } from '@health-points/rules/api/register'
+import type { UseFormReturn } from 'react-hook-form'
+import { joinCodeSchema } from '@health-points/rules/codes'
+import { refusing, wordedIn } from '@health-points/rules/problems'
+import { IMPOSSIBLE_BIRTH_YEAR, isBornBy, MAX_GROUPS, nicknameSchema, sexSchema, typedBirthYear } from '@health-points/rules/profile'
+import { optionalTyped } from '@health-points/rules/typed-input'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { z } from 'zod'
+import { failureText } from '@/api/failure-text'
+import { useLanguage } from '@/i18n/language'
+import { ApiFailure } from '@/lib/http'
+
+const typedProfileSchema = z.object({
+  nickname: nicknameSchema,
+  birthYear: typedBirthYear.refine(year => isBornBy(year, Date.now()), refusing(IMPOSSIBLE_BIRTH_YEAR)),
+  sex: sexSchema.nullable(),
+  companyCode: optionalTyped(joinCodeSchema),
+  groupCodes: z.array(optionalTyped(joinCodeSchema)),
+})
+export type TypedProfile = z.input<typeof typedProfileSchema>
+export type ProfileForm = UseFormReturn<TypedProfile, unknown, z.output<typeof typedProfileSchema>>
+
+/** What the form gives: empty code boxes are left out. */
+export type Profile = Pick<RegisterBody, 'nickname' | 'birthYear' | 'sex' | 'companyCode' | 'groupCodes'>
+
+const BLANK: TypedProfile = { nickname: '', birthYear: '', sex: null, companyCode: '', groupCodes: Array.from({ length: MAX_GROUPS }).fill('') }
+
+/** The service numbers the codes that it was sent, which skip the empty boxes. */
+function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): 'nickname' | 'birthYear' | 'companyCode' | `groupCodes.${number}` | undefined {
+  if (field === 'nickname' || field === 'birthYear' || field === 'companyCode')
+    return field
+  const filledBoxes = groupCodes.flatMap((code, box) => code ? [box] : [])
+  const box = filledBoxes.find((_, sent) => field === `groupCodes.${sent}`)
+  return box === undefined ? undefined : `groupCodes.${box}`
+}
+
+/** The form of registration and of profile edit. A refusal is shown at its field; any other failure is `errors.root`. */
+export function useProfileForm(save: (profile: Profile) => Promise<unknown>, start?: Partial<TypedProfile>): { form: ProfileForm, submit: () => void } {
+  const form = useForm({ defaultValues: { ...BLANK, ...start }, resolver: zodResolver(typedProfileSchema, wordedIn(useLanguage())) })
+  const submit = form.handleSubmit(async ({ groupCodes, ...profile }) => {
+    await save({ ...profile, groupCodes: groupCodes.filter(code => code !== undefined) }).catch((error: unknown) => {
+      const box = boxOf(error instanceof ApiFailure ? error.field : undefined, groupCodes)
+      form.setError(box ?? 'root', { message: failureText(error) }, { shouldFocus: true })
+    })
+  })
+  return { form, submit: () => void submit() }
+}
