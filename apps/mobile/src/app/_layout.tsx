@@ -4,9 +4,13 @@ import { hide as hideSplash } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { ScreenStack } from '@/components/navigation/screen-stack'
 import { useStage } from '@/hooks/use-stage'
+import { startCrashReports } from '@/lib/crash-reports'
 import { DataProvider } from '@/providers/data-provider'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash/crash-screen'
+
+// The router loads this file only once the device gate has passed.
+startCrashReports()
 
 function Stages(): ReactNode {
   const stage = useStage()

@@ -5,14 +5,23 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page, PageScroll } from '@/components/ui/page'
 import { EmptyView } from '@/components/ui/states'
+import { reportCrash } from '@/lib/crash-reports'
+import { SecondTabError } from '@/lib/storage/database'
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation()
-  useEffect(hideSplash, [])
+  const inSecondTab = error instanceof SecondTabError
+  useEffect(() => {
+    hideSplash()
+    if (!inSecondTab)
+      reportCrash(error)
+  }, [error, inSecondTab])
   return (
     <Page>
       <PageScroll>
-        <EmptyView icon="construct-outline" tone="warning" title={t('crash.title')} message={t('crash.message')} action={{ label: t('crash.restart'), onPress: () => void retry() }} />
+        {inSecondTab
+          ? <EmptyView icon="browsers-outline" title={t('secondTab.title')} message={t('secondTab.message')} action={{ label: t('crash.restart'), onPress: () => location.reload() }} />
+          : <EmptyView icon="construct-outline" tone="warning" title={t('crash.title')} message={t('crash.message')} action={{ label: t('crash.restart'), onPress: () => void retry() }} />}
       </PageScroll>
     </Page>
   )

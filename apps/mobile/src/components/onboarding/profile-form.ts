@@ -24,7 +24,7 @@ export type ProfileForm = UseFormReturn<TypedProfile, unknown, z.output<typeof t
 /** What the form gives: empty code boxes are left out. */
 export type Profile = Pick<RegisterBody, 'nickname' | 'birthYear' | 'sex' | 'companyCode' | 'groupCodes'>
 
-const BLANK: TypedProfile = { nickname: '', birthYear: '', sex: null, companyCode: '', groupCodes: Array.from({ length: MAX_GROUPS }).fill('') }
+const BLANK: TypedProfile = { nickname: '', birthYear: '', sex: null, companyCode: '', groupCodes: Array.from<string>({ length: MAX_GROUPS }).fill('') }
 
 /** The service numbers the codes that it was sent, which skip the empty boxes. */
 function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): 'nickname' | 'birthYear' | 'companyCode' | `groupCodes.${number}` | undefined {

@@ -21,6 +21,7 @@ export const common = defineTexts({
     staleSince: '最新の情報を読み込めませんでした。{{when}} 時点の内容です。',
     discard: { title: '入力した内容を消しますか？', message: 'まだ保存されていません。', confirm: '消して閉じる', keep: '入力を続ける' },
     crash: { title: '画面を表示できませんでした', message: 'ご不便をおかけします。保存済みの記録とポイントはなくなっていません。', restart: 'もう一度開く' },
+    secondTab: { title: '別のタブで開いています', message: 'ブラウザでは、同時に1つのタブでしか使えません。ほかのタブを閉じてから、もう一度開いてください。' },
     notFound: { title: 'ページが見つかりません', message: 'リンクが古いか、まちがっているようです。', home: '最初の画面へ' },
   },
   en: {
@@ -43,6 +44,7 @@ export const common = defineTexts({
     staleSince: 'The latest could not be loaded. This is as of {{when}}.',
     discard: { title: 'Discard what you entered?', message: 'It has not been saved yet.', confirm: 'Discard', keep: 'Keep editing' },
     crash: { title: 'This screen could not be shown', message: 'We are sorry. Your saved records and your points are safe.', restart: 'Open again' },
+    secondTab: { title: 'The app is open in another tab', message: 'In a browser it runs in one tab at a time. Close the other tab, then open it again.' },
     notFound: { title: 'Page not found', message: 'The link seems to be old or mistyped.', home: 'Go to the first screen' },
   },
 })
