@@ -49,8 +49,8 @@ const plugins: ExpoConfig['plugins'] = [
   // The library links HealthKit's write calls, so the App Store wants a purpose for them although the app makes none.
   ['@kingstinct/react-native-healthkit', { NSHealthShareUsageDescription: purposes.NSHealthShareUsageDescription, NSHealthUpdateUsageDescription: purposes.NSHealthUpdateUsageDescription, background: false }],
   ['react-native-maps', { androidGoogleMapsApiKey: settings.GOOGLE_MAPS_API_KEY }],
-  './plugins/with-optional-hardware',
-  './plugins/with-privacy-link',
+  './plugins/with-optional-hardware.cjs',
+  './plugins/with-privacy-link.cjs',
 ]
 
 const config: ExpoConfig = {
