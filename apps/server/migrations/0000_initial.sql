@@ -102,6 +102,40 @@ CREATE TABLE "photos" (
 	"jpeg" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ranking_pages" (
+	"snapshot_id" integer NOT NULL,
+	"board" text NOT NULL,
+	"page" integer NOT NULL,
+	"fewest_steps" integer NOT NULL,
+	"steps" integer[] NOT NULL,
+	"resident_ids" uuid[] NOT NULL,
+	"rows" text NOT NULL,
+	CONSTRAINT "ranking_pages_pkey" PRIMARY KEY("snapshot_id","board","page")
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_snapshots" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ranking_snapshots_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"ready" boolean DEFAULT false NOT NULL,
+	"ranked_at" timestamp (3) with time zone NOT NULL,
+	"this_month" date NOT NULL,
+	"last_month" date NOT NULL,
+	"compared" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "ranking_totals" (
+	"snapshot_id" integer NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"this_steps" integer NOT NULL,
+	"last_steps" integer NOT NULL,
+	"this_compared" integer NOT NULL,
+	"last_compared" integer NOT NULL,
+	"nickname_json" text NOT NULL,
+	"birth_year" smallint NOT NULL,
+	"company_id" uuid,
+	"group_ids" uuid[],
+	CONSTRAINT "ranking_totals_pkey" PRIMARY KEY("snapshot_id","resident_id")
+);
+--> statement-breakpoint
 CREATE TABLE "meals" (
 	"resident_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -296,6 +330,8 @@ CREATE INDEX "events_start" ON "events" USING btree ("starts_at","id");
 CREATE UNIQUE INDEX "ledger_key" ON "ledger" USING btree ("resident_id","day","reason","ref_id");
 --> statement-breakpoint
 CREATE INDEX "officer_sign_ins_officer" ON "officer_sign_ins" USING btree ("officer_id");
+--> statement-breakpoint
+CREATE INDEX "ranking_pages_steps" ON "ranking_pages" USING btree ("snapshot_id","board","fewest_steps" DESC NULLS FIRST,"page");
 --> statement-breakpoint
 CREATE INDEX "step_days_date" ON "step_days" USING btree ("date");
 --> statement-breakpoint

@@ -4,11 +4,13 @@ import { addDays, daysBetween, firstOfMonth } from './days'
 
 export const AGE_BAND_YEARS = 10
 
+export type ComparedPeriods = Record<'thisMonth' | 'lastMonth', Period>
+
 /**
  * The same days of this month and the last. Today is left out, because half a day would always lose to a whole one,
  * and so are days that last month does not have. On the 1st there is nothing to compare yet.
  */
-export function comparedPeriods(today: Day): { thisMonth: Period, lastMonth: Period } | null {
+export function comparedPeriods(today: Day): ComparedPeriods | null {
   const thisFirst = firstOfMonth(today)
   const lastFirst = firstOfMonth(today, -1)
   const closedDays = daysBetween(thisFirst, today).length - 1
