@@ -14,7 +14,7 @@ export type SurveyBody = z.infer<typeof surveyBodySchema>
 
 const storedSurveySchema = surveyBodySchema.extend({ id: z.string() })
 
-export const surveySchema = storedSurveySchema.extend({
+const surveySchema = storedSurveySchema.extend({
   /** Rises when the questions are edited. An answer names the revision it was written for. */
   revision: z.number(),
   answered: z.boolean(),

@@ -5,7 +5,7 @@ import { idParams } from '../../http/id-params'
 import { checkIn, freeSeats, giveUpSeat, takeSeat } from './entries'
 import { findEvent } from './find'
 import { createEvent, deleteEvent, describeManaged, editEvent, listAttendance, listManaged } from './manage'
-import { listUpcoming, showEvent } from './upcoming'
+import { listUpcoming } from './upcoming'
 
 function residentRoutes(api: Api, context: Context): void {
   const config = { caller: 'resident' } as const
@@ -15,11 +15,6 @@ function residentRoutes(api: Api, context: Context): void {
     config,
     schema: { summary: 'Today\'s and later events, the soonest first', querystring: pageQuerySchema, response: { 200: cityEventPageSchema } },
   }, ({ resident, query }) => listUpcoming(context, resident.id, query.cursor))
-
-  api.get('/events/:id', {
-    config,
-    schema: { summary: 'One event, with the resident\'s entry', ...oneEvent },
-  }, ({ resident, params }) => showEvent(context.db, resident.id, params.id))
 
   api.put('/events/:id/entry', {
     config,

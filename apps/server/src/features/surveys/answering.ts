@@ -1,5 +1,4 @@
-import type { AnswerBody, AnswerReply, Survey, SurveyPage } from '@health-points/rules/api/surveys'
-import type { SQL } from 'drizzle-orm'
+import type { AnswerBody, AnswerReply, SurveyPage } from '@health-points/rules/api/surveys'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 import type { SignedInResident } from '../residents/guard'
@@ -7,7 +6,6 @@ import { dayOf } from '@health-points/rules/days'
 import { judge, problem } from '@health-points/rules/problems'
 import { answerSheetSchema } from '@health-points/rules/surveys'
 import { and, eq, gt, inArray, sql } from 'drizzle-orm'
-import { onlyRow } from '../../http/id-params'
 import { pageOf } from '../../http/paging'
 import { Refusal } from '../../http/refusal'
 import { byTime } from '../../http/time-paging'
@@ -21,25 +19,16 @@ const PAGE_SIZE = 20
 const CLOSED = problem('survey_closed', 'このアンケートは締め切られました。', 'This survey has closed.')
 const QUESTIONS_CHANGED = problem('questions_changed', '質問が変更されました。新しい質問をお確かめのうえ、もう一度送信してください。', 'The questions have changed. Please look over the new ones and send again.')
 
-async function selectSurveys(db: Db, residentId: string, condition: SQL | undefined, order: SQL[] = []): Promise<Survey[]> {
-  const rows = await db.select({ survey: surveys, answeredAt: surveyAnswers.submittedAt })
-    .from(surveys)
-    .leftJoin(surveyAnswers, and(eq(surveyAnswers.surveyId, surveys.id), eq(surveyAnswers.residentId, residentId)))
-    .where(condition)
-    .orderBy(...order)
-    .limit(PAGE_SIZE + 1)
-  return rows.map(({ survey, answeredAt }) => ({ ...survey, closesAt: survey.closesAt.toISOString(), answered: answeredAt !== null }))
-}
-
 export async function listOpen({ db, now }: Context, residentId: string, cursor?: string): Promise<SurveyPage> {
   const { order, afterCursor } = byTime([surveys.closesAt, surveys.id], 'asc', cursor)
-  const fetched = await selectSurveys(db, residentId, and(gt(surveys.closesAt, new Date(now())), afterCursor), order)
-  const { rows, next } = pageOf(fetched, PAGE_SIZE, survey => [survey.closesAt, survey.id])
-  return { surveys: rows, next }
-}
-
-export async function showSurvey(db: Db, residentId: string, id: string): Promise<Survey> {
-  return onlyRow(await selectSurveys(db, residentId, eq(surveys.id, id)))
+  const fetched = await db.select({ survey: surveys, answeredAt: surveyAnswers.submittedAt })
+    .from(surveys)
+    .leftJoin(surveyAnswers, and(eq(surveyAnswers.surveyId, surveys.id), eq(surveyAnswers.residentId, residentId)))
+    .where(and(gt(surveys.closesAt, new Date(now())), afterCursor))
+    .orderBy(...order)
+    .limit(PAGE_SIZE + 1)
+  const { rows, next } = pageOf(fetched, PAGE_SIZE, ({ survey }) => [survey.closesAt, survey.id])
+  return { surveys: rows.map(({ survey, answeredAt }) => ({ ...survey, closesAt: survey.closesAt.toISOString(), answered: answeredAt !== null })), next }
 }
 
 /** The first answer stands. A repeat, such as a retry after a lost reply, succeeds and changes nothing. */

@@ -1,8 +1,10 @@
 import type { Api, Context, Feature } from '../../context'
 import { pageQuerySchema } from '@health-points/rules/api/common'
-import { answerBodySchema, answerReplySchema, managedSurveyPageSchema, managedSurveySchema, surveyBodySchema, surveyPageSchema, surveySchema } from '@health-points/rules/api/surveys'
+import { answerBodySchema, answerReplySchema, managedSurveyPageSchema, managedSurveySchema, surveyBodySchema, surveyPageSchema } from '@health-points/rules/api/surveys'
 import { idParams } from '../../http/id-params'
-import { answerSurvey, listOpen, purgeAnswers, showSurvey } from './answering'
+import { sendCsv } from '../reports/csv'
+import { answerSurvey, listOpen, purgeAnswers } from './answering'
+import { answersCsv } from './answers-csv'
 import { findSurvey } from './find'
 import { createSurvey, deleteSurvey, describeManaged, editSurvey, listManaged } from './manage'
 
@@ -13,11 +15,6 @@ function residentRoutes(api: Api, context: Context): void {
     config,
     schema: { summary: 'Open surveys, the first to close first', querystring: pageQuerySchema, response: { 200: surveyPageSchema } },
   }, ({ resident, query }) => listOpen(context, resident.id, query.cursor))
-
-  api.get('/surveys/:id', {
-    config,
-    schema: { summary: 'One survey, and whether the resident has answered it', params: idParams, response: { 200: surveySchema } },
-  }, ({ resident, params }) => showSurvey(context.db, resident.id, params.id))
 
   api.post('/surveys/:id/answers', {
     config,
@@ -53,6 +50,11 @@ function officerRoutes(api: Api, context: Context): void {
     config,
     schema: { summary: 'Delete a survey that nobody has answered', params: idParams },
   }, ({ params }, reply) => deleteSurvey(db, params.id).then(() => reply.code(204).send()))
+
+  api.get('/admin/surveys/:id/answers.csv', {
+    config,
+    schema: { summary: 'The answers as CSV, without who gave them', params: idParams },
+  }, async ({ params }, reply) => sendCsv(context, reply, answersCsv(db, await findSurvey(db, params.id))))
 }
 
 export const surveysFeature: Feature = {
