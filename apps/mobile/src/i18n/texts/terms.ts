@@ -2,7 +2,7 @@ import { defineTexts } from '../define-texts'
 
 export const terms = defineTexts({
   ja: {
-    title: '利用規約と個人情報の取り扱い',
+    title: '利用規約と個人情報',
     sections: {
       use: {
         title: 'ご利用について',
