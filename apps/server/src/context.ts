@@ -21,6 +21,8 @@ export interface Job {
   name: string
   /** It runs once in each such period, counted from a JST midnight, in one process only. After downtime it runs once. */
   everyMs: number
+  /** It also runs whenever a process starts. */
+  atStart?: true
   run: (context: Context) => Promise<void>
 }
 

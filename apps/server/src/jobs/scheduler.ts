@@ -35,7 +35,7 @@ export function createScheduler(context: Context, { unlessBusy }: Database): Sch
       return
     await unlessBusy(job.name, async () => {
       const [last] = await db.select().from(jobRuns).where(eq(jobRuns.name, job.name))
-      if (!last || periodOf(job, last.startedAt.getTime()) !== period) {
+      if (!last || periodOf(job, last.startedAt.getTime()) !== period || (job.atStart && !knownDone.has(job))) {
         await job.run(context)
         await db.insert(jobRuns).values({ name: job.name, startedAt }).onConflictDoUpdate({ target: jobRuns.name, set: { startedAt } })
       }

@@ -19,7 +19,10 @@ export type VitalsReply = z.infer<typeof vitalsReplySchema>
 
 /** A page of `GET /history`, which fills an empty phone with everything the resident has recorded. */
 export const historyPageSchema = z.object({
-  steps: z.array(stepDaySchema),
+  steps: z.array(stepDaySchema.extend({
+    /** Read by a phone that the account has since left, so only a larger total replaces it. */
+    fromEarlierPhone: z.boolean(),
+  })),
   vitals: z.array(vitalReadingSchema),
   meals: z.array(mealSchema),
   next: nextCursorSchema,

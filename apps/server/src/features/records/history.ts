@@ -1,7 +1,6 @@
 import type { HistoryPage } from '@health-points/rules/api/records'
 import type { Day } from '@health-points/rules/days'
 import type { Meal } from '@health-points/rules/meals'
-import type { StepDay } from '@health-points/rules/steps'
 import type { VitalReading } from '@health-points/rules/vitals'
 import type { Db } from '../../db/database'
 import { daySchema } from '@health-points/rules/days'
@@ -9,6 +8,7 @@ import { MEAL_SLOTS } from '@health-points/rules/meals'
 import { and, desc, eq, isNotNull, lt, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { readCursor, writeCursor } from '../../http/paging'
+import { residents } from '../residents/tables'
 import { meals, stepDays, vitals } from './tables'
 import { readingOf, vitalKey, vitalKeySchema, vitalsBeyond } from './vitals'
 
@@ -19,10 +19,16 @@ const PAGE_SIZE = 500
 const keySchema = z.tuple([daySchema.nullable(), vitalKeySchema.nullable(), z.tuple([daySchema, z.enum(MEAL_SLOTS)]).nullable()])
 type Key = z.infer<typeof keySchema>
 
-async function stepsBefore(db: Db, residentId: string, before: Day | null): Promise<StepDay[]> {
+async function stepsBefore(db: Db, residentId: string, before: Day | null): Promise<HistoryPage['steps']> {
   const isWanted = and(eq(stepDays.residentId, residentId), before ? lt(stepDays.date, before) : undefined)
-  const found = await db.select().from(stepDays).where(isWanted).orderBy(desc(stepDays.date)).limit(PAGE_SIZE)
-  return found.map(({ date, steps, source, readAt }) => ({ date, steps, source, readAt: readAt.toISOString() }))
+  const { date, steps, source, readAt } = stepDays
+  const found = await db.select({ date, steps, source, readAt, fromEarlierPhone: sql<boolean>`${stepDays.phoneSerial} <> ${residents.phoneSerial}` })
+    .from(stepDays)
+    .innerJoin(residents, eq(residents.id, stepDays.residentId))
+    .where(isWanted)
+    .orderBy(desc(date))
+    .limit(PAGE_SIZE)
+  return found.map(day => ({ ...day, readAt: day.readAt.toISOString() }))
 }
 
 async function vitalsBefore(db: Db, residentId: string, before: Key[1]): Promise<VitalReading[]> {

@@ -9,8 +9,8 @@ import { LINK_CODE_LENGTH, LINK_CODE_LIFE_MS, OVER_BALANCE } from '@health-point
 import { and, eq } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { newCode } from '../../secrets'
-import { addEntries, lockResident } from '../ledger/ledger'
-import { signedOut } from '../residents/guard'
+import { addEntries } from '../ledger/ledger'
+import { lockCaller } from '../residents/lock-caller'
 import { expireCodesOf } from './expire'
 import { redemptions } from './tables'
 
@@ -25,11 +25,7 @@ export function newLinkCode(): string {
 /** Checks the balance and debits it under the resident's lock. A repeated request gets its first code. */
 export function redeem(db: Db, { id: residentId, tokenHash }: SignedInResident, { requestId, points }: RedeemBody, nowMs: number): Promise<RedemptionRow> {
   return db.transaction(async (tx) => {
-    const resident = await lockResident(tx, residentId)
-    // The account may have moved or been deleted since the guard let this call in.
-    if (resident?.tokenHash !== tokenHash)
-      throw await signedOut(tx, tokenHash)
-
+    const resident = await lockCaller(tx, { id: residentId, tokenHash })
     const [earlier] = await tx.select().from(redemptions).where(and(eq(redemptions.residentId, residentId), eq(redemptions.requestId, requestId)))
     if (earlier && earlier.points !== points)
       throw new Refusal(422, OTHER_AMOUNT, 'requestId')

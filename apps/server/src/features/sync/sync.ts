@@ -2,18 +2,16 @@ import type { Db } from '../../db/database'
 import type { Plan } from './plan'
 import type { SyncCall } from './read'
 import { coalesce } from '../../db/coalesce'
-import { lockResident } from '../ledger/ledger'
 import { expireCodesOf } from '../redemptions/expire'
 import { markTokenUsed, signedOut } from '../residents/guard'
+import { lockCaller } from '../residents/lock-caller'
 import { planSync } from './plan'
 import { readHeld } from './read'
 import { writePlans } from './write'
 
 function syncUnderLock(db: Db, residentId: string, call: SyncCall): Promise<number> {
   return db.transaction(async (tx) => {
-    const resident = await lockResident(tx, residentId)
-    if (resident?.tokenHash !== call.tokenHash)
-      throw await signedOut(tx, call.tokenHash)
+    const resident = await lockCaller(tx, { id: residentId, tokenHash: call.tokenHash })
     await expireCodesOf(tx, resident, call.nowMs)
     const [held] = await readHeld(tx, [call])
     const plan = planSync(held!, call)
