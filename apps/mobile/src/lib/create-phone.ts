@@ -12,8 +12,8 @@ import { createReminders } from './reminders/reminders'
 import { createStepReader } from './steps/step-reader'
 import { createSyncEngine } from './sync/sync-engine'
 
-/** Lets the screen show a saved entry first, and gathers quick taps into one call. */
-const SEND_AFTER_SAVE_MS = 300
+/** Lets the screen show a saved entry first, and gathers quick taps and keystrokes into one call. */
+const SEND_AFTER_SAVE_MS = 1000
 /** While the resident walks with the app open, the total is sent no more often than this. */
 const SEND_AFTER_STEPS_MS = 60_000
 
@@ -42,8 +42,8 @@ export function createPhone(options: PhoneOptions): Phone {
   const { database, session } = options
   const store = createRecordStore(database, session)
   const sync = createSyncEngine({ ...options, store })
-  const steps = createStepReader({ ...options, store, onQueued: () => sync.runSoon(SEND_AFTER_STEPS_MS) })
-  const writes = createRecordWrites({ ...options, store, onQueued: () => sync.runSoon(SEND_AFTER_SAVE_MS) })
+  const steps = createStepReader({ ...options, store, onQueued: () => sync.runEventually(SEND_AFTER_STEPS_MS) })
+  const writes = createRecordWrites({ ...options, store, onQueued: () => sync.runAfter(SEND_AFTER_SAVE_MS) })
   const reminders = createReminders(options, () => sync.status.getState().lastSyncedAt)
   // A reminder that cannot be scheduled is tried again at the next refresh, and must not fail a sync.
   const updateReminders = (): Promise<void> => reminders.update().catch(() => {})
@@ -81,7 +81,7 @@ export function createPhone(options: PhoneOptions): Phone {
     async linkSteps() {
       await steps.request()
       await steps.readWeek()
-      sync.runSoon(0)
+      sync.runAfter(0)
     },
   }
 }

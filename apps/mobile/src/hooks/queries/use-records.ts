@@ -32,10 +32,6 @@ export function useWeighings(period: Period): UseQueryResult<Weighing[]> {
   return useRecords(['weighings', period], () => records.weighings(period))
 }
 
-export function useLatestVitals(): UseQueryResult<Partial<Record<VitalType, VitalReading>>> {
-  return useRecords(['latest'], records.latestVitals)
-}
-
 export function useRefusals(): UseQueryResult<Refusal[]> {
   return useRecords(['refusals'], records.refusals)
 }

@@ -8,7 +8,6 @@ import type { Sql, SqlValue } from '../storage/database'
 import type { Entry, StepEntry, VitalEntry } from './entry'
 import type { RecordStore } from './record-store'
 import { dayOf, endOfDay, startOfDay } from '@health-points/rules/days'
-import { vitalTypeSchema } from '@health-points/rules/vitals'
 import { keyOf, NOTE_SLOT } from './entry'
 
 export type Marked<Item> = Item & { unsent: boolean }
@@ -33,7 +32,6 @@ export interface RecordReads {
   stepsOn: (day: Day) => Promise<number | null>
   stepDays: (period: Period) => Promise<StepDay[]>
   vitals: (type: VitalType, period: Period) => Promise<VitalReading[]>
-  latestVitals: () => Promise<Partial<Record<VitalType, VitalReading>>>
   /** Those of the period and the nearest on either side, which is all that `weightOn` needs. */
   weighings: (period: Period) => Promise<Weighing[]>
   refusals: () => Promise<Refusal[]>
@@ -97,11 +95,6 @@ export function createRecordReads({ database, account }: RecordStore): RecordRea
     stepsOn: async day => (await during<StepEntry>('steps', { from: day, to: day }))[0]?.steps ?? null,
     stepDays: period => during<StepEntry>('steps', period),
     vitals: (type, period) => during<VitalEntry>(type, period),
-    async latestVitals() {
-      const latest = await Promise.all(vitalTypeSchema.options.map(type =>
-        shown<VitalEntry>('topic = ?2 AND at = (SELECT max(at) FROM entries WHERE owner = ?1 AND topic = ?2)', type)))
-      return Object.fromEntries(latest.flat().map(({ item }) => [item.type, item]))
-    },
     async weighings(period) {
       const entries = await shown<VitalEntry>(
         `topic = 'weight'

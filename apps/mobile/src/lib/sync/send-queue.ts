@@ -5,7 +5,7 @@ import type { Versions } from '../records/entry-table'
 import type { RecordStore } from '../records/record-store'
 import type { Account, Session } from '../session'
 import { syncReplySchema } from '@health-points/rules/api/sync'
-import { isOpenForPoints } from '@health-points/rules/days'
+import { HOUR_MS, isOpenForPoints } from '@health-points/rules/days'
 import { isRefusal } from '../http'
 import { keyOf, stampOf, topicOf } from '../records/entry'
 import { reviseEntries } from '../records/entry-table'
@@ -14,6 +14,8 @@ import { historyCursor } from './history'
 
 /** Well under the API's limit, so that a batch fits in the timeout on a weak signal. */
 const BATCH_SIZE = 200
+/** The service judges by its own clock, which may be this far ahead of the phone's. */
+const CLOCK_ERROR_MS = HOUR_MS
 
 export interface SendOptions {
   api: Api
@@ -55,7 +57,7 @@ export async function sendQueue({ api, session, store, now }: SendOptions, accou
 
   /** After a refused change, or a total that came too late, only the service knows which version it holds. */
   function leavesDoubt({ entry, refusal }: Outcome): boolean {
-    return entry.kind === 'steps' ? !isOpenForPoints(entry.item.date, account.registeredOn, now()) : refusal !== undefined
+    return entry.kind === 'steps' ? !isOpenForPoints(entry.item.date, account.registeredOn, now() + CLOCK_ERROR_MS) : refusal !== undefined
   }
 
   async function settle(outcomes: Outcome[]): Promise<void> {

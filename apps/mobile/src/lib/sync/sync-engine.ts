@@ -27,8 +27,10 @@ export interface SyncEngine {
   status: StoreApi<SyncStatus>
   /** Sends the queue, then fetches any missing history. A failure rejects, and is also retried with backoff. */
   run: () => Promise<void>
-  /** Plans a run, unless one with a shorter wait is planned already. */
-  runSoon: (delayMs: number) => void
+  /** Plans a run in place of any that was planned. */
+  runAfter: (delayMs: number) => void
+  /** Plans a run, unless one is planned already. */
+  runEventually: (delayMs: number) => void
   /** Drops any planned run and reads the status of the account that is signed in now. */
   reset: () => Promise<void>
 }
@@ -55,11 +57,11 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
   const status = createStore<SyncStatus>(() => IDLE)
   const savedSyncTime = defineSetting(store.database, 'account', 'last-synced-at', z.number())
   let failures = 0
-  let planned: { delayMs: number, cancel: () => void } | undefined
+  let cancelPlan: (() => void) | undefined
 
   function dropPlan(): void {
-    planned?.cancel()
-    planned = undefined
+    cancelPlan?.()
+    cancelPlan = undefined
   }
 
   async function exchange(account: Account): Promise<void> {
@@ -98,14 +100,15 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
 
   function plan(delayMs: number): void {
     dropPlan()
-    planned = { delayMs, cancel: after(delayMs, () => void run().catch(() => {})) }
+    cancelPlan = after(delayMs, () => void run().catch(() => {}))
   }
 
   return {
     status,
     run,
-    runSoon(delayMs) {
-      if (!planned || delayMs < planned.delayMs)
+    runAfter: plan,
+    runEventually(delayMs) {
+      if (!cancelPlan)
         plan(delayMs)
     },
     async reset() {

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto'
+import { describe, expect, it } from 'vitest'
+import { z } from 'zod'
+import { ApiFailure } from '../../src/lib/http'
+import { createDatabase } from '../../src/lib/storage/database'
+import { createSendOnce } from '../../src/lib/storage/send-once'
+import { defineSetting } from '../../src/lib/storage/settings'
+import { openSqlite } from './support/sql-js'
+
+const NOTES = 'CREATE TABLE notes (text TEXT)'
+
+describe('the database', () => {
+  it('runs only new migrations, and leaves nothing of one that fails', async () => {
+    const disk = await openSqlite()
+    const open = (...migrations: string[]) => createDatabase(async () => disk, migrations)
+    await open(NOTES).query(`INSERT INTO notes VALUES ('kept')`)
+    await expect(open(NOTES, 'ALTER TABLE notes ADD day TEXT; nonsense').query('SELECT 1')).rejects.toThrow('syntax')
+    expect(await open(NOTES, 'ALTER TABLE notes ADD day TEXT').query('SELECT * FROM notes')).toEqual([{ text: 'kept', day: null }])
+  })
+
+  it('does not roll back a statement that came during a failing transaction', async () => {
+    const database = createDatabase(openSqlite, [NOTES])
+    const failing = database.transaction(async (sql) => {
+      await sql.query(`INSERT INTO notes VALUES ('undone')`)
+      await new Promise(resolve => setTimeout(resolve))
+      throw new Error('disk full')
+    })
+    await Promise.all([expect(failing).rejects.toThrow('disk full'), database.query(`INSERT INTO notes VALUES ('kept')`)])
+    expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'kept' }])
+  })
+
+  it('connects at the first use, and again after failing to', async () => {
+    let tries = 0
+    const database = createDatabase(() => ++tries === 1 ? Promise.reject(new Error('locked')) : openSqlite())
+    expect(tries).toBe(0)
+    await expect(database.query('SELECT 1')).rejects.toThrow('locked')
+    expect(await database.query('SELECT 1 AS one')).toEqual([{ one: 1 }])
+  })
+
+  it('treats a setting of another shape as unset', async () => {
+    const database = createDatabase(openSqlite)
+    await defineSetting(database, 'install', 'size', z.string()).write('large')
+    expect(await defineSetting(database, 'install', 'size', z.number()).read()).toBeUndefined()
+  })
+})
+
+describe('a request id', () => {
+  /** Each try is made by a new process. Tells whether the second one repeated the first one's id. */
+  async function isRepeated(firstOutcome: Error | undefined, secondContent: number) {
+    const database = createDatabase(openSqlite)
+    let first = ''
+    await createSendOnce(database, randomUUID)('redeem', 200, async (id) => {
+      first = id
+      if (firstOutcome)
+        throw firstOutcome
+    }).catch(() => {})
+    return createSendOnce(database, randomUUID)('redeem', secondContent, async id => id === first)
+  }
+
+  it.each(['unreachable', 'busy'] as const)('is kept when the service was %s', async (kind) => {
+    expect(await isRepeated(new ApiFailure(kind), 200)).toBe(true)
+  })
+
+  it('is new after a success, after a refusal, and for other content', async () => {
+    expect([await isRepeated(undefined, 200), await isRepeated(new ApiFailure('refused'), 200), await isRepeated(new ApiFailure('unreachable'), 300)]).toEqual([false, false, false])
+  })
+})
