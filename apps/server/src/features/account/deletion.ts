@@ -3,7 +3,7 @@ import type { SignedInResident } from '../residents/guard'
 import { DAY_MS } from '@health-points/rules/days'
 import { eq, lte } from 'drizzle-orm'
 import { lockResident } from '../ledger/ledger'
-import { lockSignedIn } from '../residents/lock-signed-in'
+import { lockCaller } from '../residents/lock-caller'
 import { groupMembers, residents } from '../residents/tables'
 import { retireToken } from '../residents/tokens'
 
@@ -13,7 +13,7 @@ const PURGE_DELAY_MS = DAY_MS
 /** Does what must happen at once. `purgeDeletedAccounts` removes the records. */
 export function closeAccount({ db, now, features }: Context, caller: SignedInResident): Promise<void> {
   return db.transaction(async (tx) => {
-    const resident = await lockSignedIn(tx, caller)
+    const resident = await lockCaller(tx, caller)
     await retireToken(tx, resident, 'account_deleted')
     await tx.update(residents).set({ deletedAt: new Date(now()), companyId: null }).where(eq(residents.id, resident.id))
     await tx.delete(groupMembers).where(eq(groupMembers.residentId, resident.id))

@@ -9,7 +9,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { describeResident } from '../residents/describe'
 import { resolveJoinCodes } from '../residents/join-codes'
-import { lockSignedIn } from '../residents/lock-signed-in'
+import { lockCaller } from '../residents/lock-caller'
 import { groupMembers, residents } from '../residents/tables'
 
 const TOO_MANY_GROUPS = problem('too_many_groups', `参加できるグループは${MAX_GROUPS}つまでです。`, `You can be in at most ${MAX_GROUPS} groups.`)
@@ -31,7 +31,7 @@ export async function editProfile(context: Context, caller: SignedInResident, ch
   const teams = await resolveJoinCodes(context, caller.id, change)
 
   return context.db.transaction(async (tx) => {
-    const resident = await lockSignedIn(tx, caller)
+    const resident = await lockCaller(tx, caller)
     const companyId = companyCode === undefined ? resident.companyId : teams.companyId
     await tx.update(residents).set({ nickname, birthYear, sex, companyId }).where(eq(residents.id, resident.id))
     await changeGroups(tx, resident.id, leaveGroupIds, teams.groupIds)

@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { addressOf } from '../../http/limits'
 import { limitGuesses } from '../guesses/limit-guesses'
 import { deviceCheck } from '../residents/device-check'
-import { lockSignedIn } from '../residents/lock-signed-in'
+import { lockCaller } from '../residents/lock-caller'
 import { claimTransferCode } from './claim'
 import { cancelTransferCode, issueTransferCode } from './issue'
 
@@ -20,7 +20,7 @@ export const transferFeature: Feature = {
       config: { caller: 'resident' },
       schema: { summary: 'Issue a code that moves the account to a new phone, cancelling any earlier one', response: { 201: issuedTransferSchema } },
     }, async (request, reply) => reply.code(201).send(await db.transaction(async (tx) => {
-      const { id } = await lockSignedIn(tx, request.resident)
+      const { id } = await lockCaller(tx, request.resident)
       return issueTransferCode(tx, id, now())
     })))
 
@@ -28,7 +28,7 @@ export const transferFeature: Feature = {
       config: { caller: 'resident' },
       schema: { summary: 'Cancel the open transfer code', response: { 204: z.undefined() } },
     }, async (request, reply) => {
-      await db.transaction(async tx => cancelTransferCode(tx, (await lockSignedIn(tx, request.resident)).id))
+      await db.transaction(async tx => cancelTransferCode(tx, (await lockCaller(tx, request.resident)).id))
       return reply.code(204).send()
     })
 
