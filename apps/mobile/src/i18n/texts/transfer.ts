@@ -1,6 +1,56 @@
 import { defineTexts } from '../define-texts'
 
 export const transfer = defineTexts({
-  ja: {},
-  en: {},
+  ja: {
+    title: '機種変更の引き継ぎ',
+    intro: '引き継ぎコードで、ポイントと記録を新しいスマートフォンに移せます。このスマートフォンを手放す前に行ってください。',
+    stepsTitle: '引き継ぎの手順',
+    steps: {
+      issue: 'このスマートフォンで、引き継ぎコードを発行します。{{hours}}時間、1回だけ使えます。',
+      enter: '新しいスマートフォンにこのアプリを入れて、「引き継ぎコードを入力する」を選びます。',
+      finish: 'コードを入力すると引き継がれ、このスマートフォンでは使えなくなります。',
+    },
+    issue: '引き継ぎコードを発行する',
+    code: '引き継ぎコード',
+    until: '{{when}} まで有効',
+    keepSecret: 'このコードは誰にも教えないでください。市の職員がおたずねすることもありません。',
+    reissue: 'コードを発行し直す',
+    cancel: '引き継ぎをやめる',
+    cancelNote: 'どちらの場合も、いまのコードは使えなくなります。',
+    moving: { title: '引き継ぎの途中です', message: 'これからの記録は、新しいスマートフォンで入力してください。', show: 'コードを見る' },
+    claim: {
+      title: '引き継ぎコードの入力',
+      hint: '前のスマートフォンの「その他」から「機種変更の引き継ぎ」を開いて発行した、{{length}}文字のコードです。',
+      clear: '入力を消す',
+      submit: 'このスマートフォンに引き継ぐ',
+      effect: '引き継ぐと、前のスマートフォンではこのアカウントを使えなくなります。',
+      unanswered: '引き継ぎの結果を、まだ確認できていません。新しく登録せずに、下のボタンをもう一度押してください。',
+    },
+  },
+  en: {
+    title: 'Move to a new phone',
+    intro: 'A transfer code moves your points and records to a new phone. Do this before you part with this one.',
+    stepsTitle: 'How it works',
+    steps: {
+      issue: 'Get a transfer code on this phone. It works once, within {{hours}} hours.',
+      enter: 'Install this app on the new phone and choose “Enter transfer code”.',
+      finish: 'Enter the code. Your account moves there, and this phone is signed out.',
+    },
+    issue: 'Get a transfer code',
+    code: 'Transfer code',
+    until: 'Valid until {{when}}',
+    keepSecret: 'Do not tell anyone this code. City staff will never ask for it.',
+    reissue: 'Get a new code',
+    cancel: 'Cancel the move',
+    cancelNote: 'Either way, the code above stops working.',
+    moving: { title: 'You are moving to a new phone', message: 'Please make further entries on the new phone.', show: 'Show the code' },
+    claim: {
+      title: 'Enter transfer code',
+      hint: 'It has {{length}} characters. Get it on your old phone, under More, then “Move to a new phone”.',
+      clear: 'Clear',
+      submit: 'Move to this phone',
+      effect: 'Your old phone will be signed out.',
+      unanswered: 'The move has not been confirmed yet. Do not register again: press the button below once more.',
+    },
+  },
 })

@@ -1,0 +1,1 @@
+export { ReminderSettings as default } from '@/components/sync/reminder-settings'

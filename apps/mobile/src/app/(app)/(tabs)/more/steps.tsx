@@ -1,0 +1,1 @@
+export { StepSourceStatus as default } from '@/components/sync/step-source-status'

@@ -1,0 +1,27 @@
+import type { IssuedTransfer } from '@health-points/rules/api/transfer'
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { cacheKeys } from '@/api/cache-keys'
+import { cancelTransferCode, issueTransferCode, readIssuedTransfer } from '@/api/transfer'
+import { useNow } from '../use-now'
+
+const CHANGES = { issue: issueTransferCode, cancel: cancelTransferCode }
+
+/** The code that this phone issued, or null once it has expired. */
+export function useOpenTransfer(): UseQueryResult<IssuedTransfer | null> {
+  const now = useNow()
+  return useQuery({
+    queryKey: cacheKeys.transfer,
+    queryFn: readIssuedTransfer,
+    select: issued => issued && Date.parse(issued.expiresAt) > now ? issued : null,
+    staleTime: 0,
+  })
+}
+
+export function useTransferChange(): UseMutationResult<void, Error, keyof typeof CHANGES> {
+  const client = useQueryClient()
+  return useMutation({
+    mutationFn: change => CHANGES[change](),
+    onSettled: () => client.invalidateQueries({ queryKey: cacheKeys.transfer }),
+  })
+}
