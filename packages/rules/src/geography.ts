@@ -44,7 +44,7 @@ function longitudeNear(lng: number, neighbour: number): number {
   return lng - 360 * Math.round((lng - neighbour) / 360)
 }
 
-function extent(values: number[]): { middle: number, span: number } {
+export function extent(values: number[]): { middle: number, span: number } {
   const [low, high] = [Math.min(...values), Math.max(...values)]
   return { middle: (low + high) / 2, span: high - low }
 }

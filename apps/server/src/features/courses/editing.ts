@@ -3,7 +3,8 @@ import type { Db } from '../../db/database'
 import type { CourseRow } from './tables'
 import { problem } from '@health-points/rules/problems'
 import { eq } from 'drizzle-orm'
-import { NOT_FOUND, Refusal } from '../../http/refusal'
+import { onlyRow } from '../../http/id-params'
+import { Refusal } from '../../http/refusal'
 import { formerPlacesAfter } from './former-places'
 import { holdStopPhotos } from './stop-photos'
 import { courses } from './tables'
@@ -28,9 +29,7 @@ export async function createCourse(tx: Db, body: CourseBody, nowMs: number): Pro
 }
 
 export async function updateCourse(tx: Db, id: string, body: CourseBody, nowMs: number): Promise<CourseRow> {
-  const [before] = await tx.select().from(courses).where(eq(courses.id, id)).for('no key update')
-  if (!before)
-    throw new Refusal(404, NOT_FOUND)
+  const before = onlyRow(await tx.select().from(courses).where(eq(courses.id, id)).for('no key update'))
   if (before.kind !== body.kind)
     throw new Refusal(422, KIND_IS_FIXED)
   await holdStopPhotos(tx, body.stops, nowMs)

@@ -1,6 +1,7 @@
 import type { Context } from '../../context'
 import { metresWalked } from '@health-points/rules/virtual-walk'
 import { and, eq, isNull, sql } from 'drizzle-orm'
+import { lockResident } from '../ledger/ledger'
 import { stepDays } from '../records/tables'
 import { residents } from '../residents/tables'
 import { courseProgress, courses } from './tables'
@@ -18,11 +19,11 @@ const stepsAtMost = sql<number>`(
     and ${stepDays.date} between (${legs} #>> '{0,from,date}')::date and coalesce(${legs} #>> '{-1,to,date}', 'infinity')::date)`
 
 /** Pays residents who reached a goal and have not looked. A cheap upper bound picks the few who are worth settling. */
-export async function finishUnseenWalks(context: Context): Promise<void> {
-  const courseById = new Map((await context.db.select().from(courses)).map(course => [course.id, course]))
+export async function finishUnseenWalks({ db, now }: Context): Promise<void> {
+  const courseById = new Map((await db.select().from(courses)).map(course => [course.id, course]))
   let after = { id: NIL_UUID, courseId: NIL_UUID }
   for (;;) {
-    const walks = await context.db.select({ id: residentId, heightCm: residents.heightCm, courseId, checkpointsHit, stepsAtMost })
+    const walks = await db.select({ id: residentId, heightCm: residents.heightCm, courseId, checkpointsHit, stepsAtMost })
       .from(courseProgress)
       .innerJoin(residents, eq(residents.id, residentId))
       .where(and(sql`(${residentId}, ${courseId}) > (${after.id}, ${after.courseId})`, isNull(finishedAt), isNull(residents.deletedAt)))
@@ -31,7 +32,7 @@ export async function finishUnseenWalks(context: Context): Promise<void> {
     for (const walk of walks) {
       const course = courseById.get(walk.courseId)
       if (course && isAtGoal(course, walk.checkpointsHit, metresWalked(walk.stepsAtMost, walk.heightCm)))
-        await settleWalks(context, walk)
+        await db.transaction(async tx => await lockResident(tx, walk.id) && settleWalks(tx, walk, now()))
     }
     if (walks.length < BATCH)
       return

@@ -2,19 +2,15 @@ import type { Api, Context, Feature } from '../../context'
 import { courseBodySchema, hitsBodySchema, managedCourseSchema, managedCoursesSchema, pickBodySchema, stopPhotoBodySchema, stopPhotoReplySchema, walkedCoursesSchema } from '@health-points/rules/api/courses'
 import { DAY_MS } from '@health-points/rules/days'
 import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
-import { idSchema } from '@health-points/rules/text'
 import { eq } from 'drizzle-orm'
-import { z } from 'zod'
-import { NOT_FOUND, Refusal } from '../../http/refusal'
+import { idParams, onlyRow } from '../../http/id-params'
 import { preparePhoto } from '../photos/prepare'
 import { createCourse, updateCourse } from './editing'
 import { finishUnseenWalks } from './finish-job'
 import { sendStopPhoto, storeStopPhoto, sweepStopPhotos } from './stop-photos'
 import { courses } from './tables'
 import { pickRoute, recordHits } from './walk-changes'
-import { listWalks, settleWalks } from './walks'
-
-const params = z.object({ id: idSchema })
+import { changeWalks, listWalks } from './walks'
 
 function residentRoutes(api: Api, context: Context): void {
   const config = { caller: 'resident' } as const
@@ -23,21 +19,17 @@ function residentRoutes(api: Api, context: Context): void {
   api.get('/courses', {
     config,
     schema: { summary: 'The courses with the resident\'s progress, after paying for any that is complete', response },
-  }, async ({ resident }) => ({ courses: await listWalks(context, resident) }))
+  }, ({ resident }) => listWalks(context, resident))
 
   api.post('/courses/:id/hits', {
     config,
-    schema: { summary: 'Report positions that passed checkpoints; each is checked again, and none is kept', params, body: hitsBodySchema, response },
-  }, async ({ resident, params: { id }, body }) => ({
-    courses: await settleWalks(context, resident, (tx, standing) => recordHits(tx, standing, id, body.hits)),
-  }))
+    schema: { summary: 'Report positions that passed checkpoints; each is checked again, and none is kept', params: idParams, body: hitsBodySchema, response },
+  }, ({ resident, params: { id }, body }) => changeWalks(context, resident, (tx, standing) => recordHits(tx, standing, id, body.hits)))
 
   api.post('/courses/:id/pick', {
     config,
-    schema: { summary: 'Make a virtual course the active one', params, body: pickBodySchema, response },
-  }, async ({ resident, params: { id }, body }) => ({
-    courses: await settleWalks(context, resident, (tx, standing) => pickRoute(tx, standing, id, body.today)),
-  }))
+    schema: { summary: 'Make a virtual course the active one', params: idParams, body: pickBodySchema, response },
+  }, ({ resident, params: { id }, body }) => changeWalks(context, resident, (tx, standing) => pickRoute(tx, standing, id, body.today)))
 }
 
 function officerRoutes(api: Api, { db, now }: Context): void {
@@ -50,13 +42,8 @@ function officerRoutes(api: Api, { db, now }: Context): void {
 
   api.get('/admin/courses/:id', {
     config,
-    schema: { summary: 'One course', params, response: { 200: managedCourseSchema } },
-  }, async (request) => {
-    const [course] = await db.select().from(courses).where(eq(courses.id, request.params.id))
-    if (!course)
-      throw new Refusal(404, NOT_FOUND)
-    return course
-  })
+    schema: { summary: 'One course', params: idParams, response: { 200: managedCourseSchema } },
+  }, async ({ params }) => onlyRow(await db.select().from(courses).where(eq(courses.id, params.id))))
 
   api.post('/admin/courses', {
     config,
@@ -65,7 +52,7 @@ function officerRoutes(api: Api, { db, now }: Context): void {
 
   api.put('/admin/courses/:id', {
     config,
-    schema: { summary: 'Change a course; stops that are sent with their ids keep residents\' passes', params, body: courseBodySchema, response: { 200: managedCourseSchema } },
+    schema: { summary: 'Change a course; stops that are sent with their ids keep residents\' passes', params: idParams, body: courseBodySchema, response: { 200: managedCourseSchema } },
   }, ({ params: { id }, body }) => db.transaction(tx => updateCourse(tx, id, body, now())))
 
   api.post('/admin/course-photos', {
@@ -85,7 +72,7 @@ export const coursesFeature: Feature = {
     for (const [caller, path] of [['resident', '/course-photos/:id'], ['officer', '/admin/course-photos/:id']] as const) {
       api.get(path, {
         config: { caller },
-        schema: { summary: 'A stop\'s photo, as a JPEG', params },
+        schema: { summary: 'A stop\'s photo, as a JPEG', params: idParams },
       }, (request, reply) => sendStopPhoto(context.db, reply, request.params.id))
     }
   },

@@ -5,6 +5,7 @@ import type { Db } from '../../db/database'
 import type { Standing, Walk } from './walks'
 import { passes } from '@health-points/rules/checkpoints'
 import { problem } from '@health-points/rules/problems'
+import { onlyRow } from '../../http/id-params'
 import { NOT_FOUND, Refusal } from '../../http/refusal'
 import { stillHonoured } from './former-places'
 import { endedAt, presentMark, saveProgress } from './walks'
@@ -16,10 +17,7 @@ const ALREADY_FINISHED = problem('course_finished', 'このコースは、すで
 const TOO_MANY_PICKS = problem('too_many_picks', '今日は、これ以上このコースに切り替えられません。明日お試しください。', 'You cannot switch to this course again today. Please try tomorrow.')
 
 function findWalk({ walks }: Standing, courseId: string, kind: CourseKind): Walk {
-  const walk = walks.find(({ course }) => course.id === courseId && course.kind === kind)
-  if (!walk)
-    throw new Refusal(404, NOT_FOUND)
-  return walk
+  return onlyRow(walks.filter(({ course }) => course.id === courseId && course.kind === kind))
 }
 
 /**

@@ -1,17 +1,19 @@
-import type { WalkedCourse } from '@health-points/rules/api/courses'
+import type { WalkedCourses } from '@health-points/rules/api/courses'
 import type { Leg, StepMark } from '@health-points/rules/virtual-walk'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
+import type { SignedInResident } from '../residents/guard'
 import type { CourseRow, ProgressRow } from './tables'
 import { checkpointsLeft } from '@health-points/rules/checkpoints'
 import { dayOf } from '@health-points/rules/days'
 import { markToday, metresWalked, stepsDuring } from '@health-points/rules/virtual-walk'
 import { and, eq, gte } from 'drizzle-orm'
-import { lockResident, payOnce } from '../ledger/ledger'
+import { payOnce } from '../ledger/ledger'
 import { stepDays } from '../records/tables'
+import { lockCaller } from '../residents/lock-caller'
 import { courseProgress, courses } from './tables'
 
-export interface Walker {
+interface Walker {
   id: string
   heightCm: number | null
 }
@@ -71,31 +73,37 @@ function dueToFinish(standing: Standing): { course: CourseRow, progress: Progres
     progress && !progress.finishedAt && isAtGoal(course, progress.checkpointsHit, metersDone(standing, course, progress)) ? [{ course, progress }] : [])
 }
 
-function describe(standing: Standing): WalkedCourse[] {
-  return standing.walks.filter(({ course, progress }) => course.listed || progress).map(({ course, progress }) => ({
-    ...course,
-    progress: progress && { ...progress, metersDone: metersDone(standing, course, progress), finishedAt: progress.finishedAt?.toISOString() ?? null },
-  }))
+function describe(standing: Standing): WalkedCourses {
+  const shown = standing.walks.filter(({ course, progress }) => course.listed || progress)
+  return {
+    courses: shown.map(({ course, progress }) => ({
+      ...course,
+      progress: progress && { ...progress, metersDone: metersDone(standing, course, progress), finishedAt: progress.finishedAt?.toISOString() ?? null },
+    })),
+  }
 }
 
-/** Under the resident's lock: makes a change, if any, then finishes and pays for whatever has reached its goal. */
-export function settleWalks({ db, now }: Context, walker: Walker, change?: (tx: Db, standing: Standing) => Promise<void>): Promise<WalkedCourse[]> {
+/** Finishes and pays for whatever has reached its goal. The transaction holds the resident's lock. */
+export async function settleWalks(tx: Db, walker: Walker, nowMs: number): Promise<Standing> {
+  const standing = await readStanding(tx, walker, nowMs)
+  const due = dueToFinish(standing)
+  for (const { course, progress } of due) {
+    const awarded = await payOnce(tx, { residentId: walker.id, reason: 'course', refId: course.id, day: dayOf(nowMs), amount: course.points, title: course.name })
+    await saveProgress(tx, { ...progress, status: 'finished', finishedAt: new Date(nowMs), legs: endedAt(presentMark(standing), progress.legs), awarded })
+  }
+  return due.length ? readStanding(tx, walker, nowMs) : standing
+}
+
+export function changeWalks({ db, now }: Context, caller: SignedInResident, change?: (tx: Db, standing: Standing) => Promise<void>): Promise<WalkedCourses> {
   return db.transaction(async (tx) => {
-    await lockResident(tx, walker.id)
-    const nowMs = now()
-    await change?.(tx, await readStanding(tx, walker, nowMs))
-    const standing = await readStanding(tx, walker, nowMs)
-    const due = dueToFinish(standing)
-    for (const { course, progress } of due) {
-      const awarded = await payOnce(tx, { residentId: walker.id, reason: 'course', refId: course.id, day: dayOf(nowMs), amount: course.points, title: course.name })
-      await saveProgress(tx, { ...progress, status: 'finished', finishedAt: new Date(nowMs), legs: endedAt(presentMark(standing), progress.legs), awarded })
-    }
-    return describe(due.length ? await readStanding(tx, walker, nowMs) : standing)
+    const walker = await lockCaller(tx, caller)
+    await change?.(tx, await readStanding(tx, walker, now()))
+    return describe(await settleWalks(tx, walker, now()))
   })
 }
 
 /** Reading settles too, which keeps courses out of the step sync. The lock is taken only when something is due. */
-export async function listWalks(context: Context, walker: Walker): Promise<WalkedCourse[]> {
-  const standing = await readStanding(context.db, walker, context.now())
-  return dueToFinish(standing).length ? settleWalks(context, walker) : describe(standing)
+export async function listWalks(context: Context, caller: SignedInResident): Promise<WalkedCourses> {
+  const standing = await readStanding(context.db, caller, context.now())
+  return dueToFinish(standing).length ? changeWalks(context, caller) : describe(standing)
 }

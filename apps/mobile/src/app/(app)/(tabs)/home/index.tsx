@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import type { ReadingDraft } from '@/lib/readings/reading-form'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ActiveRouteCard } from '@/components/courses/active-route-card'
 import { PointsCard } from '@/components/home/points-card'
 import { ProgrammeLinks } from '@/components/home/programme-links'
 import { StepSourceNote } from '@/components/home/step-source-note'
@@ -34,6 +35,7 @@ export default function HomeRoute(): ReactNode {
             <StepGuidance />
             <PointsCard today={today} records={records} />
             <ReadingsCard title={t('readings.title')} day={today} readings={records.vitals} advice={t('readings.advice')} onOpen={setReading} />
+            <ActiveRouteCard />
             <SimulatedPedometer />
             <ProgrammeLinks />
             <StepSourceNote source={records.steps?.source} />

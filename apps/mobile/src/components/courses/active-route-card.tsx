@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { splitStops } from '@health-points/rules/virtual-walk'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Badge } from '@/components/ui/badge'
+import { Card } from '@/components/ui/card'
+import { Icon } from '@/components/ui/icon'
+import { Column, Row } from '@/components/ui/layout'
+import { Text } from '@/components/ui/text'
+import { Touch } from '@/components/ui/touch'
+import { useCourses } from '@/hooks/queries/use-courses'
+import { activeRoute, lastFinishedRoute } from '@/lib/courses/routes'
+import { space } from '@/theme/scales'
+import { RoutePosition } from './route-position'
+import { StopPicture } from './stop-picture'
+
+/** Home's position on the virtual route. A finished route stays until another is picked, so that arriving is not missed. */
+export function ActiveRouteCard(): ReactNode {
+  const { t } = useTranslation('courses')
+  const { data: courses } = useCourses()
+  const course = activeRoute(courses) ?? lastFinishedRoute(courses)
+  if (!course?.progress)
+    return null
+  const stop = splitStops(course.stops, course.progress.metersDone).reached.at(-1)
+  return (
+    <Touch onPress={() => router.push(`/courses/${course.id}`)}>
+      <Card flush>
+        {stop && <StopPicture stop={stop} aspectRatio={2} />}
+        <Column gap="sm" style={{ padding: space.lg }}>
+          <Row spread>
+            <Text bold>{course.name}</Text>
+            <Icon name="chevron-forward" color="outline" size={20} />
+          </Row>
+          {stop && <Text variant="note" color="secondary">{t('virtual.lastStop', { name: stop.name })}</Text>}
+          {course.progress.finishedAt ? <Badge tone="success" icon="trophy" label={t('finished')} /> : <RoutePosition course={course} />}
+        </Column>
+      </Card>
+    </Touch>
+  )
+}

@@ -1,0 +1,1 @@
+export { RouteDrawing as CourseMap } from './route-drawing'

@@ -1,0 +1,54 @@
+import type { WalkedCourse } from '@health-points/rules/api/courses'
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
+import { dayOf } from '@health-points/rules/days'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { cacheKeys } from '@/api/cache-keys'
+import { fetchCourses, postPick } from '@/api/courses'
+import { passBook, PASSES_KEY } from '@/lib/courses/passes'
+import { records, refreshNow } from '@/lib/phone'
+import { queryClient, recordsClient } from '@/lib/query-client'
+import { useSession } from '@/stores/session-store'
+
+function totalAwarded(courses: WalkedCourse[] = []): number {
+  return courses.reduce((sum, { progress }) => sum + (progress?.awarded ?? 0), 0)
+}
+
+/** The service pays for a finished course while it answers, so the balance on the phone may now be behind. */
+function noticingAwards(courses: WalkedCourse[]): WalkedCourse[] {
+  if (totalAwarded(courses) !== totalAwarded(queryClient.getQueryData(cacheKeys.courses)))
+    void queryClient.cancelQueries({ queryKey: cacheKeys.points }).then(() => queryClient.invalidateQueries({ queryKey: cacheKeys.points }))
+  return courses
+}
+
+export function useCourses(): UseQueryResult<WalkedCourse[]> {
+  return useQuery({ queryKey: cacheKeys.courses, queryFn: () => fetchCourses().then(noticingAwards) })
+}
+
+export function usePickRoute(courseId: string): UseMutationResult<WalkedCourse[], Error, void> {
+  return useMutation({
+    async mutationFn() {
+      // The route counts steps from this moment, so the service has to know where today's count stands.
+      await refreshNow()
+      const date = dayOf(Date.now())
+      return noticingAwards(await postPick(courseId, { today: { date, steps: await records.stepsOn(date) ?? 0 } }))
+    },
+    async onSuccess(courses) {
+      await queryClient.cancelQueries({ queryKey: cacheKeys.courses })
+      queryClient.setQueryData(cacheKeys.courses, courses)
+    },
+  })
+}
+
+interface Passed {
+  /** By the service's record or the phone's. */
+  ids: number[]
+  hasUnsent: boolean
+}
+
+export function usePassedCheckpoints({ id, stops, progress }: WalkedCourse): Passed {
+  const owner = useSession(state => state.account?.id)
+  const book = useQuery({ queryKey: [...PASSES_KEY, owner], queryFn: passBook.read }, recordsClient)
+  const own = book.data?.filter(({ courseId }) => courseId === id) ?? []
+  const isPassed = (stopId: number): boolean => progress?.status === 'finished' || progress?.checkpointsHit.includes(stopId) || own.some(pass => pass.stopId === stopId)
+  return { ids: stops.map(stop => stop.id).filter(isPassed), hasUnsent: own.some(({ unsentFix }) => unsentFix) }
+}
