@@ -7,7 +7,7 @@ import { startOfDay } from '@health-points/rules/days'
 export interface StepEntry {
   kind: 'steps'
   item: StepDay
-  /** Downloaded, not read by this phone. */
+  /** Read by a phone that the account was on before. */
   fromEarlierPhone?: boolean
 }
 

@@ -58,11 +58,12 @@ export function createHealthConnect(library: HealthConnect, typedSteps: DayCount
   return {
     access,
     async request() {
-      const state = await access()
-      if (state === 'needsInstall')
-        await openUrl(STORE_PAGE)
-      else if (state === 'notGranted')
-        await library.requestPermission([{ accessType: 'read', recordType: 'Steps' }, { accessType: 'read', recordType: 'BackgroundAccessPermission' }])
+      if (await access() === 'needsInstall')
+        return void await openUrl(STORE_PAGE)
+      // Asked apart: older versions do not know background reading, and one unknown permission can cancel the whole dialog.
+      const granted = await library.requestPermission([{ accessType: 'read', recordType: 'Steps' }])
+      if (granted.length)
+        await library.requestPermission([{ accessType: 'read', recordType: 'BackgroundAccessPermission' }])
     },
     openSettings: async () => library.openHealthConnectSettings(),
     async read(days, report) {

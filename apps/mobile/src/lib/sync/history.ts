@@ -21,16 +21,14 @@ export function historyCursor(database: Database): Setting<string | null> {
 
 function entriesOf(page: HistoryPage): Entry[] {
   return [
-    ...page.steps.map(item => ({ kind: 'steps', item, fromEarlierPhone: true } as const)),
+    ...page.steps.map(({ fromEarlierPhone, ...item }) => ({ kind: 'steps', item, fromEarlierPhone } as const)),
     ...page.vitals.map(item => ({ kind: 'vitals', item } as const)),
     ...page.meals.map(item => ({ kind: 'meals', item } as const)),
   ]
 }
 
 /** The service's copy becomes the accepted one, and a waiting change stays if the service would take it. */
-function merge({ accepted, unsent }: Versions, downloaded: Entry): Versions {
-  const known = accepted?.kind === 'steps' && stampOf(accepted) === stampOf(downloaded)
-  const held = known ? accepted : downloaded
+function merge({ unsent }: Versions, held: Entry): Versions {
   const stays = unsent?.kind === 'steps' && held.kind === 'steps'
     ? replacesTotal(totalOf(held), totalOf(unsent))
     : unsent && stampOf(unsent) > stampOf(held)

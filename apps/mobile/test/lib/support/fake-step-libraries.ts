@@ -71,6 +71,9 @@ export class FakeHealthConnect extends FakePlatform {
         check(false)
         if (this.prompting)
           throw new Error('one request at a time')
+        // As on a version that does not know background reading.
+        if (wanted.some(({ recordType }) => recordType !== 'Steps'))
+          return []
         this.prompting = true
         this.prompts++
         await new Promise(resolve => setTimeout(resolve))
