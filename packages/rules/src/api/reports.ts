@@ -1,8 +1,17 @@
+import type { Wording } from '../problems'
+import type { RedemptionStatus } from '../redemptions'
 import { z } from 'zod'
 import { daySchema } from '../days'
 import { refusing } from '../problems'
 import { linkCodeSchema, redemptionStatusSchema } from '../redemptions'
 import { BACKWARDS, nextCursorSchema } from './common'
+
+/** The same words in the console and in the CSV. */
+export const STATUS_NAMES: Record<RedemptionStatus, Wording> = {
+  issued: { ja: '未受け取り', en: 'Open' },
+  claimed: { ja: '受け取り済み', en: 'Claimed' },
+  expired: { ja: '期限切れ', en: 'Expired' },
+}
 
 /** `from` and `to` are days of issue, both included. */
 export const redemptionFilterSchema = z.object({

@@ -5,6 +5,7 @@ import { useDisclosure } from '@mantine/hooks'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { messageOf } from '@/api/client'
+import { queryClient } from '@/lib/query-client'
 import { Dialog } from './dialog'
 import { Failure } from './failure'
 
@@ -23,6 +24,9 @@ export function ConfirmButton({ label, title, body, onConfirm, ...button }: Conf
   const [asking, { open, close }] = useDisclosure()
   const action = useMutation({ mutationFn: onConfirm, onSuccess: close })
   const dismiss = (): void => {
+    // A refusal usually means that a colleague was quicker, so the page is out of date.
+    if (action.isError)
+      void queryClient.invalidateQueries()
     action.reset()
     close()
   }

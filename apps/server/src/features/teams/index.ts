@@ -1,7 +1,6 @@
 import type { Feature } from '../../context'
 import { listedTeamSchema, newTeamBodySchema, teamNameBodySchema, teamsQuerySchema, teamsReplySchema } from '@health-points/rules/api/teams'
-import { idSchema } from '@health-points/rules/text'
-import { z } from 'zod'
+import { idParams } from '../../http/id-params'
 import { createTeam, listTeams, renameTeam } from './teams'
 
 export const teamsFeature: Feature = {
@@ -18,7 +17,7 @@ export const teamsFeature: Feature = {
 
     api.patch('/admin/teams/:id', {
       config: { caller: 'officer' },
-      schema: { summary: 'Rename a company or a group', params: z.object({ id: idSchema }), body: teamNameBodySchema },
+      schema: { summary: 'Rename a company or a group', params: idParams, body: teamNameBodySchema },
     }, async ({ params, body }, reply) => {
       await renameTeam(db, params.id, body.name)
       return reply.code(204).send()

@@ -3,9 +3,9 @@ import type { SQL } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { JOIN_CODE_LENGTH } from '@health-points/rules/codes'
 import { idSchema } from '@health-points/rules/text'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
+import { onlyRow } from '../../http/id-params'
 import { pageOf, readCursor } from '../../http/paging'
-import { NOT_FOUND, Refusal } from '../../http/refusal'
 import { newCode } from '../../secrets'
 import { groupMembers, residents } from '../residents/tables'
 import { companies, groups } from './tables'
@@ -15,7 +15,7 @@ const TABLES = { company: companies, group: groups }
 
 function memberCount(db: Db, kind: TeamKind): SQL<number> {
   return kind === 'company'
-    ? db.$count(residents, and(eq(residents.companyId, companies.id), isNull(residents.deletedAt)))
+    ? db.$count(residents, eq(residents.companyId, companies.id))
     : db.$count(groupMembers, eq(groupMembers.groupId, groups.id))
 }
 
@@ -40,6 +40,5 @@ export async function createTeam(db: Db, { kind, name }: NewTeamBody, sample = f
 
 export async function renameTeam(db: Db, id: string, name: string): Promise<void> {
   const renamed = await Promise.all(Object.values(TABLES).map(table => db.update(table).set({ name }).where(eq(table.id, id)).returning()))
-  if (renamed.flat().length === 0)
-    throw new Refusal(404, NOT_FOUND)
+  onlyRow(renamed.flat())
 }

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto'
+import { API_PREFIX } from '@health-points/rules/api/common'
+import { describe, expect, it } from 'vitest'
+import { signedInOfficer } from './support/officer'
+import { registeredPhone } from './support/phone'
+import { serviceForFile } from './support/service-for-file'
+import { OPERATOR_KEY } from './support/test-service'
+
+const city = serviceForFile()
+
+const PUBLIC = ['GET /openapi.json', 'HEAD /openapi.json', 'POST /admin/sign-in', 'POST /register', 'POST /transfer-codes/claim']
+
+function routeTable() {
+  return city.service.routes.map(({ method, url, caller }) => ({ method, caller, path: url.slice(API_PREFIX.length) }))
+}
+
+describe('the route table', () => {
+  it('has only the listed public routes', () => {
+    expect(routeTable().filter(route => route.caller === 'public').map(({ method, path }) => `${method} ${path}`).sort()).toEqual(PUBLIC)
+  })
+
+  it('refuses every caller but its own kind on every other route', async () => {
+    const tokens = {
+      nobody: undefined,
+      stranger: 'a-token-that-was-never-issued',
+      resident: (await registeredPhone(city)).token,
+      officer: await (await signedInOfficer(city)).signIn(),
+      operator: OPERATOR_KEY,
+    }
+    const guarded = routeTable().filter(route => route.caller !== 'public')
+    const admitted = []
+    for (const { method, path, caller } of guarded) {
+      for (const [kind, token] of Object.entries(tokens).filter(([kind]) => kind !== caller)) {
+        // Sync looks the token up in its own statement, after reading the body, so the body has to be valid for it.
+        const { status } = await city.call(method, path.replace(/:\w+/g, randomUUID()), { token, body: method === 'POST' ? {} : undefined })
+        if (status !== 401 && status !== 403)
+          admitted.push(`${method} ${path} answered ${status} to ${kind}`)
+      }
+    }
+    expect(admitted).toEqual([])
+    expect(new Set(guarded.map(route => route.caller))).toEqual(new Set(['resident', 'officer', 'operator']))
+  })
+
+  it('has no call by which a resident can become an officer', async () => {
+    const claim = { role: 'admin', admin: true, caller: 'officer' }
+    const phone = await registeredPhone(city, claim)
+    const profile = { ...await phone.ok('GET', '/me'), ...claim }
+    for (const { method, path } of routeTable().filter(route => route.caller === 'resident' && route.method.startsWith('P')))
+      await phone.call(method, path.replace(/:\w+/g, phone.id), profile)
+
+    expect(await phone.ok('GET', '/me')).not.toHaveProperty('role')
+    expect((await phone.call('GET', '/admin/redemptions')).status).toBe(401)
+  })
+})
