@@ -1,14 +1,16 @@
 import { z } from 'zod'
 import { idSchema } from '../text'
 
+export const RANKING_BOARDS = ['overall', 'age', 'company', 'group'] as const
+export const RANKING_MONTHS = ['this', 'last'] as const
 const MAX_PAGE = 1_000_000
 
 export const rankingQuerySchema = z.object({
   /** `age` and `company` are the caller's own. */
-  board: z.enum(['overall', 'age', 'company', 'group']).default('overall'),
+  board: z.enum(RANKING_BOARDS).default('overall'),
   /** One of the caller's groups, for the `group` board. */
   groupId: idSchema.optional(),
-  month: z.enum(['this', 'last']).default('this'),
+  month: z.enum(RANKING_MONTHS).default('this'),
   page: z.coerce.number().int().min(0).max(MAX_PAGE).default(0),
 })
 export type RankingQuery = z.infer<typeof rankingQuerySchema>

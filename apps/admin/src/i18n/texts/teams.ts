@@ -2,14 +2,14 @@ import { defineTexts } from '../define-texts'
 
 export const teams = defineTexts({
   ja: {
-    title: '企業・グループ',
-    description: '参加コードをメンバーに伝えてください。アプリでコードを入力した人が、その企業やグループのランキングに参加します。',
+    title: '会社・グループ',
+    description: '参加コードをメンバーに伝えてください。アプリでコードを入力した人が、その会社やグループのランキングに参加します。',
     name: '名前',
     joinCode: '参加コード',
     members: '人数',
     rename: '名前を変更',
     renameOf: '{{name}}の名前を変更',
-    company: { title: '企業', add: '企業を追加', empty: '企業はまだありません。「企業を追加」から登録してください。' },
+    company: { title: '会社', add: '会社を追加', empty: '会社はまだありません。「会社を追加」から登録してください。' },
     group: { title: 'グループ', add: 'グループを追加', empty: 'グループはまだありません。「グループを追加」から登録してください。' },
   },
   en: {

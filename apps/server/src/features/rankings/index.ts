@@ -17,5 +17,5 @@ export const rankingsFeature: Feature = {
       return reply.type('application/json').send(json as never)
     })
   },
-  jobs: [{ name: 'rebuild-rankings', everyMs: HOUR_MS, run: rebuildRankings }],
+  jobs: [{ name: 'rebuild-rankings', everyMs: HOUR_MS, atStart: true, run: rebuildRankings }],
 }

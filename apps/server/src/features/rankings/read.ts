@@ -11,7 +11,7 @@ import { markTokenUsed, signedOut } from '../residents/guard'
 import { ageBandSql } from './age-band'
 import { ROWS_PER_PAGE } from './tables'
 
-const NOT_A_MEMBER = problem('not_a_member', 'この企業・グループには参加していません。', 'You are not a member of this company or group.')
+const NOT_A_MEMBER = problem('not_a_member', 'この会社・グループには参加していません。', 'You are not a member of this company or group.')
 
 type Asked = RankingQuery & { tokenHash: string }
 

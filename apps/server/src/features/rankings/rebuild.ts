@@ -3,7 +3,7 @@ import type { Day } from '@health-points/rules/days'
 import type { SQL } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
-import { rankingQuerySchema } from '@health-points/rules/api/rankings'
+import { RANKING_BOARDS, RANKING_MONTHS } from '@health-points/rules/api/rankings'
 import { dayOf, firstOfMonth } from '@health-points/rules/days'
 import { comparedPeriods } from '@health-points/rules/rankings'
 import { eq, lt, sql } from 'drizzle-orm'
@@ -11,8 +11,6 @@ import { ageBandSql } from './age-band'
 import { rankingPages, rankingSnapshots, rankingTotals, ROWS_PER_PAGE } from './tables'
 
 type Snapshot = typeof rankingSnapshots.$inferSelect
-
-const { board: boardSchema, month: monthSchema } = rankingQuerySchema.shape
 
 /**
  * Into a temporary table, because CREATE TABLE AS can use several cores and INSERT cannot.
@@ -87,7 +85,6 @@ export async function rebuildRankings({ db, now }: Context): Promise<void> {
     .returning() as [Snapshot]
   await runLarge(db, [sumSteps(snapshot), writeTotals(snapshot)])
   // PostgreSQL ranks on one core for each connection, so each month takes its own.
-  await Promise.all(monthSchema.unwrap().options.map(month =>
-    runLarge(db, boardSchema.unwrap().options.map(kind => writePages(snapshot, month, kind)))))
+  await Promise.all(RANKING_MONTHS.map(month => runLarge(db, RANKING_BOARDS.map(kind => writePages(snapshot, month, kind)))))
   await publish(db, snapshot)
 }
