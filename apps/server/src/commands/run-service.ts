@@ -35,7 +35,7 @@ function print(lines: string[]): void {
 }
 
 /** Serves until SIGTERM or SIGINT. */
-async function listen(service: Service, { host, port }: Address): Promise<void> {
+async function listen(service: Service, { host, port }: Address, greeting: string[] = []): Promise<void> {
   try {
     await service.app.listen({ host, port })
   }
@@ -51,6 +51,7 @@ async function listen(service: Service, { host, port }: Address): Promise<void> 
 
   const origin = `http://${isIPv6(host) ? `[${host}]` : host}:${(service.app.server.address() as AddressInfo).port}`
   print([
+    ...greeting,
     ...service.context.mode === 'local' ? [`App:     ${origin}/`] : [],
     `Console: ${origin}/admin/`,
     `API:     ${origin}${API_PREFIX}/openapi.json`,
@@ -68,10 +69,9 @@ export async function runLocal({ data, empty = false, inMemory, ...address }: Lo
     database: await openLocalDatabase(inMemory ? undefined : data),
     pages: { console: builtPath('../console'), app: builtPath('../app') },
   })
-  // Printed before listening, so that a password that is shown only once is not lost to a taken port.
-  print(await furnish(service.context, empty))
+  const greeting = await furnish(service.context, empty)
   await service.jobs.runDue()
-  await listen(service, address)
+  await listen(service, address, greeting)
 }
 
 export async function runServe(address: Address): Promise<void> {

@@ -4,7 +4,7 @@ import type { SignedInResident } from '../features/residents/guard'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { admitOfficer } from '../features/officers/guard'
 import { admitOperator } from '../features/redemptions/operator-guard'
-import { residentGuard, tokenHashOf } from '../features/residents/guard'
+import { residentGuard, residentToken } from '../features/residents/guard'
 
 export type Caller = 'public' | 'resident' | 'officer' | 'operator'
 
@@ -38,7 +38,7 @@ export function guardRoutes(api: Api, context: Context, table: RouteEntry[]): vo
     officer: async request => request.officer = await admitOfficer(request, context),
     operator: async request => admitOperator(request, context),
   }
-  const hasToken = async (request: FastifyRequest): Promise<string> => tokenHashOf(request)
+  const hasToken = async (request: FastifyRequest): Promise<string> => residentToken(request)
 
   api.decorateRequest('resident').decorateRequest('officer')
   api.addHook('onRoute', (route) => {

@@ -36,5 +36,6 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
   if (statusCode === 503)
     request.log.warn({ route, cause: loggable(error).message }, 'database unavailable')
   const body: ErrorReply = { error: { code, message: text[languageOf(request)], field } }
-  void reply.code(statusCode).type('application/json').send(JSON.stringify(body))
+  // Fastify would hang up on a body that is still arriving, and its sender would see a broken pipe instead of this answer.
+  void reply.removeHeader('connection').code(statusCode).type('application/json').send(JSON.stringify(body))
 }

@@ -20,11 +20,15 @@ const SIGN_OUTS: Record<SignOutReason, Problem> = {
   account_deleted: problem('account_deleted', 'このアカウントは削除されました。', 'This account has been deleted.'),
 }
 
-export function tokenHashOf(request: FastifyRequest): string {
+export function residentToken(request: FastifyRequest): string {
   const token = bearerToken(request)
   if (!token)
     throw new Refusal(401, SIGN_OUTS.signed_out)
-  return hashSecret(token)
+  return token
+}
+
+export function tokenHashOf(request: FastifyRequest): string {
+  return hashSecret(residentToken(request))
 }
 
 /** The 401 for a token that no resident holds. */

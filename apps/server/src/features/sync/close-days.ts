@@ -9,15 +9,18 @@ import { lockResident } from '../ledger/ledger'
 import { closingOf } from './merge-steps'
 
 const BATCH_SIZE = 1000
-const BEFORE_ANY_ID = '00000000-0000-0000-0000-000000000000'
+/** Residents' ids are random, so these cut the city into thirds, which are closed side by side on three connections. */
+const ID_BOUNDS = ['0', '5', 'a', 'f'].map(digit => digit.repeat(32))
 
 type Due = Purse & { pendingDay: Day, steps: number }
 
+// The statistics on pending_day are always a day old. Trusting them, the planner would scan every resident for each batch,
+// so `coalesce` hides the column from it.
 const DUE = `
   select ${purseColumns('array[r.pending_day]')},
     coalesce((select steps from step_days where resident_id = r.id and date = r.pending_day), 0) as steps
-  from residents r where r.pending_day < $1 and r.deleted_at is null`
-const selectBatch = prepared<Due>('due-residents', `${DUE} and r.id > $2 order by r.id limit ${BATCH_SIZE}`)
+  from residents r where coalesce(r.pending_day, $1) < $1::date and r.deleted_at is null`
+const selectBatch = prepared<Due>('due-residents', `${DUE} and r.id > $2 and r.id <= $3 order by r.id limit ${BATCH_SIZE}`)
 const selectOne = prepared<Due>('due-resident', `${DUE} and r.id = $2`)
 const writePurses = purseWriter('close-day')
 
@@ -35,10 +38,16 @@ async function closeBatch(db: Db, batch: Due[], today: Day): Promise<void> {
   }
 }
 
+async function closeRange(db: Db, today: Day, afterId: string, lastId: string): Promise<void> {
+  let batch = await selectBatch(db, today, afterId, lastId)
+  while (batch.length) {
+    await closeBatch(db, batch, today)
+    batch = await selectBatch(db, today, batch.at(-1)!.residentId, lastId)
+  }
+}
+
 /** Credits every closed day that is still pending, however long ago it closed. Safe to repeat, and to stop halfway. */
 export async function closeDays({ db, now }: Context): Promise<void> {
   const today = dayOf(now())
-  let batch = await selectBatch(db, today, BEFORE_ANY_ID)
-  while (batch.length)
-    [batch] = await Promise.all([selectBatch(db, today, batch.at(-1)!.residentId), closeBatch(db, batch, today)])
+  await Promise.all(ID_BOUNDS.slice(1).map((lastId, index) => closeRange(db, today, ID_BOUNDS[index]!, lastId)))
 }
