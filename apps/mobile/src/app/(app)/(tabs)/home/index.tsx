@@ -13,6 +13,7 @@ import { Stored } from '@/components/records/stored'
 import { RefusedEntries } from '@/components/sync/refused-entries'
 import { SimulatedPedometer } from '@/components/sync/simulated-pedometer'
 import { StepGuidance } from '@/components/sync/step-guidance'
+import { MovingNotice } from '@/components/transfer/moving-notice'
 import { Screen } from '@/components/ui/screen'
 import { useDayLog } from '@/hooks/queries/use-records'
 import { useToday } from '@/hooks/use-today'
@@ -27,6 +28,7 @@ export default function HomeRoute(): ReactNode {
   const [reading, setReading] = useState<ReadingDraft | null>(null)
   return (
     <Screen title={format.day(today)} onRefresh={refreshNow}>
+      <MovingNotice />
       <RefusedEntries />
       <Stored query={log}>
         {records => (

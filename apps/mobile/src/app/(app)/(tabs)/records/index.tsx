@@ -9,6 +9,7 @@ import { DayPicker } from '@/components/records/day-picker'
 import { ReadingSheet } from '@/components/records/reading-sheet'
 import { useNoteDrafts } from '@/components/records/use-note-drafts'
 import { RefusedEntries } from '@/components/sync/refused-entries'
+import { MovingNotice } from '@/components/transfer/moving-notice'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { Segments } from '@/components/ui/segments'
@@ -34,6 +35,7 @@ export default function RecordsRoute(): ReactNode {
 
   return (
     <Screen title={t('common:tabs.records')}>
+      <MovingNotice />
       <RefusedEntries />
       <Segments label={t('views.label')} options={VIEWS.map(value => ({ value, label: t(`views.${value}`) }))} value={view} onChange={setView} />
       {view === 'log' && <DayPicker day={day} today={today} onChange={chosen => setPicked({ day: chosen, on: today })} />}
