@@ -17,8 +17,8 @@ export const CHECKUP_MEASURES = { heightCm: HEIGHT, weightKg: WEIGHT, systolic: 
 export type CheckupMeasureName = keyof typeof CHECKUP_MEASURES
 export const CHECKUP_MEASURE_NAMES = Object.keys(CHECKUP_MEASURES) as CheckupMeasureName[]
 
-function perMeasure<Schema>(schemaOf: (name: CheckupMeasureName) => Schema): Record<CheckupMeasureName, Schema> {
-  return Object.fromEntries(CHECKUP_MEASURE_NAMES.map(name => [name, schemaOf(name)])) as Record<CheckupMeasureName, Schema>
+export function perMeasure<Value>(valueOf: (name: CheckupMeasureName) => Value): Record<CheckupMeasureName, Value> {
+  return Object.fromEntries(CHECKUP_MEASURE_NAMES.map(name => [name, valueOf(name)])) as Record<CheckupMeasureName, Value>
 }
 
 const HALF_A_PRESSURE = problem('pressure_incomplete', '血圧は、上と下の両方を入力してください。', 'Enter both blood pressure numbers.')

@@ -56,3 +56,9 @@ export function answerSheetSchema(questions: Question[]): z.ZodType<{ answers: A
 export function blankAnswerTo(question: Question): Answer {
   return question.kind === 'text' ? '' : []
 }
+
+/** Answers for edited questions: those given to a question that is unchanged, wherever it now stands, and blanks for the rest. */
+export function carryAnswers(before: Question[], answers: Answer[], after: Question[]): Answer[] {
+  const given = new Map(before.map((question, index) => [JSON.stringify(question), answers[index]]))
+  return after.map(question => given.get(JSON.stringify(question)) ?? blankAnswerTo(question))
+}

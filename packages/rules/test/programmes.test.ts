@@ -6,7 +6,7 @@ import { checkInObstacle, typedCapacity } from '../src/events'
 import { typedItemPoints } from '../src/items'
 import { MAX_PHOTO_BYTES, photoSchema } from '../src/photos'
 import { judge } from '../src/problems'
-import { answerSheetSchema, typedQuestion } from '../src/surveys'
+import { answerSheetSchema, carryAnswers, typedQuestion } from '../src/surveys'
 
 /** The parsed value, or `field: code` of the refusal. */
 function outcome(schema: z.ZodType, input: unknown): unknown {
@@ -78,6 +78,11 @@ describe('surveys', () => {
     [[[0], [], '', 'extra'], 'answers: too_many'],
   ])('the answers %j give %j', (answers, expected) => {
     expect(outcome(answerSheetSchema(questions), { answers })).toEqual(expected)
+  })
+
+  it('carries answers over to the questions that an edit left unchanged', () => {
+    const edited: Question[] = [questions[2]!, { kind: 'single', text: 'How often?', required: true, options: ['Weekly', 'Daily'] }, questions[1]!]
+    expect(carryAnswers(questions, [[1], [0, 2], 'Benches'], edited)).toEqual(['Benches', [], [0, 2]])
   })
 
   it('reads options one to a line, and needs two different ones', () => {

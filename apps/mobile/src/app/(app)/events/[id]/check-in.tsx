@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { failureText } from '@/api/failure-text'
+import { ManualCodeForm } from '@/components/events/manual-code-form'
+import { QrScanner } from '@/components/events/qr-scanner'
+import { PermissionNotice } from '@/components/permissions/permission-notice'
+import { Done } from '@/components/ui/done'
+import { Notice } from '@/components/ui/notice'
+import { Screen } from '@/components/ui/screen'
+import { LoadingView } from '@/components/ui/states'
+import { useCheckIn } from '@/hooks/queries/use-events'
+import { usePermission } from '@/hooks/use-permission'
+import { useFormat } from '@/i18n/use-format'
+
+export default function CheckInScreen(): ReactNode {
+  const { t } = useTranslation('events')
+  const format = useFormat()
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const { granted } = usePermission('camera')
+  const scan = useCheckIn(id)
+  const typed = useCheckIn(id)
+  const reply = scan.data ?? typed.data
+
+  if (reply) {
+    const message = reply.awarded ? t('checkIn.awarded', { count: reply.awarded, points: format.number(reply.awarded) }) : t('thanks')
+    return (
+      <Screen back title={t('checkIn.title')}>
+        <Done title={t('checkIn.done')} message={message} leaveLabel={t('toList')} onLeave={() => router.dismissTo('/events')} />
+      </Screen>
+    )
+  }
+  return (
+    <Screen back title={t('checkIn.title')}>
+      <PermissionNotice kind="camera" effect={t('checkIn.cameraDenied')} />
+      {granted && scan.isIdle && <QrScanner onScanned={text => scan.mutate({ by: 'qr', text })} />}
+      {scan.isPending && <LoadingView />}
+      {scan.error && <Notice tone="danger" message={failureText(scan.error)} action={{ label: t('checkIn.scanAgain'), onPress: scan.reset }} />}
+      <ManualCodeForm onSubmit={code => typed.mutateAsync({ by: 'code', code })} />
+    </Screen>
+  )
+}

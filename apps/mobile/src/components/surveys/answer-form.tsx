@@ -1,0 +1,57 @@
+import type { AnswerBody, Survey } from '@health-points/rules/api/surveys'
+import type { ReactNode } from 'react'
+import { wordedIn } from '@health-points/rules/problems'
+import { answerSheetSchema, blankAnswerTo, carryAnswers } from '@health-points/rules/surveys'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { useForm, useFormState } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { failureText } from '@/api/failure-text'
+import { Button } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { LeaveGuard } from '@/components/ui/leave-guard'
+import { Notice } from '@/components/ui/notice'
+import { Text } from '@/components/ui/text'
+import { useLanguage } from '@/i18n/language'
+import { QuestionField } from './question-field'
+
+interface AnswerFormProps {
+  survey: Survey
+  onSubmit: (body: AnswerBody) => Promise<unknown>
+}
+
+type Draft = Pick<Survey, 'revision' | 'questions'> & Pick<AnswerBody, 'answers'>
+
+function DraftForm({ draft, survey, onSubmit, onRevise }: AnswerFormProps & { draft: Draft, onRevise: (next: Draft) => void }): ReactNode {
+  const { t } = useTranslation('surveys')
+  const { control, handleSubmit, setError, getValues } = useForm({ resolver: zodResolver(answerSheetSchema(draft.questions), wordedIn(useLanguage())), defaultValues: { answers: draft.answers } })
+  const { errors, isDirty, isSubmitting } = useFormState({ control })
+  const faulty = draft.questions.flatMap((_, index) => errors.answers?.[index] ? [index + 1] : [])
+  const failure = faulty.length > 0 ? t('checkQuestions', { count: faulty.length, numbers: faulty.join(', ') }) : errors.root?.message
+
+  const submit = handleSubmit(({ answers }) => onSubmit({ revision: draft.revision, answers }).catch((error: unknown) => setError('root', { message: failureText(error) })))
+  const revise = (): void => onRevise({ ...survey, answers: carryAnswers(draft.questions, getValues('answers'), survey.questions) })
+
+  return (
+    <>
+      {/* eslint-disable-next-line react/no-array-index-key -- a question is its position, and the form is remade when they change */}
+      {draft.questions.map((question, index) => <Card key={index}><QuestionField control={control} question={question} index={index} /></Card>)}
+      <Text variant="note" color="secondary">{t('privacy')}</Text>
+      {survey.revision === draft.revision
+        ? (
+            <>
+              {failure !== undefined && <Notice tone="danger" message={failure} />}
+              <Button label={t('submit')} busy={isSubmitting} onPress={() => void submit()} />
+            </>
+          )
+        : <Notice tone="danger" message={t('revised')} action={{ label: t('showRevised'), onPress: revise }} />}
+      <LeaveGuard when={isDirty || draft.answers.some(answer => answer.length > 0)} />
+    </>
+  )
+}
+
+/** If an officer edits the questions meanwhile, they are not swapped under the resident's hands. */
+export function AnswerForm({ survey, onSubmit }: AnswerFormProps): ReactNode {
+  const [draft, setDraft] = useState<Draft>(() => ({ ...survey, answers: survey.questions.map(blankAnswerTo) }))
+  return <DraftForm key={draft.revision} draft={draft} survey={survey} onSubmit={onSubmit} onRevise={setDraft} />
+}

@@ -1,0 +1,23 @@
+import type { AnswerBody, AnswerReply, Survey } from '@health-points/rules/api/surveys'
+import type { UseMutationResult } from '@tanstack/react-query'
+import type { PagedList } from './paged-list'
+import { useMutation } from '@tanstack/react-query'
+import { cacheKeys } from '@/api/cache-keys'
+import { answerSurvey, fetchSurveys } from '@/api/surveys'
+import { feelSuccess } from '@/lib/haptics'
+import { amendItem, reload, usePagedList } from './paged-list'
+
+export function useSurveys(): PagedList<Survey> {
+  return usePagedList(cacheKeys.surveys, cursor => fetchSurveys(cursor).then(({ surveys, next }) => ({ items: surveys, next })))
+}
+
+export function useAnswerSurvey(id: string): UseMutationResult<AnswerReply, Error, AnswerBody> {
+  return useMutation({
+    mutationFn: body => answerSurvey(id, body),
+    onSuccess: () => {
+      feelSuccess()
+      amendItem<Survey>(cacheKeys.surveys, { id, answered: true })
+    },
+    onSettled: () => reload(cacheKeys.surveys, cacheKeys.points),
+  })
+}
