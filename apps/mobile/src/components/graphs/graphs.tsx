@@ -13,9 +13,10 @@ import { Segments } from '@/components/ui/segments'
 import { Text } from '@/components/ui/text'
 import { useMe } from '@/hooks/queries/use-me'
 import { useStepDays, useVitals, useWeighings } from '@/hooks/queries/use-records'
-import { calorieSamples, METRICS, stepSamples, vitalSamples } from '@/lib/graphs/metrics'
+import { calorieSamples, stepSamples, vitalSamples } from '@/lib/graphs/metrics'
 import { firstDayOf, SPANS } from '@/lib/graphs/series'
 import { Graph } from './graph'
+import { MetricPicker } from './metric-picker'
 
 function periodOf({ span, today }: GraphChoice): Period {
   return { from: firstDayOf(span, today), to: today }
@@ -58,7 +59,7 @@ export function Graphs({ today }: { today: Day }): ReactNode {
   const choice = { metric, span, today }
   return (
     <>
-      <Segments label={t('graph.metric')} options={METRICS.map(value => ({ value, label: t(`names.${value}`) }))} value={metric} onChange={setMetric} />
+      <MetricPicker value={metric} onChange={setMetric} />
       <Segments label={t('graph.span')} options={SPANS.map(value => ({ value, label: t(`graph.spans.${value}`) }))} value={span} onChange={setSpan} />
       {metric === 'steps' && <StepGraph {...choice} />}
       {metric === 'calories' && <CalorieGraph {...choice} />}

@@ -13,12 +13,13 @@ import { Text } from '@/components/ui/text'
 import { useStepStatus } from '@/hooks/use-step-status'
 import { useFormat } from '@/i18n/use-format'
 import { space } from '@/theme/scales'
+import { useIsLargeText } from '@/theme/text-scale'
 
 const WITHOUT_SOURCE = ['notLinked', 'needsInstall', 'noSensor']
 
 const styles = StyleSheet.create({
   body: { padding: space.lg },
-  bar: { flex: 1 },
+  bar: { flexGrow: 1, flexBasis: '50%' },
 })
 
 function StepProgress({ steps }: { steps: number }): ReactNode {
@@ -30,7 +31,7 @@ function StepProgress({ steps }: { steps: number }): ReactNode {
     return <Text bold color="success">{t('steps.allEarned')}</Text>
   return (
     <Column gap="sm">
-      <Row>
+      <Row wrap>
         <View style={styles.bar}>
           <ProgressBar label={t('steps.progress', { target: format.number(target) })} value={steps} max={target} tone={reached ? 'success' : 'accent'} />
         </View>
@@ -59,13 +60,16 @@ export function StepsCard({ today, steps }: { today: Day, steps: number | undefi
   const { t } = useTranslation('home')
   const format = useFormat()
   const reached = steps !== undefined && steps >= STEP_GOAL
+  const badge = reached && <Badge tone="success" icon="checkmark-circle" label={t('steps.goalReached')} />
+  // At large text the badge follows the count, which then stays on the first screenful.
+  const stacked = useIsLargeText()
   return (
     <Card flush role="region" aria-label={t('steps.title')}>
       <Scenery flush day={today} cheering={reached} />
       <Column gap="xs" style={styles.body}>
         <Row wrap spread>
           <Text bold color="secondary">{t('steps.title')}</Text>
-          {reached && <Badge tone="success" icon="checkmark-circle" label={t('steps.goalReached', { goal: format.number(STEP_GOAL) })} />}
+          {!stacked && badge}
         </Row>
         {steps === undefined
           ? <NoSteps />
@@ -75,6 +79,7 @@ export function StepsCard({ today, steps }: { today: Day, steps: number | undefi
                 <StepProgress steps={steps} />
               </>
             )}
+        {stacked && badge}
       </Column>
     </Card>
   )

@@ -16,7 +16,7 @@ const FROM_DECEMBER: number[] = [
 const styles = StyleSheet.create({
   frame: { width: '100%', aspectRatio: 1.8, overflow: 'hidden' },
   rounded: { borderRadius: radius.card },
-  mascot: { position: 'absolute', right: 8, bottom: 2 },
+  mascot: { position: 'absolute', right: 6, bottom: 2 },
 })
 
 interface SceneryProps {
@@ -32,7 +32,7 @@ export function Scenery({ day, cheering, flush }: SceneryProps): ReactElement {
     <View aria-hidden style={[styles.frame, !flush && styles.rounded]}>
       <Image source={FROM_DECEMBER[season]} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
       <View style={styles.mascot}>
-        <Mascot size={116} cheering={cheering} />
+        <Mascot size={108} cheering={cheering} />
       </View>
     </View>
   )

@@ -7,19 +7,20 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { describeVital } from '@/components/sync/describe-entry'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
-import { TextField } from '@/components/ui/text-field'
+import { Text } from '@/components/ui/text'
 import { useLanguage } from '@/i18n/language'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
 import { records } from '@/lib/phone'
 import { measuredAt, openingText, READING_FORMS } from '@/lib/readings/reading-form'
+import { ReadingFields } from './reading-fields'
 
 interface ReadingSheetProps {
   draft: ReadingDraft
@@ -55,45 +56,29 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   const { t } = useTranslation(['records', 'common'])
   const format = useFormat()
   const { type, saved } = draft
-  const { boxes, schema } = READING_FORMS[type]
   // Made once, so that a second press of Save rewrites the reading and never adds another.
   const [id] = useState(() => saved?.id ?? randomUUID())
-  const { control, handleSubmit, setError, setFocus, formState: { isDirty, errors } } = useForm<TypedReading, unknown, ParsedReading>({
-    resolver: zodResolver(schema, wordedIn(useLanguage())),
+  const form = useForm<TypedReading, unknown, ParsedReading>({
+    resolver: zodResolver(READING_FORMS[type].schema, wordedIn(useLanguage())),
     defaultValues: openingText(draft),
   })
+  const { isDirty, errors } = useFormState({ control: form.control })
 
-  const save = handleSubmit(async ({ time, ...values }) => {
+  const save = form.handleSubmit(async ({ time, ...values }) => {
     try {
       await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
       feelSuccess()
       onClose()
     }
     catch {
-      setError('root', { message: t('saveFailed') })
+      form.setError('root', { message: t('saveFailed') })
     }
   })
 
   return (
     <Sheet title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
-      {boxes.map(({ name, label, measure, optional }, index) => {
-        const next = boxes[index + 1]
-        return (
-          <TextField
-            key={name}
-            control={control}
-            name={name}
-            label={t(`names.${label}`)}
-            unit={t(`units.${label}`)}
-            optional={optional}
-            keypad={measure.decimals ? 'decimal' : 'whole'}
-            autoFocus={!saved && index === 0}
-            enterKeyHint={next ? 'next' : 'done'}
-            onSubmitEditing={() => next ? setFocus(next.name) : void save()}
-          />
-        )
-      })}
-      <TextField control={control} name="time" label={t('readings.time')} hint={t('readings.timeHint', { day: format.day(dayOf(draft.atMs)) })} keypad="whole" selectTextOnFocus onSubmitEditing={() => void save()} />
+      <Text bold color="accent">{format.fullDay(dayOf(draft.atMs))}</Text>
+      <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={() => void save()} />
       {errors.root?.message !== undefined && <Notice tone="danger" message={errors.root.message} />}
       <Button label={t('common:save')} onPress={() => void save()} />
       {saved && <DeleteReading reading={saved} onDeleted={onClose} />}
