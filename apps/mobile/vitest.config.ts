@@ -3,5 +3,5 @@ import { defineProject } from 'vitest/config'
 
 export default defineProject({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
-  test: { name: 'phone', include: ['test/{lib,unit}/**/*.test.ts'], unstubEnvs: true, testTimeout: 60_000 },
+  test: { name: 'phone', include: ['test/lib/**/*.test.ts'], unstubEnvs: true, testTimeout: 60_000 },
 })

@@ -14,7 +14,7 @@ import { judgeVital } from '@health-points/rules/vitals'
 import { mealKey, nextStamp, NOTE_SLOT, stepKey, totalOf, vitalKey } from './entry'
 import { reviseEntries } from './entry-table'
 
-export interface VitalInput {
+interface VitalInput {
   /** Given to edit an entry. */
   id?: string
   type: VitalType

@@ -9,7 +9,7 @@ import { oneAtATime } from '../one-at-a-time'
 import { defineSetting } from '../storage/settings'
 
 const choicesSchema = z.object({ daily: z.boolean(), dailyTime: z.string(), beforeExpiry: z.boolean() })
-export type ReminderChoices = z.infer<typeof choicesSchema>
+type ReminderChoices = z.infer<typeof choicesSchema>
 
 const DEFAULT_CHOICES: ReminderChoices = { daily: true, dailyTime: '19:00', beforeExpiry: true }
 

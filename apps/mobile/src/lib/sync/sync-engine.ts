@@ -14,7 +14,6 @@ const FIRST_RETRY_MS = 2000
 const LONGEST_RETRY_MS = 5 * MINUTE_MS
 
 export interface SyncStatus {
-  syncing: boolean
   /** When the queue was last emptied. */
   lastSyncedAt: number | null
   /** True until the account's earlier records have all arrived. */
@@ -45,7 +44,7 @@ export interface SyncOptions extends SendOptions {
   onSynced: () => void
 }
 
-const IDLE: SyncStatus = { syncing: false, lastSyncedAt: null, downloadingHistory: false, reachable: true }
+const IDLE: SyncStatus = { lastSyncedAt: null, downloadingHistory: false, reachable: true }
 
 /** Doubles each time. The random part keeps a whole city from coming back in the same second after an outage. */
 function retryDelay(failures: number): number {
@@ -81,7 +80,6 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
   const run = oneAtATime(async () => {
     dropPlan()
     const account = session.require()
-    status.setState({ syncing: true })
     try {
       await exchange(account)
       failures = 0
@@ -92,9 +90,6 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
         plan(retryDelay(++failures))
       }
       throw error
-    }
-    finally {
-      status.setState({ syncing: false })
     }
   })
 
