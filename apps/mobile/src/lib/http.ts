@@ -49,6 +49,7 @@ type Call<Input> = <Reply>(path: string, reply: z.ZodType<Reply>, input?: Input,
 export interface Api {
   get: Call<Record<string, string | number | null | undefined>>
   post: Call<unknown>
+  put: Call<unknown>
   patch: Call<unknown>
   delete: Call<unknown>
   /** For expo-image, to show a picture that needs the resident's token. */
@@ -90,6 +91,7 @@ export function createApi({ origin, token, language, onSignedOut, adapter }: Api
   return {
     get: (url, reply, params, options) => call({ ...options, url, params }, reply),
     post: sending('POST'),
+    put: sending('PUT'),
     patch: sending('PATCH'),
     delete: (url, reply, data, options) => call({ ...options, method: 'DELETE', url, data }, reply),
     imageSource: path => ({ uri: origin + API_PREFIX + path, headers: headers() }),
