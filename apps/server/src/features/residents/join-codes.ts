@@ -9,8 +9,8 @@ import { companies, groups } from '../teams/tables'
 /** Roomy, because at registration the guesser is an address that many residents may share. */
 const MAX_WRONG_CODES = 60
 
-const NO_SUCH_COMPANY = problem('unknown_company_code', 'この企業コードは見つかりません。もう一度お確かめください。', 'No company has this code. Please check it again.')
-const NO_SUCH_GROUP = problem('unknown_group_code', 'このグループコードは見つかりません。もう一度お確かめください。', 'No group has this code. Please check it again.')
+const NO_SUCH_COMPANY = problem('unknown_company_code', 'この参加コードの会社は見つかりません。もう一度お確かめください。', 'No company has this code. Please check it again.')
+const NO_SUCH_GROUP = problem('unknown_group_code', 'この参加コードのグループは見つかりません。もう一度お確かめください。', 'No group has this code. Please check it again.')
 
 interface JoinCodes {
   companyCode?: string | null
