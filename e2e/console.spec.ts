@@ -102,10 +102,13 @@ test.describe('in the sample city', () => {
     await expect(page.getByText('開始日は終了日以前にしてください。')).toBeVisible()
     await page.getByLabel('発行日（まで）').fill(city.day(-1))
     await press(page, '絞り込む')
-    await expect(page.getByRole('row')).toHaveCount(3)
+    // These two, and one that the local point app claimed.
+    await expect(page.getByRole('cell', { name: '受け取り済み', exact: true })).toHaveCount(3)
+    await expect(page.getByRole('cell', { name: '地域ポイントアプリ' })).toHaveCount(1)
     const csv = await download(page, 'この一覧をCSVで出力')
     expect(csv.name).toMatch(/^redemptions-20271012-10\d{4}\.csv$/)
-    expect(csv.text).toMatch(/^\uFEFF連携コード,.*\r\n(?:.*,受け取り済み,2027\/10\/11 19:30:00,.*,demo,.*\r\n){2}$/)
+    expect(csv.text).toMatch(/^\uFEFF連携コード,.*\r\n(?:.*,受け取り済み,2027\/10\/11 19:30:00,.*\r\n){3}$/)
+    expect(csv.text).toMatch(new RegExp(`${mine.linkCode},100,.*,demo,`))
 
     await open(page, '出力と出力履歴')
     expect((await download(page, 'ポイント残高をCSVで出力')).text).toContain(',サンプルさん,250\r\n')
