@@ -274,7 +274,7 @@ for (const language of ['ja', 'en'] as const) {
     test.use({ locale: LOCALES[language] })
 
     test('the checkup, event and survey screens are sound', async ({ cameraPhone: { page }, officer, city }) => {
-      const check = (name: string) => expectSoundLayout(page, `${name}-${language}`)
+      const check = (name: string) => expectSoundLayout(page, name)
       const resident = await register(page)
       const texts = { ...checkups[language], event: events[language], survey: surveys[language] }
 
@@ -288,8 +288,9 @@ for (const language of ['ja', 'en'] as const) {
       await press(page, texts.add)
       await press(page, texts.submit)
       await press(page, texts.photo.open)
-      await check('checkup-form')
+      await check('checkup-camera')
       await takePhoto(page, language)
+      await check('checkup-form')
       await page.getByLabel(texts.date).fill(city.day(-1))
       await page.getByLabel(texts.venue).fill('さくら内科クリニック')
       await page.getByLabel(texts.results.ldl).fill('118')

@@ -57,6 +57,7 @@ it('measures a photo by its bytes, not by its base64', () => {
   const base64Of = (bytes: number) => 'AAAA'.repeat(Math.floor(bytes / 3)) + ['', 'AA==', 'AAA='][bytes % 3]
   expect(photoSchema.safeParse(base64Of(MAX_PHOTO_BYTES)).success).toBe(true)
   expect(outcome(photoSchema, base64Of(MAX_PHOTO_BYTES + 1))).toBe('photo_too_large')
+  expect(outcome(photoSchema, 'AAAA\0')).toBe('invalid_input')
 })
 
 describe('surveys', () => {

@@ -22,7 +22,7 @@ export const events = defineTexts({
     checkIn: {
       open: '会場で受付をする',
       title: 'イベントの受付',
-      aim: '会場のQRコードをカメラに写してください。',
+      aim: '会場のQRコードを写してください。',
       viewfinder: 'QRコードを読み取るカメラの映像',
       cameraDenied: 'QRコードは読み取れません。下の欄に受付コードを入力しても、受付ができます。',
       scanAgain: 'もう一度読み取る',
@@ -55,7 +55,7 @@ export const events = defineTexts({
     checkIn: {
       open: 'Check in at the venue',
       title: 'Check in',
-      aim: 'Point the camera at the venue’s QR code.',
+      aim: 'Point the camera at the QR code.',
       viewfinder: 'Camera view for the QR code',
       cameraDenied: 'You cannot scan the QR code, but you can check in by typing its code below.',
       scanAgain: 'Scan again',
