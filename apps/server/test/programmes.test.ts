@@ -1,5 +1,6 @@
 import type { TestPhone } from './support/phone'
 import { Buffer } from 'node:buffer'
+import { PassThrough } from 'node:stream'
 import { instantAt } from '@health-points/rules/days'
 import { MAX_PHOTO_BYTES } from '@health-points/rules/photos'
 import sharp from 'sharp'
@@ -92,6 +93,17 @@ describe('checkups', () => {
     expect(await tried({ photo: padded(MAX_PHOTO_BYTES * 1.1) })).toBe('too_large')
     expect((await phone.ok('GET', '/checkups')).checkups).toEqual([])
     expect(await tried({ photo: padded(MAX_PHOTO_BYTES) })).toBe(201)
+  })
+
+  it('turns uploads away while too many bytes are on their way in, and has room again afterwards', async () => {
+    const upload = async () => outcomeOf(await phone.call('POST', '/checkups', checkupOn(city.day(), { photo })))
+    // A body of unstated length counts as the largest allowed.
+    const slowBodies = [new PassThrough(), new PassThrough()]
+    const slowCalls = slowBodies.map(body => phone.call('POST', '/checkups', body, { 'content-type': 'application/json' }))
+    await expect.poll(() => slowBodies.every(body => body.readableFlowing !== null)).toBe(true)
+    expect(await upload()).toBe('photos_busy')
+    slowBodies.forEach(body => body.end(JSON.stringify(checkupOn(city.day()))))
+    expect([...(await Promise.all(slowCalls)).map(outcomeOf), await upload()]).toEqual([201, 201, 201])
   })
 
   it('lets 10 wait at a time', async () => {

@@ -1,7 +1,8 @@
 import type { CheckupClaim } from '@health-points/rules/api/checkups'
 import type { ReactNode } from 'react'
 import { CHECKUP_MEASURE_NAMES, CHECKUP_MEASURES } from '@health-points/rules/checkups'
-import { SimpleGrid, Stack, Text } from '@mantine/core'
+import { SimpleGrid, Stack, Switch, Text } from '@mantine/core'
+import { useDisclosure } from '@mantine/hooks'
 import { useTranslation } from 'react-i18next'
 import { useCheckup } from '@/hooks/queries/checkups'
 import { useIdParam } from '@/hooks/use-id-param'
@@ -41,20 +42,24 @@ function CheckupFacts({ checkup }: { checkup: CheckupClaim }): ReactNode {
 export function CheckupPage(): ReactNode {
   const { t } = useTranslation()
   const query = useCheckup(useIdParam())
+  const [enlarged, { toggle }] = useDisclosure()
   return (
     <Page title={t('checkups.claim')} backTo="/checkups">
       <QueryView query={query}>
         {checkup => (
-          <SimpleGrid cols={{ base: 1, lg: 2 }} spacing="xl">
+          <SimpleGrid cols={{ base: 1, lg: enlarged ? 1 : 2 }} spacing="xl">
             <Stack>
               <CheckupFacts checkup={checkup} />
               {checkup.status === 'pending' && <DecisionButtons checkup={checkup} />}
             </Stack>
-            <div>
-              {checkup.hasPhoto
-                ? <ProtectedImage url={`/checkups/${checkup.id}/photo`} alt={t('checkups.photoAlt')} bd="1px solid gray.3" />
-                : <Text c="dimmed">{t('checkups.noPhoto')}</Text>}
-            </div>
+            {checkup.hasPhoto
+              ? (
+                  <Stack>
+                    <Switch label={t('checkups.enlarge')} checked={enlarged} onChange={toggle} />
+                    <ProtectedImage url={`/checkups/${checkup.id}/photo`} alt={t('checkups.photoAlt')} bd="1px solid gray.3" />
+                  </Stack>
+                )
+              : <Text c="dimmed">{t('checkups.noPhoto')}</Text>}
           </SimpleGrid>
         )}
       </QueryView>

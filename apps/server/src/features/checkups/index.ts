@@ -4,6 +4,7 @@ import { pageQuerySchema } from '@health-points/rules/api/common'
 import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
 import { idParams } from '../../http/id-params'
 import { sendPhoto } from '../photos/store'
+import { uploadRoom } from '../photos/upload-room'
 import { decideClaim, describeClaim, findClaim, listClaims } from './claims'
 import { listOwnCheckups, ownPhotoKey, purgeCheckups, submitCheckup } from './own-checkups'
 
@@ -14,6 +15,7 @@ function residentRoutes(api: Api, context: Context): void {
   api.post('/checkups', {
     config,
     bodyLimit: PHOTO_BODY_LIMIT,
+    onRequest: uploadRoom(),
     schema: { summary: 'Submit a checkup, with its photo in base64', body: checkupBodySchema, response: { 201: checkupSchema } },
   }, async ({ resident, body }, reply) => reply.code(201).send(await submitCheckup(context, resident, body)))
 

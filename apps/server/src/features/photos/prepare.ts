@@ -2,7 +2,8 @@ import { Buffer } from 'node:buffer'
 import { problem } from '@health-points/rules/problems'
 import pLimit from 'p-limit'
 import sharp from 'sharp'
-import { Refusal, TOO_FAST } from '../../http/refusal'
+import { Refusal } from '../../http/refusal'
+import { PHOTOS_BUSY } from './upload-room'
 
 /** Keeps the small print of an A4 result sheet readable. */
 const STORED_SIDE = 2000
@@ -47,6 +48,6 @@ export async function preparePhoto(base64: string, field = 'photo'): Promise<Buf
   if (!SIGNATURES.some(signature => signature.equals(file.subarray(0, signature.length))))
     throw new Refusal(422, WRONG_FORMAT, field)
   if (inTurn.pendingCount >= MAX_WAITING)
-    throw new Refusal(429, TOO_FAST)
+    throw new Refusal(429, PHOTOS_BUSY)
   return inTurn(reencode, file, field)
 }
