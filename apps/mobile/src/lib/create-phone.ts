@@ -43,7 +43,7 @@ export function createPhone(options: PhoneOptions): Phone {
   const store = createRecordStore(database, session)
   const sync = createSyncEngine({ ...options, store })
   const steps = createStepReader({ ...options, store, onQueued: () => sync.runEventually(SEND_AFTER_STEPS_MS) })
-  const writes = createRecordWrites({ ...options, store, onQueued: () => sync.runAfter(SEND_AFTER_SAVE_MS) })
+  const writes = createRecordWrites({ ...options, store, onQueued: () => sync.runSoon(SEND_AFTER_SAVE_MS) })
   const reminders = createReminders(options, () => sync.status.getState().lastSyncedAt)
   // A reminder that cannot be scheduled is tried again at the next refresh, and must not fail a sync.
   const updateReminders = (): Promise<void> => reminders.update().catch(() => {})
@@ -81,7 +81,7 @@ export function createPhone(options: PhoneOptions): Phone {
     async linkSteps() {
       await steps.request()
       await steps.readWeek()
-      sync.runAfter(0)
+      sync.runSoon(0)
     },
   }
 }

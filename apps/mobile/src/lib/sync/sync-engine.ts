@@ -27,7 +27,7 @@ export interface SyncEngine {
   /** Sends the queue, then fetches any missing history. A failure rejects, and is also retried with backoff. */
   run: () => Promise<void>
   /** Plans a run in place of any that was planned. */
-  runAfter: (delayMs: number) => void
+  runSoon: (delayMs: number) => void
   /** Plans a run, unless one is planned already. */
   runEventually: (delayMs: number) => void
   /** Drops any planned run and reads the status of the account that is signed in now. */
@@ -101,7 +101,7 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
   return {
     status,
     run,
-    runAfter: plan,
+    runSoon: plan,
     runEventually(delayMs) {
       if (!cancelPlan)
         plan(delayMs)
