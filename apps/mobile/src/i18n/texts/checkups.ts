@@ -20,7 +20,7 @@ export const checkups = defineTexts({
       hint: '写真を見られるのは、あなたと市の担当者だけです。',
       denied: '写真は撮れませんが、写真なしでも登録できます。',
       open: 'カメラを開く',
-      aim: '用紙全体を写してください',
+      aim: '用紙全体を撮影',
       viewfinder: 'カメラの映像',
       shutter: '撮影する',
       retake: '撮り直す',
