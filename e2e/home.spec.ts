@@ -6,7 +6,7 @@ import { setSteps } from './support/pedometer'
 import { logReading, openReadingForm, readingBox, submitReading } from './support/records'
 import { cutNetwork, expect, LOCALES, test } from './support/test'
 
-const steps = (page: Page) => page.getByRole('region', { name: /今日の歩数|Today’s steps/ })
+const steps = (page: Page) => page.getByRole('region', { name: /今日の歩数|Steps today/ })
 const todaysPoints = (page: Page) => page.getByRole('region', { name: '今日のポイント' })
 const expectBalance = (page: Page, points: number) => expect(page.getByRole('button', { name: new RegExp(`ポイント残高 ${points} pt`) })).toBeVisible()
 

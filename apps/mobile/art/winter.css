@@ -11,8 +11,8 @@
 .bank { fill: #E1EBF8 }
 .road { fill: #DDE2EE }
 .cedar { fill: #3B6B6A }
-.leaf-dark { fill: #CFDDF2 }
-.leaf { fill: #EEF4FC }
+.leaf-dark { fill: #C6D7F0 }
+.leaf { fill: #E2ECFA }
 .leaf-light { fill: #FFFFFF }
 .roof { fill: #66779A }
 .ridge { fill: #FFFFFF }

@@ -43,7 +43,7 @@ export function LineMarks({ look, path, marks, dense }: LineMarksProps): ReactNo
 
 export function LineKey({ look, label }: Pick<LineMarksProps, 'look'> & { label: string }): ReactNode {
   return (
-    <Row>
+    <Row style={{ maxWidth: '100%' }}>
       <View aria-hidden>
         <Svg width={36} height={16}><LineMarks look={look} path="M0,8H36" marks={look === 'goal' ? [] : [{ x: 18, y: 8 }]} /></Svg>
       </View>

@@ -11,7 +11,7 @@ import { radius, space } from '@/theme/scales'
 
 const styles = StyleSheet.create({
   // Three to a line, or fewer where their names need the room.
-  chip: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.field, borderWidth: 1 },
+  chip: { flexGrow: 1, minWidth: '31%', maxWidth: '100%', justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.field, borderWidth: 1 },
 })
 
 export function MetricPicker({ value, onChange }: { value: Metric, onChange: (metric: Metric) => void }): ReactNode {

@@ -15,6 +15,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
+import { recordsReloaded } from '@/hooks/queries/use-records'
 import { useLanguage } from '@/i18n/language'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
@@ -67,6 +68,8 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   const save = form.handleSubmit(async ({ time, ...values }) => {
     try {
       await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
+      // The form goes in the same frame as its row comes.
+      await recordsReloaded()
       feelSuccess()
       onClose()
     }
@@ -77,7 +80,7 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
 
   return (
     <Sheet title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
-      <Text bold color="accent">{format.fullDay(dayOf(draft.atMs))}</Text>
+      <Text bold color="secondary">{format.day(dayOf(draft.atMs))}</Text>
       <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={() => void save()} />
       {errors.root?.message !== undefined && <Notice tone="danger" message={errors.root.message} />}
       <Button label={t('common:save')} onPress={() => void save()} />

@@ -30,12 +30,12 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 })
 
-function ReadingRow({ reading, onPress }: { reading: Marked<VitalReading>, onPress: () => void }): ReactNode {
+function ReadingRow({ reading, onOpen }: { reading: Marked<VitalReading> } & Pick<ReadingsCardProps, 'onOpen'>): ReactNode {
   const { t } = useTranslation('records')
   const format = useFormat()
   const isPressure = reading.type === 'bp'
   return (
-    <ListRow divided title={`${format.time(reading.measuredAt)}  ${t(`names.${reading.type}`)}`} onPress={onPress}>
+    <ListRow divided title={`${format.time(reading.measuredAt)}  ${t(`names.${reading.type}`)}`} onPress={() => onOpen(draftOf(reading))}>
       <Row wrap align="baseline">
         <Figure value={isPressure ? `${reading.value1}/${reading.value2}` : format.number(reading.value1, 1)} unit={t(`units.${reading.type}`)} />
         {isPressure && Boolean(reading.value3) && <Text variant="note" color="secondary">{`${t('names.pulse')} ${reading.value3}`}</Text>}
@@ -53,7 +53,7 @@ export function ReadingsCard({ title, day, readings, advice, onOpen }: ReadingsC
         <AddReading day={day} onOpen={onOpen} />
         {readings.length === 0 && <Text variant="note" color="secondary">{advice}</Text>}
       </Column>
-      {[...readings].reverse().map(reading => <ReadingRow key={reading.id} reading={reading} onPress={() => onOpen(draftOf(reading))} />)}
+      {[...readings].reverse().map(reading => <ReadingRow key={reading.id} reading={reading} onOpen={onOpen} />)}
     </Card>
   )
 }

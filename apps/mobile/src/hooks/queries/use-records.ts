@@ -7,17 +7,24 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { Entry } from '@/lib/records/entry'
 import type { DayLog, Refusal } from '@/lib/records/record-reads'
 import { useQuery } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
 import { records } from '@/lib/phone'
 import { recordsClient } from '@/lib/query-client'
 import { readLeftBehind } from '@/lib/records/record-reads'
 import { database } from '@/lib/storage'
 
-function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>): UseQueryResult<Data> {
-  return useQuery({ queryKey, queryFn }, recordsClient)
+function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>, subscribed = true): UseQueryResult<Data> {
+  return useQuery({ queryKey, queryFn, subscribed }, recordsClient)
 }
 
+/** Resolves once the screens hold the last write, whose own reload it joins. */
+export function recordsReloaded(): Promise<void> {
+  return recordsClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
+}
+
+/** Home and Records both show it. The hidden one catches up when it is opened, which halves the work of a save. */
 export function useDayLog(day: Day): UseQueryResult<DayLog> {
-  return useRecords(['day', day], () => records.dayLog(day))
+  return useRecords(['day', day], () => records.dayLog(day), useIsFocused())
 }
 
 export function useStepDays(period: Period): UseQueryResult<StepDay[]> {

@@ -42,7 +42,7 @@ export const home = defineTexts({
   },
   en: {
     steps: {
-      title: 'Today’s steps',
+      title: 'Steps today',
       unit: 'steps',
       notAvailable: 'Not available',
       noneYet: 'No steps yet',
@@ -51,7 +51,7 @@ export const home = defineTexts({
       progress: 'Progress to {{target}} steps',
       toFirstPoint: '{{left}} more for 1 point',
       toNextPoint: '{{left}} more for another point',
-      allEarned: 'All of today’s step points are yours',
+      allEarned: 'You have earned every step point today',
       target: '{{target}}',
       sensor: 'the phone’s pedometer',
       from: 'Step source: {{source}}',
@@ -60,7 +60,7 @@ export const home = defineTexts({
       differences: '{{platform}} totals are corrected when the day changes, so small differences are normal.',
     },
     points: {
-      today: 'Today’s points',
+      today: 'Points today',
       unit: 'pt',
       steps: 'Steps {{points}} (expected)',
       vitals: 'Readings {{points}}',
@@ -70,7 +70,7 @@ export const home = defineTexts({
       balance: 'Point balance',
       balanceUnknown: 'Shown once you are connected',
     },
-    readings: { title: 'Today’s readings', advice: 'Log any one of these to earn 1 point.' },
+    readings: { title: 'Readings today', advice: 'Log any one of these to earn 1 point.' },
     programmes: {
       title: 'More ways to earn',
       checkups: { title: 'Checkups', detail: 'Register your results' },
