@@ -21,7 +21,7 @@ interface SampleCourse {
 
 const RIVERSIDE: SampleCourse = {
   kind: 'real',
-  name: '川辺のせせらぎコース',
+  name: '川辺の道',
   points: 20,
   stops: [
     { name: '市民広場', lat: 35.7040, lng: 139.3950, atM: 0 },
@@ -34,7 +34,7 @@ const RIVERSIDE: SampleCourse = {
 
 const WOODLAND: SampleCourse = {
   kind: 'real',
-  name: '森の見晴らしコース',
+  name: '森の道',
   points: 30,
   stops: [
     { name: '森の入口', lat: 35.7660, lng: 139.3640, atM: 0 },
@@ -49,7 +49,7 @@ const WOODLAND: SampleCourse = {
 /** Distances are along the old road from Nihonbashi, to the nearest kilometre or so. */
 const TOKAIDO: SampleCourse = {
   kind: 'virtual',
-  name: '東海道五十三次',
+  name: '東海道',
   points: 100,
   stops: [
     { name: '日本橋', lat: 35.6841, lng: 139.7745, atM: 0, picture: tokaido.NIHONBASHI, caption: '五街道の起点です。昔の旅人は、夜明け前にこの橋を渡りました。京都まで、ゆっくりまいりましょう。' },
@@ -67,7 +67,7 @@ const TOKAIDO: SampleCourse = {
 /** Walking the whole way would take twenty years, so only the walk to each sight is counted, at its real length. */
 const AROUND_THE_WORLD: SampleCourse = {
   kind: 'virtual',
-  name: '世界一周 名所めぐり',
+  name: '世界一周',
   points: 50,
   stops: [
     { name: '羽田空港', lat: 35.5494, lng: 139.7798, atM: 0, picture: world.HANEDA, caption: '西回りの世界一周に出発です。国から国へは飛行機で、名所までの道は自分の足で進みます。' },
