@@ -32,7 +32,11 @@ test('an officer signs in at the page they asked for, and signs out', async ({ c
   await signInToConsole(page, city)
   await page.reload()
   await expect(page.getByRole('heading', { name: 'ポイント交換' })).toBeVisible()
+  await page.goto('/admin/courses')
+  await page.getByRole('main').getByRole('link').first().click()
+  await page.getByRole('textbox').first().fill('書きかけ')
   await press(page, 'ログアウト')
+  await press(page, '破棄する')
   await expect(page.getByRole('heading', { name: 'ログイン' })).toBeVisible()
   await page.reload()
   await expect(page.getByRole('heading', { name: 'ログイン' })).toBeVisible()
@@ -69,6 +73,7 @@ test('a half-filled form outlasts a slip, a lost connection and an expired sign-
   await name.fill('夕の会')
   await press(page, '保存')
   await expect(page.getByRole('row', { name: '夕の会' }).getByRole('cell')).toHaveText(['夕の会', code!, '1', '名前を変更'])
+  await expect(page.getByRole('button', { name: '夕の会の名前を変更' })).toBeFocused()
 })
 
 test.describe('in the sample city', () => {

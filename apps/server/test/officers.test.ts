@@ -26,6 +26,7 @@ describe('signing in', () => {
     const { name, password } = await signedInOfficer(city)
     const wrong = await signIn(name, 'wrong')
     expect(wrong).toMatchObject({ status: 422, body: { error: { code: 'wrong_password' } } })
+    expect((await signIn(name, `${password}\0`)).status).toBe(422)
     expect((await signIn('nobody', password)).body).toEqual(wrong.body)
   })
 

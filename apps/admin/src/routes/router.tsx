@@ -1,4 +1,5 @@
-import { createBrowserRouter, Navigate } from 'react-router'
+import { createBrowserRouter, Navigate, redirect } from 'react-router'
+import { signOut } from '@/api/officers'
 import { CrashPage, NotFoundPage } from '@/components/shell/fallback-pages'
 import { Shell } from '@/components/shell/shell'
 import { checkupRoutes } from './checkups'
@@ -22,6 +23,8 @@ export const router = createBrowserRouter([{
       ...teamRoutes,
       ...redemptionRoutes,
       ...reportRoutes,
+      // An address, so that a half-filled form asks first, as it does for any other way of leaving.
+      { path: 'sign-out', element: null, loader: () => signOut().then(() => redirect('/')) },
       { path: '*', Component: NotFoundPage },
     ],
   }],

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { problem, refusing, REQUIRED } from '../problems'
+import { textSchema } from '../text'
 import { normalise } from '../typed-input'
 import { API_PREFIX } from './common'
 
@@ -15,7 +16,7 @@ export const officerNameSchema = z.string()
 
 export const officerSignInBodySchema = z.object({
   name: officerNameSchema,
-  password: z.string().min(1).max(200),
+  password: textSchema({ max: 200 }),
 })
 export type OfficerSignInBody = z.infer<typeof officerSignInBodySchema>
 

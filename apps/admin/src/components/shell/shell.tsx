@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { AppShell, Button, Group, NavLink, Text } from '@mantine/core'
 import { useTranslation } from 'react-i18next'
-import { Outlet, NavLink as RouterLink } from 'react-router'
+import { Outlet, NavLink as RouterLink, useNavigate } from 'react-router'
 import { ExpiredDialog } from '@/components/sign-in/expired-dialog'
 import { SignInPage } from '@/components/sign-in/sign-in-page'
-import { useSignOut } from '@/hooks/queries/officers'
 import { useSignInStore } from '@/stores/sign-in'
 import { LanguageSwitch } from './language-switch'
 
@@ -21,7 +20,7 @@ const MENU = [
 export function Shell(): ReactNode {
   const { t } = useTranslation()
   const { officer, expired } = useSignInStore()
-  const signOut = useSignOut()
+  const navigate = useNavigate()
   if (!officer)
     return <SignInPage />
   return (
@@ -31,14 +30,14 @@ export function Shell(): ReactNode {
           <Text fw={700} size="lg" mr="auto" truncate>{t('common.product')}</Text>
           <Text c="dimmed" truncate>{officer.name}</Text>
           <LanguageSwitch />
-          <Button variant="default" loading={signOut.isPending} onClick={() => signOut.mutate()}>{t('signIn.signOut')}</Button>
+          <Button variant="default" onClick={() => void navigate('/sign-out')}>{t('signIn.signOut')}</Button>
         </Group>
       </AppShell.Header>
       <AppShell.Navbar p="xs" aria-label={t('common.navigation')} className="screen-only" style={{ overflowY: 'auto' }}>
         {MENU.map(({ to, label }) => <NavLink key={to} component={RouterLink} to={to} label={t(label)} fw={500} bdrs="md" />)}
       </AppShell.Navbar>
       <AppShell.Main><Outlet /></AppShell.Main>
-      {expired && <ExpiredDialog name={officer.name} onSignOut={() => signOut.mutate()} />}
+      {expired && <ExpiredDialog name={officer.name} />}
     </AppShell>
   )
 }

@@ -1,6 +1,7 @@
 import type { ModalProps } from '@mantine/core'
 import type { ReactNode } from 'react'
 import { Modal } from '@mantine/core'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 type DialogProps = Pick<ModalProps, 'title' | 'onClose' | 'size' | 'closeOnEscape' | 'children'>
@@ -8,6 +9,9 @@ type DialogProps = Pick<ModalProps, 'title' | 'onClose' | 'size' | 'closeOnEscap
 /** Open for as long as it is mounted. */
 export function Dialog({ title, children, ...modal }: DialogProps): ReactNode {
   const { t } = useTranslation()
+  // Mantine gives the focus back when a dialog is closed, but not when it is unmounted.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null)
+  useEffect(() => () => opener?.focus(), [opener])
   return (
     <Modal.Root opened centered {...modal}>
       <Modal.Overlay />

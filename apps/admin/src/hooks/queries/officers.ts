@@ -1,14 +1,9 @@
 import type { OfficerSignInBody, OfficerSignInReply } from '@health-points/rules/api/officers'
 import type { UseMutationResult } from '@tanstack/react-query'
 import { useMutation } from '@tanstack/react-query'
-import { signIn, signOut } from '@/api/officers'
+import { signIn } from '@/api/officers'
 import { useSignInStore } from '@/stores/sign-in'
 
 export function useSignIn(): UseMutationResult<OfficerSignInReply, Error, OfficerSignInBody> {
   return useMutation({ mutationFn: signIn, onSuccess: officer => useSignInStore.setState({ officer, expired: false }) })
-}
-
-/** Forgets the token even when the service cannot be told. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: signOut, onSettled: () => useSignInStore.setState({ officer: null, expired: false }) })
 }

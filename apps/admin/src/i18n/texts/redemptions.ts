@@ -21,7 +21,7 @@ export const redemptions = defineTexts({
     empty: '条件に合うポイント交換はありません。',
     markClaimed: '受け取り済みにする',
     confirmTitle: '受け取り済みにしますか？',
-    confirmBody: '{{code}} の {{points}} ポイントを、地域ポイントアプリ側で付与したことを確かめてください。あなたの職員名が記録され、元には戻せません。',
+    confirmBody: '{{code}} は使えなくなり、{{points}} ポイントは残高に戻らなくなります。この操作が済んでから、地域ポイントアプリ側でポイントを付与してください。あなたの職員名が記録され、元には戻せません。',
     marked: '受け取り済みにしました。',
   },
   en: {
@@ -44,7 +44,7 @@ export const redemptions = defineTexts({
     empty: 'No redemption matches this filter.',
     markClaimed: 'Mark as claimed',
     confirmTitle: 'Mark this code as claimed?',
-    confirmBody: 'Check that the {{points}} points of {{code}} have been credited in the local point app. Your name is recorded, and this cannot be undone.',
+    confirmBody: '{{code}} will stop working, and its {{points}} points will not return to the resident. Credit them in the local point app once this has succeeded. Your name is recorded, and this cannot be undone.',
     marked: 'Marked as claimed.',
   },
 })

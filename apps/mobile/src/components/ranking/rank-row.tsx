@@ -11,11 +11,12 @@ import { useIsLargeText } from '@/theme/text-scale'
 interface RankRowProps {
   row: RankingRow
   mine: boolean
-  /** Stays on screen, so at large text it leaves out the nickname to keep short. */
+  /** Stays on screen, so it keeps short by leaving out a long nickname, and any name at large text. */
   pinned?: boolean
 }
 
 const PODIUM = 3
+const MAX_PINNED_NICKNAME = 8
 
 const styles = StyleSheet.create({
   row: { minHeight: size.button, flexDirection: 'row', alignItems: 'center', columnGap: space.md, paddingHorizontal: space.md, paddingVertical: space.sm },
@@ -27,13 +28,17 @@ const styles = StyleSheet.create({
   steps: { flexShrink: 0 },
 })
 
+function isNameless(nickname: string, pinned = false): boolean {
+  return pinned && nickname.length > MAX_PINNED_NICKNAME
+}
+
 export function RankRow({ row: { rank, nickname, steps }, mine, pinned }: RankRowProps): ReactNode {
   const { t } = useTranslation('ranking')
   const colors = useColors()
   const format = useFormat()
   const large = useIsLargeText()
   const shown = { rank: format.number(rank), nickname: mine ? t('you', { nickname }) : nickname, steps: format.number(steps) }
-  const name = <Text bold={mine} style={large ? styles.nameLine : styles.name}>{shown.nickname}</Text>
+  const name = <Text bold={mine} style={large ? styles.nameLine : styles.name}>{isNameless(nickname, pinned) ? t('justYou') : shown.nickname}</Text>
   return (
     <View
       accessible

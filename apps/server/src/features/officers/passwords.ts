@@ -1,4 +1,5 @@
 import type { Buffer } from 'node:buffer'
+import type { ScryptOptions } from 'node:crypto'
 import { scrypt } from 'node:crypto'
 import { promisify } from 'node:util'
 import { groupCode, normaliseCode } from '@health-points/rules/codes'
@@ -7,16 +8,18 @@ import { isSameSecret, newCode, newToken } from '../../secrets'
 /** 99 bits. */
 const PASSWORD_LENGTH = 20
 const HASH_BYTES = 32
+/** The work of Node's default in 1 MB instead of 16, which each worker thread would keep. The strength is in the password's length. */
+const COST: ScryptOptions = { N: 1024, p: 16 }
 
 interface StoredPassword {
   passwordSalt: string
   passwordHash: string
 }
 
-const slowHash = promisify<string, string, number, Buffer>(scrypt)
+const slowHash = promisify<string, string, number, ScryptOptions, Buffer>(scrypt)
 
 async function hashPassword(typed: string, salt: string): Promise<string> {
-  return (await slowHash(normaliseCode(typed), salt, HASH_BYTES)).toString('base64url')
+  return (await slowHash(normaliseCode(typed), salt, HASH_BYTES, COST)).toString('base64url')
 }
 
 /** Passwords are always generated: none is weak, used elsewhere or left in a shell's history. They are typed like any code. */
