@@ -6,11 +6,13 @@ interface Waiting<Input, Output> {
   reject: (error: unknown) => void
 }
 
+/** A statement costs about as much as a request, so while one is running, a second starts only for this many calls. */
+const WORTH_SENDING = 5
 const MAX_BATCH = 64
-const MAX_RUNNING = 2
+const MAX_RUNNING = 3
 
 /**
- * Lets calls that are waiting at the same moment share one statement. Nothing waits for a batch to fill.
+ * Lets calls that are waiting at the same moment share one statement. A call to an idle database never waits for others.
  * `runAll` answers its inputs in order, and must be safe to repeat: a batch that fails is tried again one by one,
  * so that no call fails for another's sake.
  */
@@ -33,17 +35,22 @@ export function coalesce<Input, Output>(runAll: (inputs: Input[]) => Promise<Out
     }
   }
 
-  async function drain(): Promise<void> {
-    while (queue.length)
-      await run(queue.splice(0, MAX_BATCH))
-    running--
+  function sendIfDue(): void {
+    if (queue.length < (running ? WORTH_SENDING : 1) || running === MAX_RUNNING)
+      return
+    running++
+    void run(queue.splice(0, MAX_BATCH)).then(() => {
+      running--
+      sendIfDue()
+    })
   }
 
   return input => new Promise((resolve, reject) => {
-    if (queue.push({ input, resolve, reject }) === 1 && running < MAX_RUNNING) {
-      running++
-      // After the other requests that the event loop has already received.
-      setImmediate(drain)
-    }
+    queue.push({ input, resolve, reject })
+    if (queue.length >= WORTH_SENDING)
+      sendIfDue()
+    // Fewer go after the other requests that the event loop has already received.
+    else if (queue.length === 1 && !running)
+      setImmediate(sendIfDue)
   })
 }

@@ -31,3 +31,9 @@ export function prepared<Row>(name: string, text: string): Statement<Row> {
     return (result as { rows: Row[] }).rows
   }
 }
+
+/** As `prepared`, for a SELECT. Its rows travel as one JSON value, which the driver unpacks far faster than many columns. */
+export function preparedJson<Row>(name: string, select: string): Statement<Row> {
+  const statement = prepared<{ found: Row[] | null }>(name, `select json_agg(selected) as found from (${select}) selected`)
+  return async (db, ...params) => (await statement(db, ...params))[0]!.found ?? []
+}

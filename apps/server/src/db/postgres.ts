@@ -7,12 +7,20 @@ import { DRIZZLE_OPTIONS, TYPE_PARSERS } from './database'
 import { driverError } from './errors'
 
 const CONNECT_TIMEOUT_MS = 5000
+/** A new connection has to plan its statements again, and is slow for its first thousands of rows. */
+const IDLE_TIMEOUT_MS = 600_000
 
 for (const [typeId, parse] of Object.entries(TYPE_PARSERS))
   pg.types.setTypeParser(Number(typeId), parse)
 
 function createPool(url: string): pg.Pool {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, application_name: 'health-points' })
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'health-points',
+  })
   // A lost connection also fails its query, which is where it is reported. Unheard, the event would end the process.
   const ignore = (): void => {}
   return pool.on('error', ignore).on('connect', client => client.on('error', ignore))

@@ -51,11 +51,11 @@ export function rescored(purse: Purse, rescores: Rescore[], pendingDay: Day | nu
   return { residentId: purse.residentId, revision: purse.revision, balance, pendingDay, rows }
 }
 
-/** Selects a `Purse` from `residents r`. `days` is an SQL expression for an array of dates. */
-export function purseColumns(days: string): string {
+/** Selects a `Purse` from `residents r`. `wanted` is an SQL condition on the ledger's rows. */
+export function purseColumns(wanted: string): string {
   return `r.id as "residentId", r.revision, r.balance, r.pending_day as "pendingDay",
     (select coalesce(json_agg(found), '[]') from (
-      select day, reason, amount from ledger where resident_id = r.id and day = any(${days}) and ref_id = ''
+      select day, reason, amount from ledger where resident_id = r.id and ${wanted} and ref_id = ''
     ) found) as rows`
 }
 

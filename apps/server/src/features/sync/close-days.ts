@@ -17,7 +17,7 @@ type Due = Purse & { pendingDay: Day, steps: number }
 // The statistics on pending_day are always a day old. Trusting them, the planner would scan every resident for each batch,
 // so `coalesce` hides the column from it.
 const DUE = `
-  select ${purseColumns('array[r.pending_day]')},
+  select ${purseColumns('day = r.pending_day')},
     coalesce((select steps from step_days where resident_id = r.id and date = r.pending_day), 0) as steps
   from residents r where coalesce(r.pending_day, $1) < $1::date and r.deleted_at is null`
 const selectBatch = prepared<Due>('due-residents', `${DUE} and r.id > $2 and r.id <= $3 order by r.id limit ${BATCH_SIZE}`)

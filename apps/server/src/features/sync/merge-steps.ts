@@ -1,7 +1,7 @@
 import type { Day } from '@health-points/rules/days'
 import type { StepDay, StepTotal } from '@health-points/rules/steps'
 import type { Purse, Rescore } from '../ledger/daily-points'
-import { dayOf, isOpenForPoints } from '@health-points/rules/days'
+import { dayOf, isFuture, isOpenForPoints } from '@health-points/rules/days'
 import { replacesTotal, stepPoints } from '@health-points/rules/steps'
 import { creditedFor } from '../ledger/daily-points'
 
@@ -13,7 +13,7 @@ export interface StepRow extends StepTotal {
 export interface HeldSteps extends Purse {
   registeredOn: Day
   phoneSerial: number
-  /** The totals of the days sent and of the pending day. */
+  /** At least the totals of the days sent and of the pending day. */
   steps: StepRow[]
 }
 
@@ -29,11 +29,12 @@ function scoreOf(row: StepRow | undefined): number {
 function changedTotals(held: HeldSteps, before: Map<Day, StepRow>, sent: StepDay[], nowMs: number): Map<Day, StepRow> {
   const changed = new Map<Day, StepRow>()
   for (const { date, steps, source, readAt } of sent) {
-    const current = changed.get(date) ?? before.get(date)
-    const counted = isOpenForPoints(date, held.registeredOn, nowMs)
-    const read = { date, steps, source, readAtMs: Math.min(Date.parse(readAt), nowMs), phone: held.phoneSerial, counted }
+    const read = { date, steps, source, readAtMs: Math.min(Date.parse(readAt), nowMs), phone: held.phoneSerial, counted: false }
+    if (!replacesTotal(changed.get(date) ?? before.get(date), read))
+      continue
+    read.counted = isOpenForPoints(date, held.registeredOn, nowMs)
     // A day that is not open takes a total only where it has none.
-    if ((counted || !before.has(date)) && replacesTotal(current, read))
+    if (read.counted || !before.has(date))
       changed.set(date, read)
   }
   return changed
@@ -44,7 +45,7 @@ export function mergeSteps(held: HeldSteps, sent: StepDay[], nowMs: number): { r
   const changed = changedTotals(held, before, sent, nowMs)
   const { pendingDay } = held
   // Another process, whose clock is a moment ahead, may already have begun the next day.
-  const today = pendingDay && pendingDay > dayOf(nowMs) ? pendingDay : dayOf(nowMs)
+  const today = pendingDay && isFuture(pendingDay, nowMs) ? pendingDay : dayOf(nowMs)
   const rows = [...changed.values()]
   const rescores = rows
     .filter(({ date }) => date < today && date !== pendingDay)

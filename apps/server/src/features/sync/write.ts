@@ -2,7 +2,7 @@ import type { Db } from '../../db/database'
 import type { Plan } from './plan'
 import { purseWriter } from '../ledger/daily-points'
 
-const writePurses = purseWriter('sync-write', `
+const SAVE_STEPS = `
   saved_steps as (
     insert into step_days (resident_id, date, steps, source, read_at, synced_at, phone_serial, counted)
     select owner, date, steps, source, to_timestamp("readAtMs" / 1000), to_timestamp("nowMs" / 1000), phone, counted
@@ -10,7 +10,12 @@ const writePurses = purseWriter('sync-write', `
     where owner in (select id from saved)
     on conflict (resident_id, date) do update set steps = excluded.steps, source = excluded.source, read_at = excluded.read_at,
       synced_at = excluded.synced_at, phone_serial = excluded.phone_serial, counted = excluded.counted
-  ), saved_vitals as (
+  )`
+
+// PostgreSQL prepares every part of a statement each time, used or not, so the usual sync has one of its own.
+const writeWithSteps = purseWriter('sync-write-steps', SAVE_STEPS)
+const writeWithAnything = purseWriter('sync-write', `${SAVE_STEPS},
+  saved_vitals as (
     insert into vitals (resident_id, id, type, value1, value2, value3, measured_at, created_at, updated_at, counted_on)
     select owner, id, type, value1, value2, value3, "measuredAt", "createdAt", "updatedAt", "countedOn"
     from json_to_recordset($4::text::json) as sent(owner uuid, id uuid, type text, value1 float8, value2 int, value3 int,
@@ -52,7 +57,10 @@ function mealRows({ purse, meals }: Plan): object[] {
 export async function writePlans(db: Db, plans: Plan[]): Promise<boolean[]> {
   // Of two plans for one resident, the second was made without the first.
   const firsts = plans.filter(plan => plans.find(other => other.purse.residentId === plan.purse.residentId) === plan)
-  const records = [stepRows, vitalRows, mealRows].map(rowsOf => JSON.stringify(firsts.flatMap(rowsOf)))
-  const saved = await writePurses(db, firsts.map(plan => plan.purse), ...records)
+  const purses = firsts.map(plan => plan.purse)
+  const all = (rowsOf: (plan: Plan) => object[]): string => JSON.stringify(firsts.flatMap(rowsOf))
+  const saved = await (firsts.some(plan => plan.vitals.length + plan.meals.length > 0)
+    ? writeWithAnything(db, purses, all(stepRows), all(vitalRows), all(mealRows))
+    : writeWithSteps(db, purses, all(stepRows)))
   return plans.map(plan => firsts.includes(plan) && saved.has(plan.purse.residentId))
 }
