@@ -27,7 +27,7 @@ export function HistoryRow({ row: { day, reason, amount, steps, title }, thisYea
     <ListRow
       icon={ICONS[reason]}
       title={title ?? (steps === null ? kind : t('stepTotal', { steps: format.number(steps) }))}
-      detail={title === null ? date : `${date} · ${kind}`}
+      detail={date}
       trailing={<Text variant="figure" color={amount > 0 ? 'success' : 'text'} style={{ flexShrink: 0 }}>{format.signed(amount)}</Text>}
     />
   )

@@ -18,7 +18,7 @@ export const points = defineTexts({
       event: 'イベント',
       survey: 'アンケート',
       course: 'コース',
-      transfer: '地域ポイントアプリへ移行',
+      transfer: '地域ポイントへ',
       returned: '期限切れのコードから返却',
     },
     redeem: {
