@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native'
+import { useSystemScheme } from './system-scheme'
 
 const palette = {
   white: '#FFFFFF',
@@ -56,7 +56,7 @@ const dark: Colors = {
 }
 
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark'
+  return useSystemScheme() === 'dark'
 }
 
 export function useColors(): Colors {

@@ -22,7 +22,7 @@ export interface ParsedReading {
   time: string
 }
 
-export interface ReadingBox {
+interface ReadingBox {
   name: 'value1' | 'value2' | 'value3'
   label: 'weight' | 'systolic' | 'diastolic' | 'pulse' | 'temp'
   measure: Measure
