@@ -1,0 +1,62 @@
+import type { Hardware } from './hardware'
+import type { Surroundings } from './native-modules'
+import { afterEach, jest } from '@jest/globals'
+import { openSqlite } from '../../lib/support/sql-js'
+import { mockNativeModules } from './native-modules'
+
+type Setting = Partial<Pick<Surroundings, 'disk' | 'language' | 'link' | 'bugsnagKey'>>
+
+const SOON = { timeout: 10_000 }
+
+export const RESIDENT = { id: 'resident-1', nickname: 'Hana', birthYear: 1954, sex: null, registeredOn: '2026-04-01', heightCm: null, company: null, groups: [] }
+
+let stop = async () => {}
+
+afterEach(() => stop())
+
+/** Starts a new process on a device, with no screen, as the system does for a background task. */
+export async function startProcess(hardware: Hardware, setting: Setting = {}) {
+  await stop()
+  jest.clearAllTimers()
+  jest.resetModules()
+  const around: Surroundings = { hardware, disk: await openSqlite(), language: 'en-GB', link: null, loaded: new Set(), requests: [], tasks: new Map(), ...setting }
+  mockNativeModules(around)
+
+  const native = require('react-native') as typeof import('react-native')
+  jest.spyOn(native.Linking, 'getInitialURL').mockResolvedValue(around.link)
+  const register = jest.spyOn(native.AppRegistry, 'registerComponent')
+  const become = (next: Hardware) => {
+    around.hardware = next
+    const [width, height] = next.screen
+    const size = { width, height, scale: 2, fontScale: 1 }
+    native.Dimensions.set({ screen: size, window: size })
+  }
+  become(hardware)
+  require('@/entry')
+  return { around, become, Root: register.mock.lastCall![1]() }
+}
+
+/** Starts the app from its real entry file and shows it. */
+export async function launch(hardware: Hardware, setting: Setting = {}) {
+  const { around, become, Root } = await startProcess(hardware, setting)
+  // Loaded afresh, like the React that the app now runs on.
+  const library = require('@testing-library/react-native/pure') as typeof import('@testing-library/react-native')
+  const { createElement } = require('react') as typeof import('react')
+  const screen = await library.renderAsync(createElement(Root))
+  stop = () => library.cleanupAsync()
+  return {
+    around,
+    screen,
+    press: async (role: string, name: string) => library.fireEventAsync.press(await screen.findByRole(role, { name }, SOON)),
+    type: async (label: string, text: string) => library.fireEventAsync.changeText(await screen.findByLabelText(label, {}, SOON), text),
+    see: (text: string | RegExp) => screen.findByText(text, {}, SOON),
+    /** Signs a resident in, as registering and going through the permissions would. */
+    signIn: () => library.act(async () => {
+      const { session, signIn } = require('@/stores/session-store') as typeof import('@/stores/session-store')
+      await signIn({ token: 'secret-token', user: RESIDENT })
+      await session.finishPermissions()
+    }),
+    /** Folds, turns or docks the device. */
+    become: (next: Hardware) => library.act(async () => become(next)),
+  }
+}
