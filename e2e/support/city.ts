@@ -13,9 +13,9 @@ export class City {
   readonly #browsers = new Set<BrowserContext>()
   readonly #service: ServiceProcess
 
-  constructor(samples: boolean, env: Record<string, string>) {
+  constructor(samples: boolean, env: Record<string, string>, command?: string) {
     const args = ['local', '--in-memory', '--port', '0', ...samples ? [] : ['--empty']]
-    this.#service = new ServiceProcess({ args, env, aheadMs: this.#aheadMs })
+    this.#service = new ServiceProcess({ args, env, command, aheadMs: this.#aheadMs })
   }
 
   async open() {

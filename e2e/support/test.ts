@@ -7,6 +7,8 @@ interface Fixtures {
   samples: boolean
   /** Option: settings for the service. */
   serviceEnv: Record<string, string>
+  /** Option: another copy of the command than the checkout's own. */
+  command: string | undefined
   city: City
   /** Opens a further device, with storage of its own: a phone unless the options say otherwise. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>
@@ -17,9 +19,10 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   samples: [false, { option: true }],
   serviceEnv: [{}, { option: true }],
+  command: [undefined, { option: true }],
 
-  city: async ({ samples, serviceEnv }, provide) => {
-    const city = new City(samples, serviceEnv)
+  city: async ({ samples, serviceEnv, command }, provide) => {
+    const city = new City(samples, serviceEnv, command)
     await city.open()
     await provide(city)
     await city.close()
