@@ -95,7 +95,7 @@ test('a tablet cannot enter a code, by the gate or past it, and the code stays u
 })
 
 test('Home and Records point to the new phone until the code is cancelled or expires', async ({ page, city }) => {
-  const notice = page.getByText(moving.title).filter({ visible: true })
+  const notice = page.getByRole('main').getByText(moving.title)
   await register(page)
   await page.goto('/more/transfer')
   await press(page, issue)

@@ -12,6 +12,7 @@ interface ListCardProps {
 
 const styles = StyleSheet.create({
   marker: { flexShrink: 0 },
+  sentence: { flex: 1, minWidth: 0 },
 })
 
 /** A few sentences under a heading, as bullets or as steps. */
@@ -21,7 +22,7 @@ export function ListCard({ title, sentences, numbered }: ListCardProps): ReactNo
       {sentences.map((sentence, index) => (
         <Row accessible key={sentence} align="flex-start">
           <Text bold color="accent" style={styles.marker}>{numbered ? `${index + 1}.` : '・'}</Text>
-          <Text>{sentence}</Text>
+          <Text style={styles.sentence}>{sentence}</Text>
         </Row>
       ))}
     </Card>
