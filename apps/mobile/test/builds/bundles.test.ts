@@ -8,7 +8,8 @@ const MB = 1_000_000
 const output = scratchFolder()
 
 function exportPhones(env: Record<string, string>) {
-  expo(['export', '--platform', 'ios', '--platform', 'android', '--output-dir', output], { env: { ...RELEASE_SETTINGS, ...env } })
+  // With source maps Hermes leaves its debug tables out of the bundle, as docs/phone-build.md has a release do.
+  expo(['export', '--source-maps', '--platform', 'ios', '--platform', 'android', '--output-dir', output], { env: { ...RELEASE_SETTINGS, ...env } })
 }
 
 it.each(['', 'http://points.city.example'])('a release with the address "%s" is refused', (address) => {

@@ -14,12 +14,8 @@ jest.mock('@/components/ui/offline-strip', () => ({
   },
 }))
 
-const bugsnagServer = jest.fn(async (_url: string, _request: { body: string }) => ({ ok: true, text: async () => '' }))
-
 beforeEach(() => {
   mockFault.thrown = undefined
-  bugsnagServer.mockClear()
-  Object.defineProperty(globalThis, 'fetch', { value: bugsnagServer, configurable: true })
 })
 
 async function crashHome(bugsnagKey?: string) {
@@ -31,7 +27,7 @@ async function crashHome(bugsnagKey?: string) {
   await app.see('This screen could not be shown')
   await jest.advanceTimersByTimeAsync(1000)
   errorLog.mockRestore()
-  return app
+  return { ...app, reports: app.around.requests.filter(({ url }) => url?.includes('bugsnag')).map(({ body }) => JSON.stringify(body)) }
 }
 
 it('the five native tabs and their screens mount with no network', async () => {
@@ -43,16 +39,15 @@ it('the five native tabs and their screens mount with no network', async () => {
 })
 
 it('a screen that fails can be opened again, and with no key nothing is reported', async () => {
-  const { screen, press } = await crashHome()
+  const { screen, press, reports } = await crashHome()
   mockFault.thrown = undefined
   await press('button', 'Open again')
   expect(await screen.findByRole('heading', { name: 'Records' })).toBeTruthy()
-  expect(bugsnagServer).not.toHaveBeenCalled()
+  expect(reports).toEqual([])
 })
 
 it('a crash report carries the user id, and no readings, notes, token or device id', async () => {
-  await crashHome('0'.repeat(32))
-  const { body } = bugsnagServer.mock.calls[0]![1]
+  const { reports: [body = ''] } = await crashHome('0'.repeat(32))
   const [event] = JSON.parse(body).events
   expect(event.exceptions[0].message).toBe('Cannot draw * with note * for *')
   expect([event.user, event.breadcrumbs, event.metaData, event.device.id]).toEqual([{ id: RESIDENT.id }, [], {}, undefined])

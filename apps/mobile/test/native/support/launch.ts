@@ -33,6 +33,14 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   }
   become(hardware)
   require('@/entry')
+  // Set after the entry file, because Expo installs a fetch of its own when it loads.
+  Object.defineProperty(globalThis, 'fetch', {
+    configurable: true,
+    value: async (url: string, { body }: { body: string }) => {
+      around.requests.push({ url, body: JSON.parse(body) })
+      return { ok: true, text: async () => '' }
+    },
+  })
   return { around, become, Root: register.mock.lastCall![1]() }
 }
 

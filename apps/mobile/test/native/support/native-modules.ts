@@ -59,7 +59,7 @@ export function mockNativeModules(around: Surroundings) {
     'expo-constants': () => ({ __esModule: true, ExecutionEnvironment: {}, default: { expoConfig: { scheme: 'healthpoints', version: '1.2.3', extra: { bugsnag: { apiKey: around.bugsnagKey } } } } }),
     'expo-secure-store': () => ({ getItem: () => null, setItem() {} }),
     'expo-localization': () => ({ getLocales: () => locales, useLocales: jest.fn(() => locales) }),
-    'expo-font': () => ({ useFonts: jest.fn(() => [true, null]), isLoaded: () => true, renderToImageAsync: async () => ({ uri: 'icon.png' }) }),
+    'expo-font': () => ({ useFonts: jest.fn(() => [true, null]), isLoaded: () => true, loadAsync: async () => {}, renderToImageAsync: async () => ({ uri: 'icon.png' }) }),
     'expo-linking': () => ({ getLinkingURL: () => around.link, createURL: (to: string) => `healthpoints://${to}`, addEventListener: () => ({ remove() {} }) }),
     'expo-splash-screen': () => ({ preventAutoHideAsync: async () => {}, hide: jest.fn() }),
     'expo-task-manager': () => ({ defineTask: (name: string, task: () => Promise<unknown>) => around.tasks.set(name, task) }),
