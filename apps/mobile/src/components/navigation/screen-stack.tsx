@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react'
 import { Stack } from 'expo-router'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useColors } from '@/theme/colors'
 
-/** A stack of screens that draw their own headers. */
+/** A stack of screens that draw their own headers. It measures its own insets, because Android's tab bar has already cleared the system's. */
 export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
   const colors = useColors()
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>{children}</Stack>
+  return (
+    <SafeAreaProvider>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>{children}</Stack>
+    </SafeAreaProvider>
+  )
 }

@@ -1,3 +1,4 @@
+import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
 import type { VitalReading } from '@health-points/rules/vitals'
 import type { ReactNode } from 'react'
 import type { ParsedReading, ReadingDraft, TypedReading } from '@/lib/readings/reading-form'
@@ -6,7 +7,7 @@ import { wordedIn } from '@health-points/rules/problems'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { describeVital } from '@/components/sync/describe-entry'
@@ -57,6 +58,8 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   const { t } = useTranslation(['records', 'common'])
   const format = useFormat()
   const { type, saved } = draft
+  const sheetRef = useRef<BottomSheetMethods>(null)
+  const close = (): void => sheetRef.current?.close()
   // Made once, so that a second press of Save rewrites the reading and never adds another.
   const [id] = useState(() => saved?.id ?? randomUUID())
   const form = useForm<TypedReading, unknown, ParsedReading>({
@@ -71,7 +74,7 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
       // The form goes in the same frame as its row comes.
       await recordsReloaded()
       feelSuccess()
-      onClose()
+      close()
     }
     catch {
       form.setError('root', { message: t('saveFailed') })
@@ -79,12 +82,12 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   })
 
   return (
-    <Sheet title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
+    <Sheet ref={sheetRef} title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
       <Text bold color="secondary">{format.day(dayOf(draft.atMs))}</Text>
       <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={() => void save()} />
       {errors.root?.message !== undefined && <Notice tone="danger" message={errors.root.message} />}
       <Button label={t('common:save')} onPress={() => void save()} />
-      {saved && <DeleteReading reading={saved} onDeleted={onClose} />}
+      {saved && <DeleteReading reading={saved} onDeleted={close} />}
     </Sheet>
   )
 }

@@ -5,7 +5,7 @@ import { DateTimePicker } from '@expo/ui/community/datetime-picker'
 import { dayOf } from '@health-points/rules/days'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
 import { useFormat } from '@/i18n/use-format'
 import { useColors } from '@/theme/colors'
 import { Field } from './field'
@@ -23,6 +23,10 @@ function localDay(date: Date): Day {
   return new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())).toISOString().slice(0, 10)
 }
 
+// Android's calendar is a dialog. The iPhone's sits in the page, reports a turn of its month wheel as a change, and
+// reports nothing for a tap on the day it already shows.
+const IN_PAGE = Platform.OS === 'ios'
+
 export function DayField({ value, onChange, min, max, ...words }: DayFieldProps): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
@@ -33,7 +37,10 @@ export function DayField({ value, onChange, min, max, ...words }: DayFieldProps)
   const text = value ? format.fullDay(value) : t('chooseDay')
   const toggle = (): void => {
     Keyboard.dismiss()
-    setShown(shown ? null : value || dayOf(Date.now()))
+    const start = value || dayOf(Date.now())
+    setShown(shown ? null : start)
+    if (IN_PAGE && !value)
+      onChange(start)
   }
   return (
     <Field {...words}>
@@ -50,7 +57,7 @@ export function DayField({ value, onChange, min, max, ...words }: DayFieldProps)
           maximumDate={max ? localNoon(max) : undefined}
           onDismiss={() => setShown(null)}
           onValueChange={(_, date) => {
-            setShown(null)
+            setShown(IN_PAGE ? localDay(date) : null)
             onChange(localDay(date))
           }}
         />

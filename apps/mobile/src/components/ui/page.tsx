@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react'
 import type { ScrollViewProps } from 'react-native'
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useColors } from '@/theme/colors'
 import { size, space } from '@/theme/scales'
 import { Column } from './layout'
+
+// On an iPhone the scroll view makes room for the keyboard instead, since only that brings a multiline box into view.
+const SHRINKS_FOR_KEYBOARD = Platform.OS === 'android'
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -16,7 +19,7 @@ const styles = StyleSheet.create({
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors()
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }]}>
+    <KeyboardAvoidingView behavior="padding" enabled={SHRINKS_FOR_KEYBOARD} style={[styles.fill, { backgroundColor: colors.page }]}>
       <SafeAreaView role="main" style={styles.fill}>{children}</SafeAreaView>
     </KeyboardAvoidingView>
   )
@@ -29,7 +32,7 @@ export function Gutter({ style, ...props }: Parameters<typeof Column>[0]): React
 
 export function PageScroll({ children, ...props }: ScrollViewProps): ReactNode {
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...props}>
+    <ScrollView tabIndex={0} automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled" {...props}>
       <Gutter style={styles.content}>{children}</Gutter>
     </ScrollView>
   )

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
+import type { ReactNode, RefObject } from 'react'
 import { BottomSheet } from '@expo/ui/community/bottom-sheet'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useColors } from '@/theme/colors'
@@ -13,8 +14,10 @@ import { Text } from './text'
 
 interface SheetProps {
   title: string
-  /** Must unmount the sheet: it is open for as long as it is rendered. */
+  /** Called once the sheet has slid away. It must unmount the sheet, and nothing else may: iOS does not dismiss an unmounted one. */
   onClose: () => void
+  /** For content that closes the sheet itself. */
+  ref?: RefObject<BottomSheetMethods | null>
   /** While true the sheet cannot be swiped away, and its close button asks first. */
   dirty?: boolean
   children: ReactNode
@@ -27,20 +30,26 @@ const styles = StyleSheet.create({
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
 })
 
-export function Sheet({ title, onClose, dirty = false, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, ref, dirty = false, children }: SheetProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const [asking, setAsking] = useState(false)
+  const ownRef = useRef<BottomSheetMethods>(null)
+  const sheet = ref ?? ownRef
+  const close = (): void => {
+    setAsking(false)
+    sheet.current?.close()
+  }
   const fit = sheetFit(title, useWindowDimensions().height)
   return (
-    <BottomSheet snapPoints={fit.snapPoints} enablePanDownToClose={!dirty} onClose={onClose} backgroundStyle={[styles.surface, fit.surface, { backgroundColor: colors.card }]}>
+    <BottomSheet ref={sheet} snapPoints={fit.snapPoints} enablePanDownToClose={!dirty} onClose={onClose} backgroundStyle={[styles.surface, fit.surface, { backgroundColor: colors.card }]}>
       <View ref={fit.ref} style={[styles.column, fit.body]}>
         <Row spread style={styles.header}>
           <Text variant="heading">{title}</Text>
-          <IconButton icon="close" label={t('close')} onPress={dirty ? () => setAsking(true) : onClose} />
+          <IconButton icon="close" label={t('close')} onPress={dirty ? () => setAsking(true) : close} />
         </Row>
         <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
-        <DiscardDialog open={asking} onConfirm={onClose} onCancel={() => setAsking(false)} />
+        <DiscardDialog open={asking} onConfirm={close} onCancel={() => setAsking(false)} />
       </View>
     </BottomSheet>
   )
