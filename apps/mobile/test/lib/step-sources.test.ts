@@ -1,5 +1,5 @@
 import type { Day } from '@health-points/rules/days'
-import type { StepCounters } from '../../src/lib/steps/step-counter'
+import type { Access, StepCounters } from '../../src/lib/steps/step-counter'
 import type { Sample } from './support/fake-step-libraries'
 import { addDays, DAY_MS, endOfDay, instantAt, startOfDay } from '@health-points/rules/days'
 import { stepPoints } from '@health-points/rules/steps'
@@ -222,8 +222,17 @@ describe('the pedometer', () => {
     script.nowMs = Date.parse(`${TODAY}T14:59:59Z`)
     ;[1, 101].forEach(steps => pedometer.emit(steps))
     script.nowMs += 1000
-    pedometer.emit(103)
+    ;[103, 105].forEach(steps => pedometer.emit(steps))
     expect(await totals()).toEqual({ [TODAY]: 100, [day(1)]: 2 })
+  })
+
+  it('does not book earlier days to the day on which Android resumes the app', async () => {
+    const { pedometer, script, listen, totals } = await stepPhone('android', { link: false, sensor: true })
+    listen()
+    ;[1, 101].forEach(steps => pedometer.emit(steps))
+    script.nowMs += 2 * DAY_MS
+    ;[16_101, 16_131].forEach(steps => pedometer.emit(steps))
+    expect(await totals()).toEqual({ [TODAY]: 100, [day(2)]: 30 })
   })
 
   it('does not pass the cut-off oldest day for a total on iOS', async () => {
@@ -241,6 +250,17 @@ describe('the pedometer', () => {
     healthKit.readsLeft = 0
     expect(await totals()).toEqual({ [TODAY]: 3950 })
   })
+})
+
+it('asks again for the pedometer alone, and opens its settings, once the platform is linked', async () => {
+  let access: Access = 'notGranted'
+  const counter = () => ({ access: async (): Promise<Access> => 'granted', request: vi.fn(async () => {}), read: async () => {}, openSettings: vi.fn(async () => {}) })
+  const [platform, sensor] = [counter(), { ...counter(), access: async () => access, request: async () => void (access = 'granted') }]
+  const { steps } = (await scriptedPhone(() => ({ platform, sensor }))).handset.phone
+  await steps.requestSensor()
+  await steps.openSensorSettings()
+  expect(steps.status.getState()).toMatchObject({ platform: 'granted', sensor: 'granted' })
+  expect([sensor.openSettings, platform.openSettings, platform.request].map(call => call.mock.calls.length)).toEqual([1, 0, 0])
 })
 
 it('sends the queue although a platform never answers', async () => {

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useStepStatus } from '@/hooks/use-step-status'
 import { linkSteps, phone } from '@/lib/phone'
+import { SensorRemedy } from './sensor-remedy'
 import { usePlatformName } from './use-platform-name'
 
 /** The step that can improve matters. Once the system has been asked, it may never show its dialog again. */
@@ -40,6 +41,8 @@ export function StepGuidance({ thorough = false }: { thorough?: boolean }): Reac
       message={t(state === 'onlyWhileOpen' && noPlatform ? 'noPlatform' : `${state}.message`, names)}
     >
       <Remedy />
+      {/* The status screen has it under its own list. */}
+      {!thorough && <SensorRemedy />}
     </Notice>
   )
 }

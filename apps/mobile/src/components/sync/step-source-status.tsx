@@ -11,6 +11,7 @@ import { useStepStatus } from '@/hooks/use-step-status'
 import { useSyncStatus } from '@/hooks/use-sync-status'
 import { useFormat } from '@/i18n/use-format'
 import { refreshNow } from '@/lib/phone'
+import { SensorRemedy } from './sensor-remedy'
 import { StepGuidance } from './step-guidance'
 import { usePlatformName } from './use-platform-name'
 
@@ -33,6 +34,7 @@ export function StepSourceStatus(): ReactNode {
         <ListRow divided icon="time-outline" title={t('lastRead')} detail={when(lastReadAt)} />
         <ListRow divided icon="cloud-upload-outline" title={t('lastSent')} detail={when(lastSyncedAt)} />
       </Card>
+      <SensorRemedy />
       <Button label={t('readNow')} busy={refresh.isPending} onPress={() => refresh.mutate()} />
       <Card title={t('accountTitle')}>
         <Text>{t('account', names)}</Text>

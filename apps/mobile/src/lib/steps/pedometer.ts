@@ -60,11 +60,15 @@ export function createAndroidPedometer(options: PedometerOptions, database: Data
     watch(onSteps) {
       // The first event of a subscription says 1 before any step is taken.
       let counted = 1
+      let lastHeardOn = dayOf(now())
       const subscription = library.watchStepCount(({ steps }) => {
         const [day, rise] = [dayOf(now()), steps - counted]
-        if (rise <= 0)
+        // The count runs on in the background, so a rise across midnight may hold the steps of any day since the last event.
+        const spansDays = day !== lastHeardOn
+        lastHeardOn = day
+        counted = Math.max(counted, steps)
+        if (rise <= 0 || spansDays)
           return
-        counted = steps
         database.transaction(async (sql) => {
           const counts = await tally.read(sql)
           await tally.write(withCount(counts, day, (counts?.[day] ?? 0) + rise), sql)

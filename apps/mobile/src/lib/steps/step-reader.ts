@@ -33,6 +33,9 @@ export interface StepReader {
   /** Asks for each permission that is missing, one dialog at a time. */
   request: () => Promise<void>
   openSettings: () => Promise<void>
+  /** Asks for the pedometer alone, whatever the platform's state, and reads the steps. */
+  requestSensor: () => Promise<void>
+  openSensorSettings: () => Promise<void>
   reset: () => void
 }
 
@@ -107,12 +110,14 @@ export function createStepReader({ counters, store, now, onQueued }: ReaderOptio
     status.setState({ state, platform, sensor, lastReadAt })
   }
 
+  function readWeek(): Promise<void> {
+    wantsWeek = true
+    return read()
+  }
+
   return {
     status,
-    readWeek() {
-      wantsWeek = true
-      return read()
-    },
+    readWeek,
     readToday: read,
     request: oneAtATime(async () => {
       for (const counter of [counters.sensor, counters.platform]) {
@@ -124,6 +129,11 @@ export function createStepReader({ counters, store, now, onQueued }: ReaderOptio
       const { platform } = status.getState()
       await (platform === 'granted' || platform === 'notGranted' ? counters.platform : counters.sensor)?.openSettings()
     },
+    async requestSensor() {
+      await counters.sensor?.request()
+      await readWeek()
+    },
+    openSensorSettings: async () => counters.sensor?.openSettings(),
     reset() {
       missed = []
       status.setState(UNKNOWN)
