@@ -1,32 +1,49 @@
-import type { IssuedTransfer } from '@health-points/rules/api/transfer'
 import { signInReplySchema } from '@health-points/rules/api/register'
 import { issuedTransferSchema } from '@health-points/rules/api/transfer'
 import { z } from 'zod'
 import { currentDevice } from '@/lib/device/gate'
+import { wasTurnedAway } from '@/lib/http'
 import { flushQueue } from '@/lib/phone'
 import { accountSetting, sendOnce } from '@/lib/storage'
 import { unansweredInput } from '@/lib/unanswered-input'
 import { signIn } from '@/stores/session-store'
 import { api } from './client'
 
-const savedTransfer = accountSetting('transfer-code', issuedTransferSchema)
+/** `inDoubt`: a call that cancels this code went unanswered, so it may or may not still work. */
+const savedTransferSchema = issuedTransferSchema.extend({ inDoubt: z.boolean().optional() })
+export type SavedTransfer = z.infer<typeof savedTransferSchema>
+
+const savedTransfer = accountSetting('transfer-code', savedTransferSchema)
 
 export const unansweredCode = unansweredInput('claim')
 
-export async function readIssuedTransfer(): Promise<IssuedTransfer | null> {
+export async function readIssuedTransfer(): Promise<SavedTransfer | null> {
   return await savedTransfer.read() ?? null
+}
+
+/** The doubt is saved first, since the app may not live to see the reply. */
+async function endingSavedCode<Reply>(call: () => Promise<Reply>): Promise<Reply> {
+  const before = await savedTransfer.read()
+  if (before)
+    await savedTransfer.write({ ...before, inDoubt: true })
+  try {
+    return await call()
+  }
+  catch (error) {
+    if (before && wasTurnedAway(error))
+      await savedTransfer.write(before)
+    throw error
+  }
 }
 
 export async function issueTransferCode(): Promise<void> {
   // What is still unsent when the account moves would stay behind on this phone.
   await flushQueue()
-  // The call cancels the earlier code even if its reply is lost.
-  await savedTransfer.clear()
-  await savedTransfer.write(await api.post('/transfer-codes', issuedTransferSchema))
+  await savedTransfer.write(await endingSavedCode(() => api.post('/transfer-codes', issuedTransferSchema)))
 }
 
 export async function cancelTransferCode(): Promise<void> {
-  await api.delete('/transfer-codes', z.undefined())
+  await endingSavedCode(() => api.delete('/transfer-codes', z.undefined()))
   await savedTransfer.clear()
 }
 

@@ -21,17 +21,24 @@ export class ApiFailure extends Error {
   readonly kind: FailureKind
   readonly code: string
   readonly field: string | undefined
+  readonly status: number | undefined
 
-  constructor(kind: FailureKind, { code, message, field }: ErrorReply['error'] = { code: kind, message: kind }) {
+  constructor(kind: FailureKind, { code, message, field }: ErrorReply['error'] = { code: kind, message: kind }, status?: number) {
     super(message)
     this.kind = kind
     this.code = code
     this.field = field
+    this.status = status
   }
 }
 
 export function isRefusal(error: unknown): error is ApiFailure & { kind: 'refused' } {
   return error instanceof ApiFailure && error.kind === 'refused'
+}
+
+/** The API answered that it did nothing. After any other failure, the call may have taken effect. */
+export function wasTurnedAway(error: unknown): boolean {
+  return isRefusal(error) || (error instanceof ApiFailure && error.status === 429)
 }
 
 function failureOf({ status, data }: AxiosResponse<unknown>): ApiFailure {
@@ -40,7 +47,7 @@ function failureOf({ status, data }: AxiosResponse<unknown>): ApiFailure {
     return new ApiFailure('unreachable')
   if (status === 401)
     return signOutReasonSchema.safeParse(said.code).success ? new ApiFailure('signedOut', said) : new ApiFailure('unreachable')
-  return new ApiFailure(status === 408 || status === 429 || status >= 500 ? 'busy' : 'refused', said)
+  return new ApiFailure(status === 408 || status === 429 || status >= 500 ? 'busy' : 'refused', said, status)
 }
 
 type Call<Input> = <Reply>(path: string, reply: z.ZodType<Reply>, input?: Input, options?: { timeout: number }) => Promise<Reply>

@@ -27,6 +27,7 @@ export interface Session {
   restore: () => Promise<void>
   /** The signed-in account. Throws when there is none, or it is no longer the `expected` one. */
   require: (expected?: Account) => Account
+  /** Unsent entries that this account left here rejoin its queue. Any other account's are erased. */
   signIn: (reply: SignInReply) => Promise<void>
   finishPermissions: () => Promise<void>
   /** Unsent entries stay, tagged with their owner, except for `account_deleted`, which wipes the phone entirely. */
@@ -73,6 +74,8 @@ export function createSession(database: Database): Session {
     async signIn({ token, user }) {
       const account = { id: user.id, token, registeredOn: user.registeredOn }
       await database.transaction(async (sql) => {
+        await sql.query('DELETE FROM entries WHERE owner <> ?', account.id)
+        await sql.query('DELETE FROM refusals WHERE owner <> ?', account.id)
         await savedAccount.write(account, sql)
         await savedPending.write(true, sql)
         await savedFarewell.clear(sql)

@@ -1,3 +1,4 @@
+import type { Sql } from './storage/database'
 import { z } from 'zod'
 import { isRefusal } from './http'
 import { accountSetting } from './storage'
@@ -5,6 +6,7 @@ import { accountSetting } from './storage'
 export interface UnansweredInput {
   /** Null when the last call was answered. */
   read: () => Promise<string | null>
+  forget: (sql: Sql) => Promise<void>
   keepDuring: <Reply>(input: string, call: () => Promise<Reply>) => Promise<Reply>
 }
 
@@ -13,6 +15,7 @@ export function unansweredInput(name: string): UnansweredInput {
   const setting = accountSetting(`unanswered.${name}`, z.string())
   return {
     read: async () => await setting.read() ?? null,
+    forget: setting.clear,
     async keepDuring(input, call) {
       await setting.write(input)
       const reply = call()

@@ -136,12 +136,16 @@ describe('signing out', () => {
     expect([await readLeftBehind(handset.database, 'ume'), await settings()]).toEqual([[], ['device']])
   })
 
-  it('never shows or sends them for another account, but does when their owner returns', async () => {
+  it('erases them, unseen and unsent, when another account signs in', async () => {
     const { handset, flushQueue, weights, sent } = await movedAway('moved_to_new_phone')
     await handset.session.signIn(signInReply('take'))
     await flushQueue()
     expect([await weights(), sent('vitals')]).toEqual([[], []])
-    await handset.session.signOut('moved_to_new_phone')
+    expect(await handset.database.query('SELECT * FROM entries')).toEqual([])
+  })
+
+  it('sends them when their owner returns', async () => {
+    const { handset, flushQueue, sent } = await movedAway('moved_to_new_phone')
     await handset.session.signIn(signInReply('ume'))
     await flushQueue()
     expect(sent('vitals')).toMatchObject([{ value1: 66 }])

@@ -1,5 +1,5 @@
-import type { IssuedTransfer } from '@health-points/rules/api/transfer'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
+import type { SavedTransfer } from '@/api/transfer'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { cacheKeys } from '@/api/cache-keys'
 import { cancelTransferCode, issueTransferCode, readIssuedTransfer } from '@/api/transfer'
@@ -8,7 +8,7 @@ import { useNow } from '../use-now'
 const CHANGES = { issue: issueTransferCode, cancel: cancelTransferCode }
 
 /** The code that this phone issued, or null once it has expired. */
-export function useOpenTransfer(): UseQueryResult<IssuedTransfer | null> {
+export function useOpenTransfer(): UseQueryResult<SavedTransfer | null> {
   const now = useNow()
   return useQuery({
     queryKey: cacheKeys.transfer,

@@ -1,9 +1,15 @@
-import type { Database } from './database'
+import type { Database, Sql } from './database'
+import type { Setting } from './settings'
 import { z } from 'zod'
 import { isRefusal } from '../http'
 import { defineSetting } from './settings'
 
 const openRequestSchema = z.object({ id: z.string(), content: z.string() })
+
+/** Clearing it makes the next call of that name a new request. */
+export function openRequest(database: Sql, name: string): Setting<z.infer<typeof openRequestSchema>> {
+  return defineSetting(database, 'account', `request.${name}`, openRequestSchema)
+}
 
 /**
  * Calls `send` with a request id that is saved first and kept until the API has answered, so that trying again after a
@@ -13,7 +19,7 @@ export type SendOnce = <Reply>(name: string, content: unknown, send: (requestId:
 
 export function createSendOnce(database: Database, newId: () => string): SendOnce {
   return async (name, content, send) => {
-    const setting = defineSetting(database, 'account', `request.${name}`, openRequestSchema)
+    const setting = openRequest(database, name)
     const fresh = { id: newId(), content: JSON.stringify(content ?? null) }
     const requestId = await database.transaction(async (sql) => {
       const open = await setting.read(sql)

@@ -26,12 +26,12 @@ export default function TransferRoute(): ReactNode {
         {open => open
           ? (
               <>
-                <IssuedCode {...open} />
+                {open.inDoubt ? <Notice tone="warning" message={t('inDoubt')} /> : <IssuedCode {...open} />}
                 {steps}
                 {failure}
                 <Button variant="outlined" label={t('reissue')} {...pressing('issue')} />
                 <Button variant="outlined" label={t('cancel')} {...pressing('cancel')} />
-                <Text variant="note" color="secondary">{t('cancelNote')}</Text>
+                {!open.inDoubt && <Text variant="note" color="secondary">{t('cancelNote')}</Text>}
               </>
             )
           : (
