@@ -6,9 +6,18 @@ import { isSupportedDevice } from './device/gate'
 // The system may start the app for this task alone, without any screen, so it has to pass the gate by itself.
 defineTask(BACKGROUND_SYNC, async () => {
   if (await isSupportedDevice()) {
-    const { phone } = require('./phone') as typeof import('./phone')
-    await phone.open()
-    await phone.refreshNow()
+    const { reportCrash, startCrashReports } = require('./crash-reports') as typeof import('./crash-reports')
+    startCrashReports()
+    try {
+      const { phone } = require('./phone') as typeof import('./phone')
+      await phone.open()
+      await phone.refreshNow()
+    }
+    catch (error) {
+      // The task manager catches what a task throws, so the global handler would never see it.
+      reportCrash(error as Error)
+      return BackgroundTaskResult.Failed
+    }
   }
   return BackgroundTaskResult.Success
 })

@@ -9,6 +9,7 @@ import { Viewfinder } from '@/components/camera/viewfinder'
 import { Button, IconButton } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/field'
 import { Screen } from '@/components/ui/screen'
+import { discardFile } from '@/lib/discard-file'
 import { SHEET_RATIO } from './sheet-photo'
 
 /** Small print stays readable, at a fraction of the upload. */
@@ -20,7 +21,9 @@ export function PhotoCamera({ onTaken, onClose }: { onTaken: (base64: string) =>
   const cameraRef = useRef<CameraView>(null)
   const shutter = useMutation({
     mutationFn: async () => {
-      const { base64 } = await cameraRef.current!.takePictureAsync({ base64: true, imageType: 'jpg', quality: QUALITY })
+      const { base64, uri } = await cameraRef.current!.takePictureAsync({ base64: true, imageType: 'jpg', quality: QUALITY })
+      // The camera also saves the picture in the cache folder, where it would outlive the account.
+      discardFile(uri)
       // A browser gives a whole data URL.
       onTaken(base64!.replace(/^data:.*?,/, ''))
     },

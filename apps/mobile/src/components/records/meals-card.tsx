@@ -3,6 +3,7 @@ import type { MealSlot } from '@health-points/rules/meals'
 import type { ReactNode } from 'react'
 import type { NoteDrafts } from './use-note-drafts'
 import type { DayLog } from '@/lib/records/record-reads'
+import { isOpenForPoints } from '@health-points/rules/days'
 import { MEAL_SLOTS, mealNoteSchema } from '@health-points/rules/meals'
 import { judge } from '@health-points/rules/problems'
 import { useMutation } from '@tanstack/react-query'
@@ -18,9 +19,11 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { Toggle } from '@/components/ui/toggle'
+import { useNow } from '@/hooks/use-now'
 import { useLanguage } from '@/i18n/language'
 import { mealPointsOf } from '@/lib/home/day-points'
 import { records } from '@/lib/phone'
+import { useSession } from '@/stores/session-store'
 import { UnsentMark } from './unsent-mark'
 
 interface MealsCardProps {
@@ -59,10 +62,12 @@ function MealNote({ day, meals, drafts }: MealsCardProps): ReactNode {
 
 export function MealsCard({ day, meals, drafts }: MealsCardProps): ReactNode {
   const { t } = useTranslation('records')
+  const now = useNow()
+  const earns = useSession(({ account }) => account !== null && isOpenForPoints(day, account.registeredOn, now))
   const toggle = useMutation({ mutationFn: ({ slot, eaten }: { slot: MealSlot, eaten: boolean }) => records.setMeal(day, slot, eaten) })
   return (
     <Card title={t('meals.title')}>
-      <Text variant="note" color="secondary">{t('meals.advice')}</Text>
+      <Text variant="note" color="secondary">{t(earns ? 'meals.advice' : 'meals.adviceNoPoint')}</Text>
       <Column gap="xs">
         {MEAL_SLOTS.map(slot => <Toggle key={slot} label={t(`meals.${slot}`)} value={meals.eaten[slot]} onChange={eaten => toggle.mutate({ slot, eaten })} />)}
       </Column>

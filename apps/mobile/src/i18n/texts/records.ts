@@ -24,6 +24,7 @@ export const records = defineTexts({
     meals: {
       title: '食事',
       advice: '食べた食事をオンにしてください。3食そろうと1ポイントです。',
+      adviceNoPoint: '食べた食事をオンにしてください。この日はポイントの対象外です。',
       complete: '3食そろいました',
       breakfast: '朝食',
       lunch: '昼食',
@@ -78,6 +79,7 @@ export const records = defineTexts({
     meals: {
       title: 'Meals',
       advice: 'Turn on each meal that you ate. All three earn 1 point.',
+      adviceNoPoint: 'Turn on each meal that you ate. This day does not earn points.',
       complete: 'All three logged',
       breakfast: 'Breakfast',
       lunch: 'Lunch',

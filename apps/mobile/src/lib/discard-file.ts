@@ -1,0 +1,5 @@
+import { File } from 'expo-file-system'
+
+export function discardFile(uri: string): void {
+  new File(uri).delete()
+}
