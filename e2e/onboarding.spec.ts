@@ -98,6 +98,7 @@ test('a second tab says what is wrong, and works once the first is closed', asyn
   const second = await context.newPage()
   await second.goto('/')
   await expect(second.getByText(common.ja.secondTab.title)).toBeVisible()
+  await expectSoundLayout(second, 'second-tab')
   await page.close()
   await button(second, common.ja.crash.restart).click()
   await expect(button(second, start)).toBeVisible()
@@ -110,6 +111,8 @@ for (const language of ['ja', 'en'] as const) {
     test('the first screens are sound', async ({ page }) => {
       const texts = onboarding[language]
       await page.goto('/no/such/page')
+      await expect(button(page, common[language].notFound.home)).toBeVisible()
+      await expectSoundLayout(page, 'not-found')
       await button(page, common[language].notFound.home).click()
       await expect(button(page, texts.start)).toBeVisible()
       await expectSoundLayout(page, 'welcome')
