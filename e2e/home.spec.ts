@@ -69,7 +69,7 @@ test('acceptance 4: a weight and a temperature on one day add exactly 1 point', 
   await expectBalance(page, 1)
 })
 
-test('Home opens from the phone’s own data, and a form that is open at midnight keeps its text and its day', async ({ page, city }) => {
+test('Home opens from the phone\'s own data, and a form that is open at midnight keeps its text and its day', async ({ page, city }) => {
   const resident = await register(page)
   await setSteps(page, { today: 5200, yesterday: 6000 })
   await expectBalance(page, 2)

@@ -34,7 +34,7 @@ export const gate = defineTexts({
     stillBlocked: 'We checked again, and this device is still not supported.',
     help: {
       title: 'If you contact us',
-      advice: 'Please give the city’s help desk these details.',
+      advice: 'Please give the city\'s help desk these details.',
       model: 'Model',
       unknownModel: 'Unknown',
       code: 'Reason code',

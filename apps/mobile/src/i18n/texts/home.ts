@@ -53,7 +53,7 @@ export const home = defineTexts({
       toNextPoint: '{{left}} more for another point',
       allEarned: 'You have earned every step point today',
       target: '{{target}}',
-      sensor: 'the phone’s pedometer',
+      sensor: 'the phone\'s pedometer',
       from: 'Step source: {{source}}',
       sentAt: 'Last sent {{when}}',
       neverSent: 'Nothing has been sent yet',

@@ -34,9 +34,9 @@ export const onboarding = defineTexts({
     },
   },
   en: {
-    officialApp: 'Your city’s official app',
+    officialApp: 'Your city\'s official app',
     officialAppOf: 'The official app of {{city}}',
-    aim: 'Build healthy habits, and ease the load on your city’s medical services.',
+    aim: 'Build healthy habits, and ease the load on your city\'s medical services.',
     walk: { title: 'Walk to earn', detail: 'Points start at 4,000 steps a day.' },
     record: { title: 'Record to earn', detail: 'Blood pressure, weight, meals, checkups and events all count.' },
     spend: { title: 'Spend in local shops', detail: 'Move points to the local point app. 1 point is 1 yen.' },

@@ -39,15 +39,15 @@ export const permissions = defineTexts({
   },
   en: {
     openSettings: 'Open settings',
-    inPhoneSettings: 'Allow it for this app in your phone’s settings.',
-    inBrowserSettings: 'Allow it in your browser’s site settings.',
+    inPhoneSettings: 'Allow it for this app in your phone\'s settings.',
+    inBrowserSettings: 'Allow it in your browser\'s site settings.',
     progress: 'Setting up: {{step}} of {{steps}}',
     skip: 'Skip for now',
     ifSkipped: 'If you skip this',
     changeLater: 'You can change this at any time under More.',
     steps: {
       title: 'Reading your steps',
-      purpose: 'The app reads each day’s steps from your phone’s health platform. It reads steps and nothing else.',
+      purpose: 'The app reads each day\'s steps from your phone\'s health platform. It reads steps and nothing else.',
       effect: 'Your steps may not be counted, and then they earn no points.',
       allow: 'Allow reading steps',
     },
@@ -60,9 +60,9 @@ export const permissions = defineTexts({
     },
     location: {
       title: 'Location',
-      purpose: 'On the city’s walking courses, the app checks that you pass each checkpoint. It uses your location only while you walk a course.',
+      purpose: 'On the city\'s walking courses, the app checks that you pass each checkpoint. It uses your location only while you walk a course.',
       off: 'Location is off',
-      effect: 'The city’s walking courses are unavailable, because checkpoints cannot be confirmed.',
+      effect: 'The city\'s walking courses are unavailable, because checkpoints cannot be confirmed.',
       allow: 'Allow location',
     },
     camera: {

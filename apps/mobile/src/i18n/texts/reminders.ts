@@ -31,7 +31,7 @@ export const reminders = defineTexts({
     noValues: 'Readings such as blood pressure and weight never appear in a notification.',
     inBrowser: 'The browser version sends no notifications.',
     text: {
-      daily: 'Have you made today’s entries? Opening the app also sends your steps.',
+      daily: 'Have you made today\'s entries? Opening the app also sends your steps.',
       beforeExpiry: 'Your steps have not been sent for a while and will soon stop earning. Please open the app by tomorrow, where you have a signal.',
     },
   },

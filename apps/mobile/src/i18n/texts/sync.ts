@@ -74,7 +74,7 @@ export const sync = defineTexts({
     },
     refused: { title: 'An entry could not be sent', dismiss: 'I have seen this' },
     farewell: {
-      signed_out: { title: 'You have been signed out', message: 'If you did not expect this, please contact the city’s help desk.' },
+      signed_out: { title: 'You have been signed out', message: 'If you did not expect this, please contact the city\'s help desk.' },
       moved_to_new_phone: { title: 'Your account has moved to a new phone', message: 'Your points and the records that were sent are on the new phone.' },
       account_deleted: { title: 'Your account has been deleted', message: 'The records on this phone have been erased too. Thank you for taking part.' },
       unsent: 'These entries were not sent. Write them down before you continue, so that you can enter them again: this list goes once you register or enter a transfer code.',
@@ -82,12 +82,12 @@ export const sync = defineTexts({
     },
     platformName: { ios: 'Apple Health', android: 'Health Connect', other: 'Health platform' },
     guidance: {
-      notLinked: { title: 'Step reading is off', message: 'Allow it, and each day’s steps earn points by themselves.' },
+      notLinked: { title: 'Step reading is off', message: 'Allow it, and each day\'s steps earn points by themselves.' },
       needsInstall: { title: '{{platform}} is needed', message: 'To read your steps, install or update {{platform}} from Google Play.' },
       linkedEmpty: { title: '{{platform}} has no steps', message: 'In the settings of {{platform}}, check that this app may read steps, and that an app that records steps is connected.' },
       onlyWhileOpen: { title: 'Steps count only while the app is open', message: 'Link {{platform}}, and they also count while it is closed.' },
       noPlatform: '{{platform}} does not run on this phone. Keep the app open while you walk.',
-      sensorOnly: { title: 'Counting with the phone’s pedometer', message: 'Let the app read {{platform}}, and steps from a watch count too.' },
+      sensorOnly: { title: 'Counting with the phone\'s pedometer', message: 'Let the app read {{platform}}, and steps from a watch count too.' },
       noSensor: { title: 'This phone cannot count steps', message: 'It has no pedometer sensor, so steps earn no points. You can still earn points by recording blood pressure, meals and more.' },
       link: 'Allow reading steps',
       install: 'Open Google Play',
@@ -98,7 +98,7 @@ export const sync = defineTexts({
     },
     source: {
       title: 'Step source',
-      sensor: 'The phone’s pedometer',
+      sensor: 'The phone\'s pedometer',
       lastRead: 'Last read',
       lastSent: 'Last sent',
       never: 'Not yet',

@@ -47,7 +47,7 @@ export const terms = defineTexts({
       },
       points: {
         title: 'Points',
-        body: 'Step points are credited after the day ends, at midnight Japan time. Steps can be sent for 7 more days, and when steps or records change, so do their points.\nYou can move points to the local point app in hundreds, where 1 point is 1 yen. You must not earn points with someone else’s steps or with untrue records.',
+        body: 'Step points are credited after the day ends, at midnight Japan time. Steps can be sent for 7 more days, and when steps or records change, so do their points.\nYou can move points to the local point app in hundreds, where 1 point is 1 yen. You must not earn points with someone else\'s steps or with untrue records.',
       },
       medical: {
         title: 'Your health',
@@ -59,7 +59,7 @@ export const terms = defineTexts({
       },
       collected: {
         title: 'What the city keeps',
-        body: 'Your nickname, birth year, sex if you give it, company and groups, daily steps, the readings and meals you enter, checkup results and photos, your events, survey answers and courses, your point history, and a number that identifies this installation. When you register or transfer, the phone’s model and screen size are checked too.\nOnly steps are read from the health platform. Your position is sent only as you pass a course’s checkpoint, to confirm it, and the city does not store it.',
+        body: 'Your nickname, birth year, sex if you give it, company and groups, daily steps, the readings and meals you enter, checkup results and photos, your events, survey answers and courses, your point history, and a number that identifies this installation. When you register or transfer, the phone\'s model and screen size are checked too.\nOnly steps are read from the health platform. Your position is sent only as you pass a course\'s checkpoint, to confirm it, and the city does not store it.',
       },
       purpose: {
         title: 'How it is used, and who sees it',
@@ -67,11 +67,11 @@ export const terms = defineTexts({
       },
       others: {
         title: 'What goes outside the city',
-        body: 'The operator of the local point app is given link codes and their points. If the app fails, the error, the phone’s model and your user number may be sent to Bugsnag, a fault-reporting service, without any health data. Course maps are drawn by Apple or Google.',
+        body: 'The operator of the local point app is given link codes and their points. If the app fails, the error, the phone\'s model and your user number may be sent to Bugsnag, a fault-reporting service, without any health data. Course maps are drawn by Apple or Google.',
       },
       leaving: {
         title: 'Leaving',
-        body: 'You can delete your account under More at any time. Any points left are lost. Personal records are erased within 30 days, and the point history is kept with no link to you. If you have questions, please ask the city’s help desk.',
+        body: 'You can delete your account under More at any time. Any points left are lost. Personal records are erased within 30 days, and the point history is kept with no link to you. If you have questions, please ask the city\'s help desk.',
       },
     },
   },

@@ -22,7 +22,7 @@ const MAX_WRONG_CODES = 10
 const FULL = problem('event_full', '定員に達したため、申し込みは締め切られました。', 'This event is full, so registration has closed.')
 const NOT_REGISTERED = problem('not_registered', '受付の前に、このイベントに申し込んでください。', 'Please register for this event before checking in.')
 const ALREADY_ATTENDED = problem('already_attended', '受付が済んでいるため、取り消せません。', 'You have checked in, so this cannot be cancelled.')
-const WRONG_CODE = problem('wrong_code', '受付コードが違います。会場の掲示をお確かめください。', 'That is not this event’s code. Please check the sheet at the venue.')
+const WRONG_CODE = problem('wrong_code', '受付コードが違います。会場の掲示をお確かめください。', 'That is not this event\'s code. Please check the sheet at the venue.')
 
 interface Seat {
   tx: Db
