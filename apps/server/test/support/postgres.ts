@@ -1,7 +1,7 @@
 import { execFile, execFileSync } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
@@ -29,7 +29,7 @@ export function postgresPrograms(): string | undefined {
   const initdb = ['initdb', ...versions.map(version => join(DEBIAN_FOLDER, version, 'bin/initdb'))]
     .map(name => which.sync(name, { nothrow: true }))
     .find(Boolean)
-  return initdb ? dirname(initdb) : undefined
+  return initdb ? dirname(realpathSync(initdb)) : undefined
 }
 
 export async function freePort(): Promise<number> {
