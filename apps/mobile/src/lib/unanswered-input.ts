@@ -1,4 +1,4 @@
-import type { Sql } from './storage/database'
+import type { Sql } from './storage/connection'
 import { z } from 'zod'
 import { isRefusal } from './http'
 import { accountSetting } from './storage'

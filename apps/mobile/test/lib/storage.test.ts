@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 import { z } from 'zod'
 import { ApiFailure } from '../../src/lib/http'
 import { createDatabase } from '../../src/lib/storage/database'
@@ -27,6 +27,20 @@ describe('the database', () => {
     })
     await Promise.all([expect(failing).rejects.toThrow('disk full'), database.query(`INSERT INTO notes VALUES ('kept')`)])
     expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'kept' }])
+  })
+
+  it('prepares a statement once, and afresh after it has failed', async () => {
+    const disk = await openSqlite()
+    const database = createDatabase(async () => disk, ['CREATE TABLE notes (text TEXT NOT NULL)'])
+    const add = (text: string | null) => database.query('INSERT INTO notes VALUES (?)', text)
+    await add('first')
+    const prepare = vi.spyOn(disk, 'prepareAsync')
+    await add('second')
+    await expect(add(null)).rejects.toThrow('NOT NULL')
+    expect(prepare).not.toHaveBeenCalled()
+    await add('third')
+    expect(prepare).toHaveBeenCalledOnce()
+    expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'first' }, { text: 'second' }, { text: 'third' }])
   })
 
   it('connects at the first use, and again after failing to', async () => {

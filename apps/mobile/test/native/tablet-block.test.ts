@@ -1,6 +1,7 @@
 import type { Hardware } from './support/hardware'
 import { describe, expect, it, jest } from '@jest/globals'
 import { Platform } from 'react-native'
+import { connectionTo } from '../../src/lib/storage/connection'
 import { openSqlite } from '../lib/support/sql-js'
 import { PHONE, PIXEL, PIXEL_ON_MONITOR, SQUARISH_WIFI_TABLET, TABLET, TABLET_CODE, UNFOLDED_FOLD } from './support/hardware'
 import { launch, startProcess } from './support/launch'
@@ -50,7 +51,7 @@ describe('on a tablet', () => {
   it('a phone’s restored backup does not carry its pass along', async () => {
     const disk = await openSqlite()
     expect(await passes(PHONE, disk)).toBe(true)
-    expect(await disk.getAllAsync(`SELECT name FROM settings WHERE name = 'device-pass'`, [])).toHaveLength(1)
+    expect(await connectionTo(disk).query(`SELECT name FROM settings WHERE name = 'device-pass'`)).toHaveLength(1)
     expect(await passes(TABLET, disk)).toBe(false)
   })
 

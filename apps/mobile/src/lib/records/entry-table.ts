@@ -1,4 +1,4 @@
-import type { Sql } from '../storage/database'
+import type { Sql } from '../storage/connection'
 import type { Entry } from './entry'
 import { timeOfEntry, topicOf } from './entry'
 

@@ -1,5 +1,6 @@
 import type { Account, Session } from '../session'
-import type { Database, Sql } from '../storage/database'
+import type { Sql } from '../storage/connection'
+import type { Database } from '../storage/database'
 
 /** The signed-in account's share of the database, and word of every change to it. */
 export interface RecordStore {

@@ -1,16 +1,6 @@
+import type { Connection, Sql, Sqlite } from './connection'
+import { connectionTo } from './connection'
 import { MIGRATIONS } from './migrations'
-
-export type SqlValue = string | number | null
-
-/** The part of expo-sqlite's database that the app uses. */
-export interface Connection {
-  execAsync: (script: string) => Promise<void>
-  getAllAsync: <Row>(statement: string, values: SqlValue[]) => Promise<Row[]>
-}
-
-export interface Sql {
-  query: <Row = never>(statement: string, ...values: SqlValue[]) => Promise<Row[]>
-}
 
 export interface Database extends Sql {
   /** All or nothing. Inside `work`, use the `sql` it is given: the database itself waits for the transaction to end. */
@@ -23,41 +13,41 @@ export class SecondTabError extends Error {
 }
 
 async function atomically<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
-  await connection.execAsync('BEGIN IMMEDIATE')
+  await connection.exec('BEGIN IMMEDIATE')
   try {
     const result = await work()
-    await connection.execAsync('COMMIT')
+    await connection.exec('COMMIT')
     return result
   }
   catch (error) {
     // SQLite rolls back by itself when the disk is full; the first error is the one to report.
-    await connection.execAsync('ROLLBACK').catch(() => {})
+    await connection.exec('ROLLBACK').catch(() => {})
     throw error
   }
 }
 
 async function migrate(connection: Connection, migrations: readonly string[]): Promise<Connection> {
   // Deleted health records are overwritten, not left in free pages. Emptying the journal is as safe as deleting it, and quicker.
-  await connection.execAsync('PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE')
-  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', [])
+  await connection.exec('PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE')
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version')
   for (let version = row?.user_version ?? 0; version < migrations.length; version++)
-    await atomically(connection, () => connection.execAsync(`${migrations[version]}; PRAGMA user_version = ${version + 1}`))
+    await atomically(connection, () => connection.exec(`${migrations[version]}; PRAGMA user_version = ${version + 1}`))
   return connection
 }
 
 /** Connects at the first use. Work runs one piece at a time, so no statement can stray into another's transaction. */
-export function createDatabase(connect: () => Promise<Connection>, migrations = MIGRATIONS): Database {
+export function createDatabase(connect: () => Promise<Sqlite>, migrations = MIGRATIONS): Database {
   let connection: Connection | undefined
   let last: Promise<unknown> = Promise.resolve()
 
   function inTurn<Result>(work: (open: Connection) => Promise<Result>): Promise<Result> {
-    const result = last.then(async () => work(connection ??= await migrate(await connect(), migrations)))
+    const result = last.then(async () => work(connection ??= await migrate(connectionTo(await connect()), migrations)))
     last = result.catch(() => {})
     return result
   }
 
   return {
-    query: (statement, ...values) => inTurn(open => open.getAllAsync(statement, values)),
-    transaction: work => inTurn(open => atomically(open, () => work({ query: (statement, ...values) => open.getAllAsync(statement, values) }))),
+    query: (statement, ...values) => inTurn(open => open.query(statement, ...values)),
+    transaction: work => inTurn(open => atomically(open, () => work(open))),
   }
 }

@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import type { Connection } from './database'
+import type { Sqlite } from './connection'
 import type { Setting } from './settings'
 import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
@@ -7,7 +7,7 @@ import { createDatabase, SecondTabError } from './database'
 import { createSendOnce } from './send-once'
 import { defineSetting } from './settings'
 
-async function connect(): Promise<Connection> {
+async function connect(): Promise<Sqlite> {
   try {
     return await openDatabaseAsync('health-points.db')
   }

@@ -1,4 +1,5 @@
-import type { Database, Sql } from './database'
+import type { Sql } from './connection'
+import type { Database } from './database'
 import type { Setting } from './settings'
 import { z } from 'zod'
 import { isRefusal } from '../http'

@@ -1,5 +1,5 @@
 import type { z } from 'zod'
-import type { Sql } from './database'
+import type { Sql } from './connection'
 
 /** An `account` setting is wiped at sign-out; an `install` setting only when the account is deleted. */
 type Scope = 'install' | 'account'

@@ -3,7 +3,8 @@ import type { Phone } from '../../../src/lib/create-phone'
 import type { Api } from '../../../src/lib/http'
 import type { Session } from '../../../src/lib/session'
 import type { StepCounters } from '../../../src/lib/steps/step-counter'
-import type { Connection, Database } from '../../../src/lib/storage/database'
+import type { Sqlite, SqlValue } from '../../../src/lib/storage/connection'
+import type { Database } from '../../../src/lib/storage/database'
 import { randomUUID } from 'node:crypto'
 import { createPhone } from '../../../src/lib/create-phone'
 import { createApi } from '../../../src/lib/http'
@@ -55,7 +56,7 @@ export class Handset {
   session!: Session
   api!: Api
   phone!: Phone
-  private disk?: Connection
+  private disk?: Sqlite
   private process = { alive: false }
 
   constructor(private readonly options: HandsetOptions) {}
@@ -81,7 +82,10 @@ export class Handset {
     const { network, now, counters, extraSenders = [] } = this.options
     const database = this.database = createDatabase(async () => ({
       execAsync: script => run(script, () => disk.execAsync(script)),
-      getAllAsync: (statement, values) => run(statement, () => disk.getAllAsync(statement, values)),
+      async prepareAsync(statement) {
+        const prepared = await disk.prepareAsync(statement)
+        return { ...prepared, executeAsync: <Row>(values: SqlValue[]) => run(statement, () => prepared.executeAsync<Row>(values)) }
+      },
     }))
     const session = this.session = createSession(database)
     const api = this.api = createApi({

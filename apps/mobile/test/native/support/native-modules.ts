@@ -1,5 +1,5 @@
 import type { Hardware } from './hardware'
-import type { Connection } from '@/lib/storage/database'
+import type { Sqlite } from '@/lib/storage/connection'
 import { randomUUID } from 'node:crypto'
 import path from 'node:path'
 import { jest } from '@jest/globals'
@@ -8,7 +8,7 @@ import { AxiosError } from 'axios'
 /** What lies outside the app's process, and a record of what the app did to it. */
 export interface Surroundings {
   hardware: Hardware
-  disk: Connection | 'broken' | 'hanging'
+  disk: Sqlite | 'broken' | 'hanging'
   language: string
   link: string | null
   bugsnagKey?: string
