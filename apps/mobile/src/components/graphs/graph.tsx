@@ -2,6 +2,7 @@ import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
 import type { Metric } from '@/lib/graphs/metrics'
 import type { Sample, Span } from '@/lib/graphs/series'
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Figure } from '@/components/records/figure'
 import { Card } from '@/components/ui/card'
@@ -32,6 +33,8 @@ const EMPTY_ADVICE = { steps: 'emptySteps', calories: 'emptySteps', weight: 'emp
 export function Graph({ metric, span, today, samples, children }: GraphProps): ReactNode {
   const { t } = useTranslation('records')
   const format = useFormat()
+  // The numbers begin below the first screenful, so the chart does not wait for them.
+  const chartDrawn = useDeferredValue(true, false)
   const average = dailyMeans(samples)
   if (!average)
     return <Card><EmptyView icon="analytics-outline" title={t('graph.empty')} message={t(`graph.${EMPTY_ADVICE[metric]}`)} /></Card>
@@ -61,7 +64,7 @@ export function Graph({ metric, span, today, samples, children }: GraphProps): R
         {(monthly || slots.some(slot => slot.samples.length > 1)) && <Text variant="note" color="secondary">{t(`graph.notes.${monthly ? 'months' : 'days'}`)}</Text>}
         {children}
       </Card>
-      <NumberList slots={slots} monthly={monthly} unit={unit} spell={spell} />
+      {chartDrawn && <NumberList slots={slots} monthly={monthly} unit={unit} spell={spell} />}
     </>
   )
 }

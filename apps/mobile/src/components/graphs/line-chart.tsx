@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import type { Metric } from '@/lib/graphs/metrics'
 import type { Slot } from '@/lib/graphs/series'
-import { Fragment, useState } from 'react'
+import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Line, Text as SvgText } from 'react-native-svg'
+import { create } from 'zustand'
 import { useFormat } from '@/i18n/use-format'
 import { METRIC_SCALES } from '@/lib/graphs/metrics'
 import { labelledSlots, plot, valueTicks } from '@/lib/graphs/plot'
@@ -25,6 +26,9 @@ const MAX_LABEL_SCALE = 1.25
 // SVG text cannot be measured before it is drawn. These are the widest that our labels get, in ems.
 const DIGIT_EMS = 0.76
 const DATE_EMS = 3.8
+
+// All charts are equally wide, so only the first has to be measured before it can be drawn.
+const useChartWidth = create(() => 0)
 
 function Drawing({ metric, slots, monthly, width }: LineChartProps & { width: number }): ReactNode {
   const { t } = useTranslation('records')
@@ -65,9 +69,9 @@ function Drawing({ metric, slots, monthly, width }: LineChartProps & { width: nu
 
 export function LineChart(props: LineChartProps): ReactNode {
   const { t } = useTranslation('records')
-  const [width, setWidth] = useState(0)
+  const width = useChartWidth()
   return (
-    <View accessible role="img" aria-label={t('graph.picture', { name: t(`names.${props.metric}`) })} style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View accessible role="img" aria-label={t('graph.picture', { name: t(`names.${props.metric}`) })} style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => useChartWidth.setState(nativeEvent.layout.width, true)}>
       {width > 0 && <Drawing {...props} width={width} />}
     </View>
   )
