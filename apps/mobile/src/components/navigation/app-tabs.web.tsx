@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
-import type { ReactNode } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -11,9 +12,17 @@ import { size, space } from '@/theme/scales'
 import { TABS } from './tab-list'
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, alignSelf: 'center' },
   tab: { flexGrow: 1, alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
 })
+
+const SKIPPED: object = { contentVisibility: 'hidden' }
+
+// The library only stacks the other tabs behind the open one, where they are still painted and take keyboard focus.
+function Scene({ children }: PropsWithChildren): ReactNode {
+  return <View style={[styles.scene, !useIsFocused() && SKIPPED]}>{children}</View>
+}
 
 // The stock bar has a fixed height, which clips Japanese labels.
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
@@ -45,7 +54,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function AppTabs(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tabs screenOptions={{ headerShown: false }} screenLayout={({ children }) => <Scene>{children}</Scene>} tabBar={props => <TabBar {...props} />}>
       {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}
     </Tabs>
   )
