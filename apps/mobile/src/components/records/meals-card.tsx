@@ -6,7 +6,6 @@ import type { DayLog } from '@/lib/records/record-reads'
 import { isOpenForPoints } from '@health-points/rules/days'
 import { MEAL_SLOTS, mealNoteSchema } from '@health-points/rules/meals'
 import { judge } from '@health-points/rules/problems'
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -64,14 +63,15 @@ export function MealsCard({ day, meals, drafts }: MealsCardProps): ReactNode {
   const { t } = useTranslation('records')
   const now = useNow()
   const earns = useSession(({ account }) => account !== null && isOpenForPoints(day, account.registeredOn, now))
-  const toggle = useMutation({ mutationFn: ({ slot, eaten }: { slot: MealSlot, eaten: boolean }) => records.setMeal(day, slot, eaten) })
+  const [failed, setFailed] = useState(false)
+  const save = (slot: MealSlot, eaten: boolean): void => void records.setMeal(day, slot, eaten).then(() => setFailed(false), () => setFailed(true))
   return (
     <Card title={t('meals.title')}>
       <Text variant="note" color="secondary">{t(earns ? 'meals.advice' : 'meals.adviceNoPoint')}</Text>
       <Column gap="xs">
-        {MEAL_SLOTS.map(slot => <Toggle key={slot} label={t(`meals.${slot}`)} value={meals.eaten[slot]} onChange={eaten => toggle.mutate({ slot, eaten })} />)}
+        {MEAL_SLOTS.map(slot => <Toggle key={slot} label={t(`meals.${slot}`)} value={meals.eaten[slot]} onChange={eaten => save(slot, eaten)} />)}
       </Column>
-      {toggle.isError && <Notice tone="danger" message={t('saveFailed')} />}
+      {failed && <Notice tone="danger" message={t('saveFailed')} />}
       {mealPointsOf(meals.eaten) > 0 && <Badge tone="success" icon="checkmark-circle" label={t('meals.complete')} />}
       <MealNote day={day} meals={meals} drafts={drafts} />
       <UnsentMark unsent={meals.unsent} />

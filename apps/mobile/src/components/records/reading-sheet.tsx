@@ -16,7 +16,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { recordsReloaded } from '@/hooks/queries/use-records'
+import { recordsDrawn } from '@/hooks/queries/use-records'
 import { useLanguage } from '@/i18n/language'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
@@ -66,18 +66,20 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
     resolver: zodResolver(READING_FORMS[type].schema, wordedIn(useLanguage())),
     defaultValues: openingText(draft),
   })
-  const { isDirty, errors } = useFormState({ control: form.control })
+  const { isDirty } = useFormState({ control: form.control })
+  // Not one of the form's errors: every submit replaces those, which would redraw the whole sheet before the write starts.
+  const [failed, setFailed] = useState(false)
 
   const save = form.handleSubmit(async ({ time, ...values }) => {
+    setFailed(false)
     try {
       await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
-      // The form goes in the same frame as its row comes.
-      await recordsReloaded()
+      await recordsDrawn()
       feelSuccess()
       close()
     }
     catch {
-      form.setError('root', { message: t('saveFailed') })
+      setFailed(true)
     }
   })
 
@@ -85,7 +87,7 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
     <Sheet ref={sheetRef} title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
       <Text bold color="secondary">{format.day(dayOf(draft.atMs))}</Text>
       <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={() => void save()} />
-      {errors.root?.message !== undefined && <Notice tone="danger" message={errors.root.message} />}
+      {failed && <Notice tone="danger" message={t('saveFailed')} />}
       <Button label={t('common:save')} onPress={() => void save()} />
       {saved && <DeleteReading reading={saved} onDeleted={close} />}
     </Sheet>

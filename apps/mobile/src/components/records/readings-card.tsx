@@ -3,6 +3,7 @@ import type { VitalReading } from '@health-points/rules/vitals'
 import type { ReactNode } from 'react'
 import type { ReadingDraft } from '@/lib/readings/reading-form'
 import type { Marked } from '@/lib/records/record-reads'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Card } from '@/components/ui/card'
@@ -30,7 +31,8 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 })
 
-function ReadingRow({ reading, onOpen }: { reading: Marked<VitalReading> } & Pick<ReadingsCardProps, 'onOpen'>): ReactNode {
+// The compiler does not memoise the rows of a list, and a save changes only one.
+const ReadingRow = memo(({ reading, onOpen }: { reading: Marked<VitalReading> } & Pick<ReadingsCardProps, 'onOpen'>): ReactNode => {
   const { t } = useTranslation('records')
   const format = useFormat()
   const isPressure = reading.type === 'bp'
@@ -43,7 +45,7 @@ function ReadingRow({ reading, onOpen }: { reading: Marked<VitalReading> } & Pic
       <UnsentMark unsent={reading.unsent} />
     </ListRow>
   )
-}
+})
 
 /** A day's readings, newest first so that a new one appears right under the buttons. Each opens for editing. */
 export function ReadingsCard({ title, day, readings, advice, onOpen }: ReadingsCardProps): ReactNode {

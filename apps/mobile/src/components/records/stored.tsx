@@ -21,7 +21,10 @@ function SlowRead(): ReactNode {
   return slow && <LoadingView />
 }
 
-/** Shows records that are read from the phone itself, where a failure has nothing to do with the signal. */
+/**
+ * Shows records that are read from the phone itself, where a failure has nothing to do with the signal.
+ * The compiler does not memoise inside `children`: return one component, so that a change redraws only its own card.
+ */
 export function Stored<Data>({ query, children }: StoredProps<Data>): ReactNode {
   const { t } = useTranslation('records')
   if (query.isError)
