@@ -1,7 +1,9 @@
 import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
+import type { DayPoints } from '@/lib/home/day-points'
 import type { DayLog } from '@/lib/records/record-reads'
 import { router } from 'expo-router'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Figure } from '@/components/records/figure'
@@ -22,29 +24,44 @@ const styles = StyleSheet.create({
   today: { padding: space.lg },
 })
 
-export function PointsCard({ today, records }: { today: Day, records: DayLog }): ReactNode {
+// Most saves change no points, and then draw nothing here.
+const TodayPoints = memo((points: DayPoints): ReactNode => {
+  const { t } = useTranslation('home')
+  const format = useFormat()
+  return (
+    <Column role="region" aria-label={t('points.today')} gap="sm" style={styles.today}>
+      <Row wrap spread>
+        <Text bold>{t('points.today')}</Text>
+        <Figure variant="figureLarge" color="accent" value={format.number(points.total)} unit={t('points.unit')} />
+      </Row>
+      {points.total > 0 && (
+        <Row wrap>
+          {SHARES.filter(share => points[share] > 0).map(share => <Badge key={share} tone={share === 'steps' ? undefined : 'accent'} label={t(`points.${share}`, { points: format.signed(points[share]) })} />)}
+        </Row>
+      )}
+      {points.steps > 0 && <Text variant="note" color="secondary">{t('points.expected')}</Text>}
+    </Column>
+  )
+})
+
+function Balance(): ReactNode {
   const { t } = useTranslation('home')
   const format = useFormat()
   const ledger = usePoints()
-  const points = dayPoints(today, records, ledger.data?.history ?? [])
+  return (
+    <ListRow divided title={t('points.balance')} detail={ledger.data ? undefined : t('points.balanceUnknown')} onPress={() => router.navigate('/points')}>
+      {ledger.data && <Figure variant="figureLarge" value={format.number(ledger.data.balance)} unit={t('points.unit')} />}
+      <CachedTime query={ledger} />
+    </ListRow>
+  )
+}
+
+export function PointsCard({ today, records }: { today: Day, records: DayLog }): ReactNode {
+  const history = usePoints().data?.history ?? []
   return (
     <Card flush>
-      <Column role="region" aria-label={t('points.today')} gap="sm" style={styles.today}>
-        <Row wrap spread>
-          <Text bold>{t('points.today')}</Text>
-          <Figure variant="figureLarge" color="accent" value={format.number(points.total)} unit={t('points.unit')} />
-        </Row>
-        {points.total > 0 && (
-          <Row wrap>
-            {SHARES.filter(share => points[share] > 0).map(share => <Badge key={share} tone={share === 'steps' ? undefined : 'accent'} label={t(`points.${share}`, { points: format.signed(points[share]) })} />)}
-          </Row>
-        )}
-        {points.steps > 0 && <Text variant="note" color="secondary">{t('points.expected')}</Text>}
-      </Column>
-      <ListRow divided title={t('points.balance')} detail={ledger.data ? undefined : t('points.balanceUnknown')} onPress={() => router.navigate('/points')}>
-        {ledger.data && <Figure variant="figureLarge" value={format.number(ledger.data.balance)} unit={t('points.unit')} />}
-        <CachedTime query={ledger} />
-      </ListRow>
+      <TodayPoints {...dayPoints(today, records, history)} />
+      <Balance />
     </Card>
   )
 }

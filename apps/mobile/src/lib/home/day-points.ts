@@ -6,7 +6,7 @@ import { MEAL_SLOTS, mealPoints } from '@health-points/rules/meals'
 import { stepPoints } from '@health-points/rules/steps'
 import { VITAL_POINTS } from '@health-points/rules/vitals'
 
-interface DayPoints {
+export interface DayPoints {
   steps: number
   vitals: number
   meals: number
