@@ -118,6 +118,8 @@ test('three meals earn a point, and the note outlives a change of day and a rest
 
 test('a save that the phone cannot store is shown, keeps its values and can be repeated', async ({ page }) => {
   const resident = await startOnRecords(page)
+  const lunch = page.getByRole('switch', { name: '昼食' })
+  await expect(lunch).toBeVisible()
   // The browser build's SQLite runs in a worker, so this fails every statement.
   await page.evaluate(() => {
     const { postMessage } = Worker.prototype
@@ -126,12 +128,27 @@ test('a save that the phone cannot store is shown, keeps its values and can be r
     }
     addEventListener('freed', () => Worker.prototype.postMessage = postMessage)
   })
+  await lunch.click()
+  await expect(page.getByRole('alert')).toContainText('保存できませんでした')
+  await expect(lunch).not.toBeChecked()
   await openReadingForm(page, 'weight')
   await submitReading(page, { weight: '65' })
-  await expect(page.getByRole('alert')).toContainText('保存できませんでした')
+  await expect(readingForm(page).getByRole('alert')).toContainText('保存できませんでした')
   await page.evaluate(() => dispatchEvent(new Event('freed')))
   await submitReading(page, {})
   await expect.poll(() => sentVitals(resident)).toMatchObject([{ value1: 65 }])
+  await lunch.click()
+  await expect(lunch).toBeChecked()
+  await expect(page.getByRole('alert')).toBeHidden()
+})
+
+test('the Tab key stays within the open tab', async ({ page }) => {
+  await startOnRecords(page)
+  await page.getByRole('radio', { name: /グラフ/ }).focus()
+  for (let step = 0; step < 6; step++) {
+    await page.keyboard.press('Shift+Tab')
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0, { timeout: 1000 })
+  }
 })
 
 for (const [language, locale] of Object.entries(LOCALES)) {
