@@ -27,10 +27,14 @@ export async function openReadingForm(page: Page, type: keyof typeof ADD) {
   await page.getByRole('button', { name: ADD[type] }).click()
 }
 
-/** Fills boxes of the open form and presses Save. */
-export async function submitReading(page: Page, typed: Typed) {
+export async function fillReading(page: Page, typed: Typed) {
   for (const [box, text] of Object.entries(typed))
     await readingBox(page, box as keyof Typed).fill(text)
+}
+
+/** Fills boxes of the open form and presses Save. */
+export async function submitReading(page: Page, typed: Typed) {
+  await fillReading(page, typed)
   await readingForm(page).getByRole('button', { name: /^(保存する|Save)$/ }).click()
 }
 

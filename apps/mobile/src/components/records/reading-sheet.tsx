@@ -13,10 +13,11 @@ import { useTranslation } from 'react-i18next'
 import { describeVital } from '@/components/sync/describe-entry'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { dismissSheet } from '@/components/ui/dismiss-sheet'
 import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { recordsDrawn } from '@/hooks/queries/use-records'
+import { recordsReloaded } from '@/hooks/queries/use-records'
 import { useLanguage } from '@/i18n/language'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
@@ -59,7 +60,7 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   const format = useFormat()
   const { type, saved } = draft
   const sheetRef = useRef<BottomSheetMethods>(null)
-  const close = (): void => sheetRef.current?.close()
+  const close = (): void => dismissSheet(() => sheetRef.current?.close())
   // Made once, so that a second press of Save rewrites the reading and never adds another.
   const [id] = useState(() => saved?.id ?? randomUUID())
   const form = useForm<TypedReading, unknown, ParsedReading>({
@@ -74,7 +75,8 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
     setFailed(false)
     try {
       await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
-      await recordsDrawn()
+      // The form goes in the same frame as its row comes.
+      await recordsReloaded()
       feelSuccess()
       close()
     }

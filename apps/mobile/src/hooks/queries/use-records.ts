@@ -6,7 +6,7 @@ import type { VitalReading, VitalType } from '@health-points/rules/vitals'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { Entry } from '@/lib/records/entry'
 import type { DayLog, Refusal } from '@/lib/records/record-reads'
-import { notifyManager, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { records } from '@/lib/phone'
 import { recordsClient } from '@/lib/query-client'
@@ -17,12 +17,9 @@ function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>, sub
   return useQuery({ queryKey, queryFn, subscribed }, recordsClient)
 }
 
-/** Resolves after the frame that shows the last write, so that what the caller does next cannot hold that frame up. */
-export async function recordsDrawn(): Promise<void> {
-  // Joins the reload that the write itself started.
-  await recordsClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
-  await new Promise<void>(resolve => notifyManager.schedule(resolve))
-  await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))
+/** Resolves once the screens hold the last write, whose own reload it joins. */
+export function recordsReloaded(): Promise<void> {
+  return recordsClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
 }
 
 /** Home and Records both show it. The hidden one catches up when it is opened, which halves the work of a save. */
