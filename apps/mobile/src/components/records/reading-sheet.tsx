@@ -63,15 +63,15 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   const close = (): void => dismissSheet(() => sheetRef.current?.close())
   // Made once, so that a second press of Save rewrites the reading and never adds another.
   const [id] = useState(() => saved?.id ?? randomUUID())
+  const { schema } = READING_FORMS[type]
   const form = useForm<TypedReading, unknown, ParsedReading>({
-    resolver: zodResolver(READING_FORMS[type].schema, wordedIn(useLanguage())),
+    resolver: zodResolver(schema, wordedIn(useLanguage())),
     defaultValues: openingText(draft),
   })
   const { isDirty } = useFormState({ control: form.control })
-  // Not one of the form's errors: every submit replaces those, which would redraw the whole sheet before the write starts.
   const [failed, setFailed] = useState(false)
 
-  const save = form.handleSubmit(async ({ time, ...values }) => {
+  async function save({ time, ...values }: ParsedReading): Promise<void> {
     setFailed(false)
     try {
       await records.saveVital({ id, type, ...values, measuredAt: measuredAt(draft, time) })
@@ -83,14 +83,20 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
     catch {
       setFailed(true)
     }
-  })
+  }
+
+  // `handleSubmit` redraws every box before the write can start, so it is left to show what is wrong.
+  function submit(): void {
+    const { data } = schema.safeParse(form.getValues())
+    void (data ? save(data) : form.handleSubmit(save)())
+  }
 
   return (
     <Sheet ref={sheetRef} title={t(`readings.${saved ? 'edit' : 'add'}.${type}`)} dirty={isDirty} onClose={onClose}>
       <Text bold color="secondary">{format.day(dayOf(draft.atMs))}</Text>
-      <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={() => void save()} />
+      <ReadingFields form={form} type={type} autoFocus={!saved} onSubmit={submit} />
       {failed && <Notice tone="danger" message={t('saveFailed')} />}
-      <Button label={t('common:save')} onPress={() => void save()} />
+      <Button label={t('common:save')} onPress={submit} />
       {saved && <DeleteReading reading={saved} onDeleted={close} />}
     </Sheet>
   )
