@@ -174,6 +174,17 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await expectSoundLayout(page, 'reading-delete')
     })
 
+    test('the meals of a day that cannot earn promise no point', async ({ page }) => {
+      await startOnRecords(page)
+      const notice = page.getByText(/この日はポイントの対象外です|This day does not earn points/)
+      await expect(page.getByRole('switch')).toHaveCount(3)
+      await expect(notice).toBeHidden()
+      await press(page, /前の日|Previous day/)
+      await press(page, /前の日|Previous day/)
+      await notice.scrollIntoViewIfNeeded()
+      await expectSoundLayout(page, 'meals-no-point')
+    })
+
     test('graphs list their numbers and have a sound layout', async ({ page, city }) => {
       // The history is in place before the phone first asks for it.
       const seeding = new EventEmitter()

@@ -134,6 +134,11 @@ for (const language of ['ja', 'en'] as const) {
       await press(page, texts.issue)
       await expect(shownCode(page)).toBeVisible()
       await expectSoundLayout(page, 'transfer-code')
+      await loseNextReply(page, 'DELETE', '/transfer-codes')
+      await press(page, texts.cancel)
+      await expect(page.getByText(texts.inDoubt)).toBeVisible()
+      await expect(shownCode(page)).toBeHidden()
+      await expectSoundLayout(page, 'transfer-in-doubt')
     })
   })
 }
