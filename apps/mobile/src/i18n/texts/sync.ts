@@ -37,7 +37,7 @@ export const sync = defineTexts({
       link: '歩数の読み取りを許可する',
       install: 'Google Play を開く',
       openSettings: '設定を開く',
-      allowSensor: 'スマートフォンの歩数計を許可する',
+      allowSensor: '歩数計を許可する',
       openAppSettings: 'このアプリの設定を開く',
       noDialog: '許可の画面が出ないときは、設定から許可してください。',
     },
