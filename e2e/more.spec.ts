@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test'
 import type { Caller } from './support/api'
 import { common } from '../apps/mobile/src/i18n/texts/common'
+import { farewell } from '../apps/mobile/src/i18n/texts/farewell'
 import { more } from '../apps/mobile/src/i18n/texts/more'
 import { onboarding } from '../apps/mobile/src/i18n/texts/onboarding'
 import { permissions } from '../apps/mobile/src/i18n/texts/permissions'
 import { reminders } from '../apps/mobile/src/i18n/texts/reminders'
-import { sync } from '../apps/mobile/src/i18n/texts/sync'
+import { steps } from '../apps/mobile/src/i18n/texts/steps'
 import { terms } from '../apps/mobile/src/i18n/texts/terms'
 import { attendEvent, CONNECTION_NEEDED, loseNextReply, openPoints, press } from './support/account'
 import { expectSoundLayout } from './support/layout'
@@ -74,7 +75,7 @@ test('deletion names the balance, needs a yes and a connection, and signs out', 
 
   await reconnect()
   await confirmDeletion(page)
-  await expect(page.getByText(sync.ja.farewell.account_deleted.title)).toBeVisible()
+  await expect(page.getByText(farewell.ja.account_deleted.title)).toBeVisible()
   expect((await resident.call('GET', '/me')).body.error.code).toBe('account_deleted')
 })
 
@@ -90,7 +91,7 @@ test('a deletion whose reply is lost still wipes the phone, unsent entries inclu
 
   await page.unroute('**/api/v1/sync')
   await page.reload()
-  await expect(page.getByText(sync.ja.farewell.account_deleted.title)).toBeVisible()
+  await expect(page.getByText(farewell.ja.account_deleted.title)).toBeVisible()
   await expect(page.getByText('65.0')).toHaveCount(0)
 })
 
@@ -98,7 +99,7 @@ test('More leads to every setting, and grants a permission that was skipped', as
   await register(page)
   await openTab(page, 'more')
   await expect(page.getByText(/^バージョン \d+\.\d+\.\d+$/)).toBeVisible()
-  for (const name of [reminders.ja.title, sync.ja.source.title, terms.ja.title]) {
+  for (const name of [reminders.ja.title, steps.ja.source.title, terms.ja.title]) {
     await press(page, name)
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible()
     await press(page, common.ja.back)

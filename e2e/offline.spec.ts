@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test'
 import { DAY_MS } from '@health-points/rules/days'
 import { common } from '../apps/mobile/src/i18n/texts/common'
+import { entries } from '../apps/mobile/src/i18n/texts/entries'
+import { farewell } from '../apps/mobile/src/i18n/texts/farewell'
 import { reminders } from '../apps/mobile/src/i18n/texts/reminders'
-import { sync } from '../apps/mobile/src/i18n/texts/sync'
+import { steps } from '../apps/mobile/src/i18n/texts/steps'
 import { expectSoundLayout } from './support/layout'
 import { openTab, register } from './support/onboarding'
 import { setSteps } from './support/pedometer'
@@ -78,12 +80,12 @@ for (const language of ['ja', 'en'] as const) {
 
     test('a refused entry shows the service\'s message and its values until it is dismissed', async ({ page, context, city }) => {
       await register(page, { allow: [] })
-      await expect(shown(page, sync[language].guidance.notLinked.title)).toBeVisible()
+      await expect(shown(page, steps[language].guidance.notLinked.title)).toBeVisible()
       // A phone whose date is a day ahead takes an entry that the service will not.
       await context.clock.setSystemTime(city.now + DAY_MS)
       await page.reload()
       await logReading(page, 'bp', { upper: '128', lower: '82' })
-      const notice = page.getByRole('alert').filter({ hasText: sync[language].refused.title })
+      const notice = page.getByRole('alert').filter({ hasText: entries[language].refused.title })
       await expect(notice).toContainText(/未来の日付は記録できません|A future date cannot be recorded/)
       await page.reload()
       await expect(notice).toContainText('128/82 mmHg')
@@ -99,7 +101,7 @@ for (const language of ['ja', 'en'] as const) {
       const { code } = await resident.ok('POST', '/transfer-codes')
       await (await city.resident()).ok('POST', '/transfer-codes/claim', { requestId: crypto.randomUUID(), code, device: { id: 'new phone', os: 'ios', modelId: 'iPhone15,4' } })
       await reconnect()
-      const { moved_to_new_phone: moved, discard } = sync[language].farewell
+      const { moved_to_new_phone: moved, discard } = farewell[language]
       await expect(shown(page, moved.title)).toBeVisible()
       await expect(shown(page, '36.5 °C')).toBeVisible()
       await expectSoundLayout(page, `signed-out-${language}`)
@@ -124,10 +126,10 @@ for (const language of ['ja', 'en'] as const) {
       await expectSoundLayout(page, `reminders-${language}`)
 
       await page.goto('/more/steps')
-      await expect(shown(page, sync[language].source.access.notGranted)).toBeVisible()
+      await expect(shown(page, steps[language].source.access.notGranted)).toBeVisible()
       await expectSoundLayout(page, `step-source-${language}`)
-      await page.getByRole('button', { name: sync[language].guidance.link }).click()
-      await expect(shown(page, sync[language].source.access.granted)).toBeVisible()
+      await page.getByRole('button', { name: steps[language].guidance.link }).click()
+      await expect(shown(page, steps[language].source.access.granted)).toBeVisible()
     })
   })
 }

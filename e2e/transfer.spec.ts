@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 import { devices } from '@playwright/test'
+import { farewell } from '../apps/mobile/src/i18n/texts/farewell'
 import { gate } from '../apps/mobile/src/i18n/texts/gate'
 import { onboarding } from '../apps/mobile/src/i18n/texts/onboarding'
-import { sync } from '../apps/mobile/src/i18n/texts/sync'
 import { transfer } from '../apps/mobile/src/i18n/texts/transfer'
 import { CONNECTION_NEEDED, loseNextReply, press, shownBalance, shownCode } from './support/account'
 import { expectSoundLayout } from './support/layout'
@@ -48,7 +48,7 @@ test('check 11: a code from phone A brings history and balance to phone B, and s
   await openRecords(fresh)
   await expect(fresh.getByRole('button', { name: '65.0 kg' })).toBeVisible()
 
-  await expect(old.getByText(sync.ja.farewell.moved_to_new_phone.title)).toBeVisible()
+  await expect(old.getByText(farewell.ja.moved_to_new_phone.title)).toBeVisible()
   await expect(old.getByRole('tablist')).toBeHidden()
 })
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import { beforeAll, describe, expect, it } from 'vitest'
-import { residents } from '../src/features/residents/tables'
-import { companies, groups } from '../src/features/teams/tables'
+import { companies, groups, residents } from '../src/features/residents/tables'
 import { registeredPhone, TABLET, TestPhone } from './support/phone'
 import { serviceForFile } from './support/service-for-file'
 

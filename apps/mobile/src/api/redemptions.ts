@@ -2,6 +2,7 @@ import type { Redemption } from '@health-points/rules/api/redemptions'
 import { openRedemptionsSchema, redemptionSchema } from '@health-points/rules/api/redemptions'
 import { MINUTE_MS } from '@health-points/rules/days'
 import { z } from 'zod'
+import { clock } from '@/lib/clock'
 import { accountSetting, database, sendOnce } from '@/lib/storage'
 import { openRequest } from '@/lib/storage/send-once'
 import { unansweredInput } from '@/lib/unanswered-input'
@@ -30,14 +31,14 @@ function lapseSettledRequest(openCodes: Redemption[], listedAtMs: number): Promi
 }
 
 export async function fetchOpenCodes(): Promise<Redemption[]> {
-  const askedAtMs = Date.now()
+  const askedAtMs = clock.now()
   const { redemptions } = await api.get('/redemptions', openRedemptionsSchema)
   await lapseSettledRequest(redemptions, askedAtMs)
   return redemptions
 }
 
 export async function redeem(points: number): Promise<Redemption> {
-  await lastTry.write({ points, atMs: Date.now() })
+  await lastTry.write({ points, atMs: clock.now() })
   return unansweredAmount.keepDuring(String(points), () =>
     sendOnce('redeem', points, requestId => api.post('/redemptions', redemptionSchema, { requestId, points })))
 }

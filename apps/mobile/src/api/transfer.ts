@@ -3,11 +3,11 @@ import { issuedTransferSchema } from '@health-points/rules/api/transfer'
 import { z } from 'zod'
 import { currentDevice } from '@/lib/device/gate'
 import { wasTurnedAway } from '@/lib/http'
-import { flushQueue } from '@/lib/phone'
 import { accountSetting, sendOnce } from '@/lib/storage'
 import { unansweredInput } from '@/lib/unanswered-input'
 import { signIn } from '@/stores/session-store'
 import { api } from './client'
+import { flushQueue } from './phone'
 
 /** `inDoubt`: a call that cancels this code went unanswered, so it may or may not still work. */
 const savedTransferSchema = issuedTransferSchema.extend({ inDoubt: z.boolean().optional() })

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
-import { phone } from '@/lib/phone'
+import { phone } from '@/api/phone'
 
 const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange)
 

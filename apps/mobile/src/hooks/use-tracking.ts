@@ -1,10 +1,10 @@
 import type { Checkpoint, Fix } from '@health-points/rules/checkpoints'
 import { passes } from '@health-points/rules/checkpoints'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { passBook } from '@/lib/courses/passes'
+import { passBook } from '@/api/passes'
+import { phone } from '@/api/phone'
 import { watchFixes } from '@/lib/courses/watch-fixes'
 import { feelSuccess } from '@/lib/haptics'
-import { phone } from '@/lib/phone'
 
 export interface Tracking {
   /** The latest position, however inaccurate. */

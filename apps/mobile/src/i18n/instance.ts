@@ -4,7 +4,7 @@ import { pickLanguage } from '@health-points/rules/problems'
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import { namespaces } from './namespaces'
+import * as namespaces from './namespaces'
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,16 +1,17 @@
 import { dayOf, endOfDay } from '@health-points/rules/days'
 import { focusManager } from '@tanstack/react-query'
+import { clock } from './clock'
 
 /** Timers stand still while a phone sleeps and know nothing of a changed clock, so none is trusted for long. */
 const LONGEST_WAIT_MS = 30_000
 
 /** Calls back when the JST day has changed: at midnight, or on waking after it. Returns the call that stops it. */
 export function watchDay(onNewDay: () => void): () => void {
-  let day = dayOf(Date.now())
+  let day = dayOf(clock.now())
   let timer: ReturnType<typeof setTimeout> | undefined
 
   function check(): void {
-    const [before, nowMs] = [day, Date.now()]
+    const [before, nowMs] = [day, clock.now()]
     day = dayOf(nowMs)
     clearTimeout(timer)
     timer = setTimeout(check, Math.min(LONGEST_WAIT_MS, endOfDay(day) - nowMs))

@@ -1,7 +1,7 @@
 import type { SignInReply } from '@health-points/rules/api/register'
 import type { SessionState } from '@/lib/session'
 import { useStore } from 'zustand'
-import { cacheKeys } from '@/api/cache-keys'
+import { cacheKeys } from '@/lib/cache-keys'
 import { queryClient, recordsClient } from '@/lib/query-client'
 import { createSession } from '@/lib/session'
 import { database } from '@/lib/storage'

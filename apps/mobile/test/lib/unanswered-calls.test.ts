@@ -18,7 +18,7 @@ async function freshApp() {
   vi.doMock('expo-sqlite', () => ({ openDatabaseAsync: openSqlite }))
   vi.doMock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }))
   vi.doMock('@/api/client', () => ({ api }))
-  vi.doMock('@/lib/phone', () => ({ flushQueue: async () => {} }))
+  vi.doMock('@/api/phone', () => ({ flushQueue: async () => {} }))
   vi.doMock('@/lib/device/gate', () => ({ currentDevice: vi.fn() }))
   vi.doMock('@/stores/session-store', () => ({ signIn: vi.fn() }))
   return { service, ...await import('@/api/redemptions'), ...await import('@/api/transfer') }

@@ -1,6 +1,6 @@
 import { expect, it } from '@jest/globals'
 import { formats } from '@/i18n/formats'
-import { namespaces } from '@/i18n/namespaces'
+import * as namespaces from '@/i18n/namespaces'
 
 const { ja, en } = formats
 

@@ -2,7 +2,8 @@ import type { SyncBody, SyncReply } from '@health-points/rules/api/sync'
 import type { DeviceSignals } from '@health-points/rules/device'
 import type { Reply, TestService } from './test-service'
 import { randomUUID } from 'node:crypto'
-import { addEntries, lockResident } from '../../src/features/ledger/ledger'
+import { addEntries } from '../../src/features/ledger/ledger'
+import { lockResident } from '../../src/features/residents/locks'
 
 const HANDSET: DeviceSignals = { os: 'ios', type: 'phone', brand: 'Apple', modelId: 'iPhone15,4', modelName: 'iPhone 15', screen: { width: 393, height: 852 }, features: null }
 export const TABLET: DeviceSignals = { ...HANDSET, modelId: 'iPad13,18', modelName: 'iPad' }

@@ -4,10 +4,8 @@ import type { NewCheckup } from '@/api/checkups'
 import { checkupBodySchema } from '@health-points/rules/api/checkups'
 import { CHECKUP_MEASURE_NAMES, CHECKUP_MEASURES, perMeasure, typedCheckupResults } from '@health-points/rules/checkups'
 import { daySchema } from '@health-points/rules/days'
-import { wordedIn } from '@health-points/rules/problems'
 import { typedAs } from '@health-points/rules/typed-input'
-import { zodResolver } from '@hookform/resolvers/zod'
-import { Controller, useForm, useFormState } from 'react-hook-form'
+import { Controller, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { failureText } from '@/api/failure-text'
 import { Button } from '@/components/ui/button'
@@ -16,8 +14,8 @@ import { DayField } from '@/components/ui/day-field'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { Notice } from '@/components/ui/notice'
 import { TextField } from '@/components/ui/text-field'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 import { useToday } from '@/hooks/use-today'
-import { useLanguage } from '@/i18n/language'
 import { isRefusal } from '@/lib/http'
 import { PhotoField } from './photo-field'
 
@@ -27,7 +25,7 @@ const BLANK: z.input<typeof formSchema> = { date: '', venue: '', photo: null, re
 export function CheckupForm({ onSubmit }: { onSubmit: (checkup: NewCheckup) => Promise<unknown> }): ReactNode {
   const { t } = useTranslation('checkups')
   const today = useToday()
-  const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(formSchema, wordedIn(useLanguage())), defaultValues: BLANK })
+  const { control, handleSubmit, setError } = useSchemaForm(formSchema, BLANK)
   const { errors: { root, ...fieldErrors }, isDirty, isSubmitting } = useFormState({ control })
   // The boxes at fault may be far above the button.
   const failure = root?.message ?? (Object.keys(fieldErrors).length > 0 ? t('checkFields') : undefined)

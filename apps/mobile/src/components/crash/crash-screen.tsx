@@ -3,9 +3,9 @@ import type { ReactNode } from 'react'
 import { hide as hideSplash } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { reportCrash } from '@/api/crash-reports'
 import { Page, PageScroll } from '@/components/ui/page'
 import { EmptyView } from '@/components/ui/states'
-import { reportCrash } from '@/lib/crash-reports'
 import { SecondTabError } from '@/lib/storage/database'
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react'
 import { MANUAL_CODE_LENGTH, manualCodeSchema } from '@health-points/rules/events'
-import { wordedIn } from '@health-points/rules/problems'
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { failureText } from '@/api/failure-text'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { TextField } from '@/components/ui/text-field'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 
 const formSchema = z.object({ code: manualCodeSchema })
 
 export function ManualCodeForm({ onSubmit }: { onSubmit: (code: string) => Promise<unknown> }): ReactNode {
   const { t } = useTranslation('events')
-  const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(formSchema, wordedIn(useLanguage())), defaultValues: { code: '' } })
+  const { control, handleSubmit, setError } = useSchemaForm(formSchema, { code: '' })
   const { isSubmitting } = useFormState({ control })
   const submit = handleSubmit(({ code }) => onSubmit(code).catch((error: unknown) => setError('code', { message: failureText(error) })))
   return (

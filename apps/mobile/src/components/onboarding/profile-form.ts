@@ -1,19 +1,18 @@
 import type { RegisterBody } from '@health-points/rules/api/register'
 import type { UseFormReturn } from 'react-hook-form'
 import { joinCodeSchema } from '@health-points/rules/codes'
-import { refusing, wordedIn } from '@health-points/rules/problems'
+import { refusing } from '@health-points/rules/problems'
 import { IMPOSSIBLE_BIRTH_YEAR, isBornBy, MAX_GROUPS, nicknameSchema, sexSchema, typedBirthYear } from '@health-points/rules/profile'
 import { optionalTyped } from '@health-points/rules/typed-input'
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { failureText } from '@/api/failure-text'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
+import { clock } from '@/lib/clock'
 import { ApiFailure } from '@/lib/http'
 
 const typedProfileSchema = z.object({
   nickname: nicknameSchema,
-  birthYear: typedBirthYear.refine(year => isBornBy(year, Date.now()), refusing(IMPOSSIBLE_BIRTH_YEAR)),
+  birthYear: typedBirthYear.refine(year => isBornBy(year, clock.now()), refusing(IMPOSSIBLE_BIRTH_YEAR)),
   sex: sexSchema.nullable(),
   companyCode: optionalTyped(joinCodeSchema),
   groupCodes: z.array(optionalTyped(joinCodeSchema)),
@@ -37,7 +36,7 @@ function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): '
 
 /** The form of registration and of profile edit. A refusal is shown at its field; any other failure is `errors.root`. */
 export function useProfileForm(save: (profile: Profile) => Promise<unknown>, start?: Partial<TypedProfile>): { form: ProfileForm, submit: () => void } {
-  const form = useForm({ defaultValues: { ...BLANK, ...start }, resolver: zodResolver(typedProfileSchema, wordedIn(useLanguage())) })
+  const form = useSchemaForm(typedProfileSchema, { ...BLANK, ...start })
   const submit = form.handleSubmit(async ({ groupCodes, ...profile }) => {
     await save({ ...profile, groupCodes: groupCodes.filter(code => code !== undefined) }).catch((error: unknown) => {
       const box = boxOf(error instanceof ApiFailure ? error.field : undefined, groupCodes)

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react'
 import { DAY_MS } from '@health-points/rules/days'
-import { wordedIn } from '@health-points/rules/problems'
 import { LINK_CODE_LIFE_MS, REDEMPTION_UNIT, typedRedemptionPoints } from '@health-points/rules/redemptions'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { router } from 'expo-router'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { failureText } from '@/api/failure-text'
@@ -14,7 +11,7 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { useRedeem } from '@/hooks/queries/use-redemptions'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
 import { isRefusal } from '@/lib/http'
@@ -32,10 +29,7 @@ export function RedeemForm({ balance, leftUnanswered }: RedeemFormProps): ReactN
   const lastSent = redeem.variables ?? Number(leftUnanswered)
   // Those points may already have left the balance, and asking for them again must still be possible.
   const available = Math.max(balance, isRefusal(redeem.error) ? 0 : lastSent)
-  const form = useForm({
-    defaultValues: { points: leftUnanswered ?? '' },
-    resolver: zodResolver(z.object({ points: typedRedemptionPoints(available) }), wordedIn(useLanguage())),
-  })
+  const form = useSchemaForm(z.object({ points: typedRedemptionPoints(available) }), { points: leftUnanswered ?? '' })
   const submit = form.handleSubmit(({ points }) => redeem.mutate(points, {
     onSuccess({ linkCode }) {
       feelSuccess()

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { Touch } from '@/components/ui/touch'
+import { clock } from '@/lib/clock'
 import { newDraft } from '@/lib/readings/reading-form'
 import { useColors } from '@/theme/colors'
 import { radius, space } from '@/theme/scales'
@@ -29,7 +30,7 @@ export function AddReading({ day, onOpen }: { day: Day, onOpen: (draft: ReadingD
   return (
     <Row wrap align="stretch">
       {TYPES.map(({ type, icon }) => (
-        <Touch key={type} aria-label={t(`readings.add.${type}`)} onPress={() => onOpen(newDraft(type, day, Date.now()))} style={[styles.tile, { backgroundColor: colors.accentTint }]}>
+        <Touch key={type} aria-label={t(`readings.add.${type}`)} onPress={() => onOpen(newDraft(type, day, clock.now()))} style={[styles.tile, { backgroundColor: colors.accentTint }]}>
           <Row gap="xs">
             <Icon name="add" color="accent" size={18} />
             <Icon name={icon} color="accent" size={28} />

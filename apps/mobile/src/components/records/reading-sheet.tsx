@@ -1,16 +1,14 @@
 import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
 import type { VitalReading } from '@health-points/rules/vitals'
 import type { ReactNode } from 'react'
-import type { ParsedReading, ReadingDraft, TypedReading } from '@/lib/readings/reading-form'
+import type { ParsedReading, ReadingDraft } from '@/lib/readings/reading-form'
 import { dayOf } from '@health-points/rules/days'
-import { wordedIn } from '@health-points/rules/problems'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { useRef, useState } from 'react'
-import { useForm, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { describeVital } from '@/components/sync/describe-entry'
+import { records } from '@/api/phone'
 import { Button } from '@/components/ui/button'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { dismissSheet } from '@/components/ui/dismiss-sheet'
@@ -18,11 +16,11 @@ import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { recordsReloaded } from '@/hooks/queries/use-records'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 import { useFormat } from '@/i18n/use-format'
 import { feelSuccess } from '@/lib/haptics'
-import { records } from '@/lib/phone'
 import { measuredAt, openingText, READING_FORMS } from '@/lib/readings/reading-form'
+import { describeVital } from './describe-entry'
 import { ReadingFields } from './reading-fields'
 
 interface ReadingSheetProps {
@@ -64,10 +62,7 @@ export function ReadingSheet({ draft, onClose }: ReadingSheetProps): ReactNode {
   // Made once, so that a second press of Save rewrites the reading and never adds another.
   const [id] = useState(() => saved?.id ?? randomUUID())
   const { schema } = READING_FORMS[type]
-  const form = useForm<TypedReading, unknown, ParsedReading>({
-    resolver: zodResolver(schema, wordedIn(useLanguage())),
-    defaultValues: openingText(draft),
-  })
+  const form = useSchemaForm(schema, openingText(draft))
   const { isDirty } = useFormState({ control: form.control })
   const [failed, setFailed] = useState(false)
 

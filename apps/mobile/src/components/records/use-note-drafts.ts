@@ -1,7 +1,7 @@
 import type { Day } from '@health-points/rules/days'
 import { mealNoteSchema } from '@health-points/rules/meals'
 import { useState } from 'react'
-import { records } from '@/lib/phone'
+import { records } from '@/api/phone'
 
 export interface NoteDrafts {
   /** The text of a note that could not be saved. */

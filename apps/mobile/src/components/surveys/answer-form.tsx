@@ -1,10 +1,8 @@
 import type { AnswerBody, Survey } from '@health-points/rules/api/surveys'
 import type { ReactNode } from 'react'
-import { wordedIn } from '@health-points/rules/problems'
 import { answerSheetSchema, blankAnswerTo, carryAnswers } from '@health-points/rules/surveys'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
-import { useForm, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { failureText } from '@/api/failure-text'
 import { Button } from '@/components/ui/button'
@@ -12,7 +10,7 @@ import { Card } from '@/components/ui/card'
 import { LeaveGuard } from '@/components/ui/leave-guard'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 import { QuestionField } from './question-field'
 
 interface AnswerFormProps {
@@ -24,7 +22,7 @@ type Draft = Pick<Survey, 'revision' | 'questions'> & Pick<AnswerBody, 'answers'
 
 function DraftForm({ draft, survey, onSubmit, onRevise }: AnswerFormProps & { draft: Draft, onRevise: (next: Draft) => void }): ReactNode {
   const { t } = useTranslation('surveys')
-  const { control, handleSubmit, setError, getValues } = useForm({ resolver: zodResolver(answerSheetSchema(draft.questions), wordedIn(useLanguage())), defaultValues: { answers: draft.answers } })
+  const { control, handleSubmit, setError, getValues } = useSchemaForm(answerSheetSchema(draft.questions), { answers: draft.answers })
   const { errors, isDirty, isSubmitting } = useFormState({ control })
   const faulty = draft.questions.flatMap((_, index) => errors.answers?.[index] ? [index + 1] : [])
   const failure = faulty.length > 0 ? t('checkQuestions', { count: faulty.length, numbers: faulty.join(', ') }) : errors.root?.message

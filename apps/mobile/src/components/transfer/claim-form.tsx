@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react'
 import { TRANSFER_CODE_LENGTH, transferCodeSchema } from '@health-points/rules/api/transfer'
-import { wordedIn } from '@health-points/rules/problems'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
-import { useController, useForm } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { failureText } from '@/api/failure-text'
@@ -13,7 +11,7 @@ import { Card } from '@/components/ui/card'
 import { Field } from '@/components/ui/field'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
-import { useLanguage } from '@/i18n/language'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 import { CodeBoxes } from './code-boxes'
 
 const claimFormSchema = z.object({ code: transferCodeSchema })
@@ -22,7 +20,7 @@ const claimFormSchema = z.object({ code: transferCodeSchema })
 export function ClaimForm({ leftUnanswered }: { leftUnanswered: string | null }): ReactNode {
   const { t } = useTranslation('transfer')
   const claim = useMutation({ mutationFn: claimTransferCode })
-  const { control, handleSubmit, reset } = useForm({ defaultValues: { code: leftUnanswered ?? '' }, resolver: zodResolver(claimFormSchema, wordedIn(useLanguage())) })
+  const { control, handleSubmit, reset } = useSchemaForm(claimFormSchema, { code: leftUnanswered ?? '' })
   const { field, fieldState } = useController({ control, name: 'code' })
   const submit = (): void => void handleSubmit(({ code }) => claim.mutate(code))()
   return (

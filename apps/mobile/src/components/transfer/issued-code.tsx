@@ -3,12 +3,12 @@ import type { ReactNode } from 'react'
 import { useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
+import { refreshNow } from '@/api/phone'
 import { Card } from '@/components/ui/card'
 import { LargeCode } from '@/components/ui/large-code'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useFormat } from '@/i18n/use-format'
-import { refreshNow } from '@/lib/phone'
 
 const WATCH_EVERY_MS = 10_000
 

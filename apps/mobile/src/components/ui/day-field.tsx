@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform } from 'react-native'
 import { useFormat } from '@/i18n/use-format'
+import { clock } from '@/lib/clock'
 import { useColors } from '@/theme/colors'
 import { Field } from './field'
 import { Icon } from './icon'
@@ -37,7 +38,7 @@ export function DayField({ value, onChange, min, max, ...words }: DayFieldProps)
   const text = value ? format.fullDay(value) : t('chooseDay')
   const toggle = (): void => {
     Keyboard.dismiss()
-    const start = value || dayOf(Date.now())
+    const start = value || dayOf(clock.now())
     setShown(shown ? null : start)
     if (IN_PAGE && !value)
       onChange(start)

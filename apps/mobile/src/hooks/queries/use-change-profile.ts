@@ -3,7 +3,7 @@ import type { Resident } from '@health-points/rules/api/register'
 import type { UseMutationResult } from '@tanstack/react-query'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { changeProfile } from '@/api/account'
-import { cacheKeys } from '@/api/cache-keys'
+import { cacheKeys } from '@/lib/cache-keys'
 
 export function useChangeProfile(): UseMutationResult<Resident, Error, ProfileChange> {
   const client = useQueryClient()

@@ -2,10 +2,11 @@ import type { WalkedCourse } from '@health-points/rules/api/courses'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import { dayOf } from '@health-points/rules/days'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { fetchCourses, postPick } from '@/api/courses'
-import { passBook, PASSES_KEY } from '@/lib/courses/passes'
-import { records, refreshNow } from '@/lib/phone'
+import { passBook, PASSES_KEY } from '@/api/passes'
+import { records, refreshNow } from '@/api/phone'
+import { cacheKeys } from '@/lib/cache-keys'
+import { clock } from '@/lib/clock'
 import { queryClient, recordsClient } from '@/lib/query-client'
 import { useSession } from '@/stores/session-store'
 
@@ -29,7 +30,7 @@ export function usePickRoute(courseId: string): UseMutationResult<WalkedCourse[]
     async mutationFn() {
       // The route counts steps from this moment, so the service has to know where today's count stands.
       await refreshNow()
-      const date = dayOf(Date.now())
+      const date = dayOf(clock.now())
       return noticingAwards(await postPick(courseId, { today: { date, steps: await records.stepsOn(date) ?? 0 } }))
     },
     async onSuccess(courses) {

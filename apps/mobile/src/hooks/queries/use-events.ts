@@ -2,8 +2,8 @@ import type { CheckInBody, CheckInReply, CityEvent } from '@health-points/rules/
 import type { UseMutationResult } from '@tanstack/react-query'
 import type { PagedList } from './paged-list'
 import { useMutation } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { changeEntry, checkIn, fetchEvents } from '@/api/events'
+import { cacheKeys } from '@/lib/cache-keys'
 import { feelSuccess } from '@/lib/haptics'
 import { amendItem, reload, usePagedList } from './paged-list'
 

@@ -2,8 +2,8 @@ import type { PointRow, PointsReply } from '@health-points/rules/api/points'
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { pointsReplySchema } from '@health-points/rules/api/points'
 import { useInfiniteQuery } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { api } from '@/api/client'
+import { cacheKeys } from '@/lib/cache-keys'
 
 interface Points {
   balance: number

@@ -3,8 +3,8 @@ import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/r
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useMemo } from 'react'
-import { cacheKeys } from '@/api/cache-keys'
 import { fetchRankingPage } from '@/api/rankings'
+import { cacheKeys } from '@/lib/cache-keys'
 import { queryClient } from '@/lib/query-client'
 
 export type ListedRow = RankingRow & { key: string, mine: boolean }

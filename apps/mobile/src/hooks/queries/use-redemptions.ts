@@ -1,8 +1,8 @@
 import type { Redemption } from '@health-points/rules/api/redemptions'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { fetchOpenCodes, redeem } from '@/api/redemptions'
+import { cacheKeys } from '@/lib/cache-keys'
 import { useNow } from '../use-now'
 
 /** The link codes that can still be claimed. One that expires while the phone is offline drops out too. */

@@ -2,8 +2,8 @@ import type { AnswerBody, AnswerReply, Survey } from '@health-points/rules/api/s
 import type { UseMutationResult } from '@tanstack/react-query'
 import type { PagedList } from './paged-list'
 import { useMutation } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { answerSurvey, fetchSurveys } from '@/api/surveys'
+import { cacheKeys } from '@/lib/cache-keys'
 import { feelSuccess } from '@/lib/haptics'
 import { amendItem, reload, usePagedList } from './paged-list'
 

@@ -1,8 +1,8 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import type { SavedTransfer } from '@/api/transfer'
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
-import { cacheKeys } from '@/api/cache-keys'
 import { cancelTransferCode, issueTransferCode, readIssuedTransfer } from '@/api/transfer'
+import { cacheKeys } from '@/lib/cache-keys'
 import { useNow } from '../use-now'
 
 const CHANGES = { issue: issueTransferCode, cancel: cancelTransferCode }

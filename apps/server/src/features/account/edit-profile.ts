@@ -9,7 +9,7 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { describeResident } from '../residents/describe'
 import { resolveJoinCodes } from '../residents/join-codes'
-import { lockCaller } from '../residents/lock-caller'
+import { lockCaller } from '../residents/locks'
 import { groupMembers, residents } from '../residents/tables'
 
 const TOO_MANY_GROUPS = problem('too_many_groups', `参加できるグループは${MAX_GROUPS}つまでです。`, `You can be in at most ${MAX_GROUPS} groups.`)

@@ -10,7 +10,7 @@ import { markToday, metresWalked, stepsDuring } from '@health-points/rules/virtu
 import { and, eq, gte } from 'drizzle-orm'
 import { payOnce } from '../ledger/ledger'
 import { stepDays } from '../records/tables'
-import { lockCaller } from '../residents/lock-caller'
+import { lockCaller } from '../residents/locks'
 import { courseProgress, courses } from './tables'
 
 interface Walker {

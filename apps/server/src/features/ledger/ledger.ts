@@ -1,10 +1,9 @@
 import type { PointReason } from '@health-points/rules/api/points'
 import type { Day } from '@health-points/rules/days'
 import type { Db } from '../../db/database'
-import type { ResidentRow } from '../residents/tables'
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { prepared } from '../../db/database'
-import { residents } from '../residents/tables'
+import { lockResident } from '../residents/locks'
 import { ledger } from './tables'
 
 export interface Entry {
@@ -15,19 +14,6 @@ export interface Entry {
   day: Day
   amount: number
   title?: string
-}
-
-/** Whatever changes a resident's points, records or phone takes this lock first, and before the lock of any other row. */
-export async function lockResident(tx: Db, residentId: string): Promise<ResidentRow | undefined> {
-  const [resident] = await tx.update(residents).set({ revision: sql`${residents.revision} + 1` }).where(eq(residents.id, residentId)).returning()
-  return resident
-}
-
-/** In the order of their ids, so that two such calls cannot deadlock. */
-export async function lockResidents(tx: Db, residentIds: string[]): Promise<ResidentRow[]> {
-  const chosen = inArray(residents.id, residentIds)
-  await tx.select({ id: residents.id }).from(residents).where(chosen).orderBy(residents.id).for('no key update')
-  return tx.update(residents).set({ revision: sql`${residents.revision} + 1` }).where(chosen).returning()
 }
 
 const insertEntries = prepared('ledger-add', `

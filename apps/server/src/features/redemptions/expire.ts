@@ -4,7 +4,8 @@ import type { Db } from '../../db/database'
 import type { ResidentRow } from '../residents/tables'
 import { dayOf } from '@health-points/rules/days'
 import { and, eq, inArray, lte } from 'drizzle-orm'
-import { addEntries, lockResidents } from '../ledger/ledger'
+import { addEntries } from '../ledger/ledger'
+import { lockResidents } from '../residents/locks'
 import { redemptions } from './tables'
 
 const BATCH_SIZE = 500

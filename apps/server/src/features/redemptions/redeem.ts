@@ -10,7 +10,7 @@ import { and, eq } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { newCode } from '../../secrets'
 import { addEntries } from '../ledger/ledger'
-import { lockCaller } from '../residents/lock-caller'
+import { lockCaller } from '../residents/locks'
 import { expireCodesOf } from './expire'
 import { redemptions } from './tables'
 

@@ -4,7 +4,7 @@ import { problem } from '@health-points/rules/problems'
 import { eq } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { limitGuesses } from '../guesses/limit-guesses'
-import { companies, groups } from '../teams/tables'
+import { companies, groups } from './tables'
 
 /** Roomy, because at registration the guesser is an address that many residents may share. */
 const MAX_WRONG_CODES = 60

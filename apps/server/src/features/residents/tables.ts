@@ -3,7 +3,20 @@ import type { Sex } from '@health-points/rules/profile'
 import { sql } from 'drizzle-orm'
 import { boolean, check, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
-import { companies, groups } from '../teams/tables'
+
+export const companies = pgTable('companies', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  joinCode: text().notNull().unique('companies_join_code'),
+  sample: boolean().notNull().default(false),
+}, table => [index('companies_name').on(table.name, table.id)])
+
+export const groups = pgTable('groups', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  joinCode: text().notNull().unique('groups_join_code'),
+  sample: boolean().notNull().default(false),
+}, table => [index('groups_name').on(table.name, table.id)])
 
 export const residents = pgTable('residents', {
   id: uuid().primaryKey().defaultRandom(),

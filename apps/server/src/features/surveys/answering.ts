@@ -10,7 +10,7 @@ import { pageOf } from '../../http/paging'
 import { Refusal } from '../../http/refusal'
 import { byTime } from '../../http/time-paging'
 import { payOnce } from '../ledger/ledger'
-import { lockCaller } from '../residents/lock-caller'
+import { lockCaller } from '../residents/locks'
 import { lockSurvey } from './find'
 import { surveyAnswers, surveys } from './tables'
 

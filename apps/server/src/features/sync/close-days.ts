@@ -5,7 +5,7 @@ import type { Purse } from '../ledger/daily-points'
 import { dayOf } from '@health-points/rules/days'
 import { prepared } from '../../db/database'
 import { purseColumns, purseWriter, rescored } from '../ledger/daily-points'
-import { lockResident } from '../ledger/ledger'
+import { lockResident } from '../residents/locks'
 import { closingOf } from './merge-steps'
 
 const BATCH_SIZE = 1000

@@ -7,8 +7,7 @@ import { eq, sql } from 'drizzle-orm'
 import { onlyRow } from '../../http/id-params'
 import { pageOf, readCursor } from '../../http/paging'
 import { newCode } from '../../secrets'
-import { groupMembers, residents } from '../residents/tables'
-import { companies, groups } from './tables'
+import { companies, groupMembers, groups, residents } from '../residents/tables'
 
 const PAGE_SIZE = 50
 const TABLES = { company: companies, group: groups }

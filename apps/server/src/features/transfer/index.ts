@@ -5,7 +5,7 @@ import { z } from 'zod'
 import { addressOf } from '../../http/limits'
 import { limitGuesses } from '../guesses/limit-guesses'
 import { deviceCheck } from '../residents/device-check'
-import { lockCaller } from '../residents/lock-caller'
+import { lockCaller } from '../residents/locks'
 import { claimTransferCode } from './claim'
 import { cancelTransferCode, issueTransferCode } from './issue'
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import type { ReadingDraft } from '@/lib/readings/reading-form'
 import { useState } from 'react'
+import { refreshNow } from '@/api/phone'
 import { TodayCards } from '@/components/home/today-cards'
 import { ReadingSheet } from '@/components/records/reading-sheet'
-import { RefusedEntries } from '@/components/sync/refused-entries'
+import { RefusedEntries } from '@/components/records/refused-entries'
 import { MovingNotice } from '@/components/transfer/moving-notice'
 import { Screen } from '@/components/ui/screen'
 import { useToday } from '@/hooks/use-today'
 import { useFormat } from '@/i18n/use-format'
-import { refreshNow } from '@/lib/phone'
 
 export default function HomeRoute(): ReactNode {
   const format = useFormat()

@@ -10,7 +10,7 @@ import { env } from '@/config/env'
 import { useMe } from '@/hooks/queries/use-me'
 
 export default function MoreRoute(): ReactNode {
-  const { t } = useTranslation(['more', 'common', 'reminders', 'sync', 'transfer'])
+  const { t } = useTranslation(['more', 'common', 'reminders', 'steps', 'transfer'])
   const { data: resident } = useMe()
   return (
     <Screen title={t('common:tabs.more')}>
@@ -20,7 +20,7 @@ export default function MoreRoute(): ReactNode {
       </Card>
       <Card flush title={t('settings')}>
         <ListRow icon="notifications-outline" title={t('reminders:title')} onPress={() => router.push('/more/reminders')} />
-        <ListRow divided icon="footsteps-outline" title={t('sync:source.title')} onPress={() => router.push('/more/steps')} />
+        <ListRow divided icon="footsteps-outline" title={t('steps:source.title')} onPress={() => router.push('/more/steps')} />
         <ListRow divided icon="shield-checkmark-outline" title={t('permissions.title')} detail={t('permissions.detail')} onPress={() => router.push('/more/permissions')} />
       </Card>
       <AboutCard />

@@ -1,1 +1,1 @@
-export { ReminderSettings as default } from '@/components/sync/reminder-settings'
+export { ReminderSettings as default } from '@/components/more/reminder-settings'

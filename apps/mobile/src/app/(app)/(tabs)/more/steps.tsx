@@ -1,1 +1,1 @@
-export { StepSourceStatus as default } from '@/components/sync/step-source-status'
+export { StepSourceStatus as default } from '@/components/steps/step-source-status'

@@ -1,8 +1,8 @@
-import { postHits } from '@/api/courses'
+import { createPassBook } from '@/lib/courses/pass-book'
+import { recordsClient } from '@/lib/query-client'
+import { database } from '@/lib/storage'
 import { session } from '@/stores/session-store'
-import { recordsClient } from '../query-client'
-import { database } from '../storage'
-import { createPassBook } from './pass-book'
+import { postHits } from './courses'
 
 export const PASSES_KEY = ['checkpoint-passes']
 

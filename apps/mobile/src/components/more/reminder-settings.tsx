@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react'
-import { wordedIn } from '@health-points/rules/problems'
 import { typedTime } from '@health-points/rules/typed-input'
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { z } from 'zod'
 import { useStore } from 'zustand'
 import { failureText } from '@/api/failure-text'
+import { reminders } from '@/api/phone'
 import { PermissionNotice } from '@/components/permissions/permission-notice'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -20,14 +18,13 @@ import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { Toggle } from '@/components/ui/toggle'
 import { usePermission } from '@/hooks/use-permission'
-import { useLanguage } from '@/i18n/language'
-import { reminders } from '@/lib/phone'
+import { useSchemaForm } from '@/hooks/use-schema-form'
 
 const timeFormSchema = z.object({ dailyTime: typedTime })
 
 function TimeForm({ dailyTime }: { dailyTime: string }): ReactNode {
   const { t } = useTranslation('reminders')
-  const { control, handleSubmit, reset, formState: { isDirty } } = useForm({ resolver: zodResolver(timeFormSchema, wordedIn(useLanguage())), defaultValues: { dailyTime } })
+  const { control, handleSubmit, reset, formState: { isDirty } } = useSchemaForm(timeFormSchema, { dailyTime })
   const save = useMutation({ mutationFn: reminders.choose, onSuccess: (_, saved) => reset({ dailyTime: saved.dailyTime }) })
   const submit = (): void => void handleSubmit(values => save.mutate(values))()
   return (

@@ -1,12 +1,12 @@
 import type { StepSource } from '@health-points/rules/steps'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { usePlatformName } from '@/components/sync/use-platform-name'
 import { Card } from '@/components/ui/card'
 import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { useSyncStatus } from '@/hooks/use-sync-status'
 import { useFormat } from '@/i18n/use-format'
+import { usePlatformName } from './use-platform-name'
 
 export function StepSourceNote({ source }: { source: StepSource | undefined }): ReactNode {
   const { t } = useTranslation('home')

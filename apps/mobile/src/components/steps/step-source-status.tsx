@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import type { Access } from '@/lib/steps/step-counter'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { refreshNow } from '@/api/phone'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
@@ -10,14 +11,13 @@ import { Text } from '@/components/ui/text'
 import { useStepStatus } from '@/hooks/use-step-status'
 import { useSyncStatus } from '@/hooks/use-sync-status'
 import { useFormat } from '@/i18n/use-format'
-import { refreshNow } from '@/lib/phone'
 import { SensorRemedy } from './sensor-remedy'
 import { StepGuidance } from './step-guidance'
 import { usePlatformName } from './use-platform-name'
 
 /** No library can see the platform's account, so this gives the advice and never claims a match. */
 export function StepSourceStatus(): ReactNode {
-  const { t } = useTranslation('sync', { keyPrefix: 'source' })
+  const { t } = useTranslation('steps', { keyPrefix: 'source' })
   const format = useFormat()
   const names = { platform: usePlatformName() }
   const { state, platform, sensor, lastReadAt } = useStepStatus()

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { EntrySummary } from '@/components/records/entry-summary'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useLeftBehind } from '@/hooks/queries/use-records'
 import { keyOf } from '@/lib/records/entry'
 import { session, useSession } from '@/stores/session-store'
-import { EntrySummary } from './entry-summary'
 
 /** Why the last account left this phone, and what it had not sent. */
 export function SignOutNotice(): ReactNode {
-  const { t } = useTranslation(['sync', 'common'])
+  const { t } = useTranslation(['farewell', 'common'])
   const farewell = useSession(state => state.farewell)
   const { data: unsent } = useLeftBehind(farewell?.owner)
   const [asking, setAsking] = useState(false)
@@ -22,18 +22,18 @@ export function SignOutNotice(): ReactNode {
   return (
     <Notice
       tone={unsent.length || farewell.reason === 'signed_out' ? 'warning' : 'accent'}
-      title={t(`farewell.${farewell.reason}.title`)}
-      message={t(`farewell.${farewell.reason}.message`)}
+      title={t(`${farewell.reason}.title`)}
+      message={t(`${farewell.reason}.message`)}
       action={{ label: t('common:close'), onPress: () => unsent.length ? setAsking(true) : dismiss.mutate() }}
     >
-      {unsent.length > 0 && <Text variant="note" bold>{t('farewell.unsent')}</Text>}
+      {unsent.length > 0 && <Text variant="note" bold>{t('unsent')}</Text>}
       {unsent.map(entry => <EntrySummary key={keyOf(entry)} entry={entry} />)}
       <ConfirmDialog
         destructive
         open={asking}
-        title={t('farewell.discard.title')}
-        message={t('farewell.discard.message')}
-        confirmLabel={t('farewell.discard.confirm')}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
         onConfirm={() => dismiss.mutate()}
         onCancel={() => setAsking(false)}
       />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { phone } from '@/api/phone'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { useStepStatus } from '@/hooks/use-step-status'
-import { phone } from '@/lib/phone'
 
 /** Undoes a refusal of the pedometer. On a phone with no platform, the guidance's own buttons already do. */
 export function SensorRemedy(): ReactNode {
-  const { t } = useTranslation('sync', { keyPrefix: 'guidance' })
+  const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
   const { platform, sensor } = useStepStatus()
   const ask = useMutation({ mutationFn: phone.steps.requestSensor })
   const settings = useMutation({ mutationFn: phone.steps.openSensorSettings })

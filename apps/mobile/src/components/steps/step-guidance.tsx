@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react'
 import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
+import { linkSteps, phone } from '@/api/phone'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useStepStatus } from '@/hooks/use-step-status'
-import { linkSteps, phone } from '@/lib/phone'
 import { SensorRemedy } from './sensor-remedy'
 import { usePlatformName } from './use-platform-name'
 
 /** The step that can improve matters. Once the system has been asked, it may never show its dialog again. */
 function Remedy(): ReactNode {
-  const { t } = useTranslation('sync', { keyPrefix: 'guidance' })
+  const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
   const { platform, sensor } = useStepStatus()
   const link = useMutation({ mutationFn: linkSteps })
   const settings = useMutation({ mutationFn: phone.steps.openSettings })
@@ -28,7 +28,7 @@ function Remedy(): ReactNode {
 
 /** Says why steps are missing and what to do. With `thorough`, it also mentions a link that would merely be better. */
 export function StepGuidance({ thorough = false }: { thorough?: boolean }): ReactNode {
-  const { t } = useTranslation('sync', { keyPrefix: 'guidance' })
+  const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
   const names = { platform: usePlatformName() }
   const { state, platform } = useStepStatus()
   const noPlatform = platform === 'unavailable'

@@ -1,30 +1,7 @@
 import { defineTexts } from '../define-texts'
 
-export const sync = defineTexts({
+export const steps = defineTexts({
   ja: {
-    entry: {
-      weight: '体重',
-      bp: '血圧',
-      temp: '体温',
-      steps: '歩数',
-      breakfast: '朝食',
-      lunch: '昼食',
-      dinner: '夕食',
-      withPulse: '{{pressure}}・脈拍 {{pulse}}',
-      stepCount: '{{steps}}歩',
-      eaten: '食べた',
-      notEaten: '食べていない',
-      withNote: '{{meal}}・メモ「{{note}}」',
-      deletion: '{{values}}（削除）',
-    },
-    refused: { title: '送信できなかった記録があります', dismiss: '確認しました' },
-    farewell: {
-      signed_out: { title: 'アカウントとの接続が切れました', message: 'お心あたりがない場合は、市の窓口にお問い合わせください。' },
-      moved_to_new_phone: { title: '新しいスマートフォンに引き継ぎました', message: '送信済みの記録とポイントは、新しいスマートフォンでご覧いただけます。' },
-      account_deleted: { title: 'アカウントを削除しました', message: 'このスマートフォンの記録も消去しました。ご利用ありがとうございました。' },
-      unsent: '次の記録は送信されていません。この一覧は登録や引き継ぎをすると消えます。あとで入力し直せるよう、先へ進む前に書き留めてください。',
-      discard: { title: 'この一覧を消しますか？', message: '送信されていない記録は、このスマートフォンから消えます。', confirm: '一覧を消す' },
-    },
     platformName: { ios: 'ヘルスケア', android: 'ヘルスコネクト', other: 'ヘルスケア機能' },
     guidance: {
       notLinked: { title: '歩数の読み取りがオフです', message: '許可すると、毎日の歩数が自動でポイントになります。' },
@@ -57,29 +34,6 @@ export const sync = defineTexts({
     },
   },
   en: {
-    entry: {
-      weight: 'Weight',
-      bp: 'Blood pressure',
-      temp: 'Temperature',
-      steps: 'Steps',
-      breakfast: 'Breakfast',
-      lunch: 'Lunch',
-      dinner: 'Dinner',
-      withPulse: '{{pressure}}, pulse {{pulse}}',
-      stepCount: '{{steps}} steps',
-      eaten: 'Eaten',
-      notEaten: 'Not eaten',
-      withNote: '{{meal}}, note “{{note}}”',
-      deletion: '{{values}} (to be deleted)',
-    },
-    refused: { title: 'An entry could not be sent', dismiss: 'I have seen this' },
-    farewell: {
-      signed_out: { title: 'You have been signed out', message: 'If you did not expect this, please contact the city\'s help desk.' },
-      moved_to_new_phone: { title: 'Your account has moved to a new phone', message: 'Your points and the records that were sent are on the new phone.' },
-      account_deleted: { title: 'Your account has been deleted', message: 'The records on this phone have been erased too. Thank you for taking part.' },
-      unsent: 'These entries were not sent. Write them down before you continue, so that you can enter them again: this list goes once you register or enter a transfer code.',
-      discard: { title: 'Remove this list?', message: 'The entries that were not sent will be erased from this phone.', confirm: 'Remove the list' },
-    },
     platformName: { ios: 'Apple Health', android: 'Health Connect', other: 'Health platform' },
     guidance: {
       notLinked: { title: 'Step reading is off', message: 'Allow it, and each day\'s steps earn points by themselves.' },

@@ -5,7 +5,7 @@ import { formats } from '@/i18n/formats'
 import { i18n } from '@/i18n/instance'
 import { currentLanguage } from '@/i18n/language'
 
-const t = i18n.getFixedT(null, 'sync', 'entry')
+const t = i18n.getFixedT(null, 'entries', 'entry')
 
 /** `65.0 kg`, or `128/82 mmHg, pulse 70`. */
 export function describeVital(reading: VitalReading): string {

@@ -1,15 +1,15 @@
 import { BackgroundTaskResult } from 'expo-background-task'
 import { defineTask } from 'expo-task-manager'
-import { BACKGROUND_SYNC } from './background-task'
-import { isSupportedDevice } from './device/gate'
+import { BACKGROUND_SYNC } from '@/lib/background-task'
+import { isSupportedDevice } from '@/lib/device/gate'
 
 // The system may start the app for this task alone, without any screen, so it has to pass the gate by itself.
 defineTask(BACKGROUND_SYNC, async () => {
   if (await isSupportedDevice()) {
-    const { reportCrash, startCrashReports } = require('./crash-reports') as typeof import('./crash-reports')
+    const { reportCrash, startCrashReports } = require('@/api/crash-reports') as typeof import('@/api/crash-reports')
     startCrashReports()
     try {
-      const { phone } = require('./phone') as typeof import('./phone')
+      const { phone } = require('@/api/phone') as typeof import('@/api/phone')
       await phone.open()
       await phone.refreshNow()
     }

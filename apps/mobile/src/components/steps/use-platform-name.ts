@@ -3,5 +3,5 @@ import { Platform } from 'react-native'
 
 /** What the phone calls its health platform. */
 export function usePlatformName(): string {
-  return useTranslation('sync').t(`platformName.${Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'other'}`)
+  return useTranslation('steps').t(`platformName.${Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'other'}`)
 }

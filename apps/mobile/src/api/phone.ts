@@ -1,24 +1,25 @@
 import { randomUUID } from 'expo-crypto'
-import { cacheKeys } from '@/api/cache-keys'
-import { api } from '@/api/client'
 import { i18n } from '@/i18n/instance'
+import { cacheKeys } from '@/lib/cache-keys'
+import { clock } from '@/lib/clock'
+import { createPhone } from '@/lib/create-phone'
+import { queryClient } from '@/lib/query-client'
+import { notifier } from '@/lib/reminders/local-notifier'
+import { stepCounters } from '@/lib/steps/step-counters'
+import { database } from '@/lib/storage'
 import { session } from '@/stores/session-store'
-import { createPhone } from './create-phone'
-import { extraSenders } from './extra-senders'
-import { queryClient } from './query-client'
-import { notifier } from './reminders/local-notifier'
-import { stepCounters } from './steps/step-counters'
-import { database } from './storage'
+import { api } from './client'
+import { passBook } from './passes'
 
 export const phone = createPhone({
   database,
   session,
   api,
   notifier,
-  extraSenders,
+  extraSenders: [passBook.send],
   counters: stepCounters,
   newId: randomUUID,
-  now: () => Date.now(),
+  now: clock.now,
   after(delayMs, work) {
     const timer = setTimeout(work, delayMs)
     return () => clearTimeout(timer)

@@ -1,0 +1,40 @@
+import { defineTexts } from '../define-texts'
+
+export const entries = defineTexts({
+  ja: {
+    entry: {
+      weight: '体重',
+      bp: '血圧',
+      temp: '体温',
+      steps: '歩数',
+      breakfast: '朝食',
+      lunch: '昼食',
+      dinner: '夕食',
+      withPulse: '{{pressure}}・脈拍 {{pulse}}',
+      stepCount: '{{steps}}歩',
+      eaten: '食べた',
+      notEaten: '食べていない',
+      withNote: '{{meal}}・メモ「{{note}}」',
+      deletion: '{{values}}（削除）',
+    },
+    refused: { title: '送信できなかった記録があります', dismiss: '確認しました' },
+  },
+  en: {
+    entry: {
+      weight: 'Weight',
+      bp: 'Blood pressure',
+      temp: 'Temperature',
+      steps: 'Steps',
+      breakfast: 'Breakfast',
+      lunch: 'Lunch',
+      dinner: 'Dinner',
+      withPulse: '{{pressure}}, pulse {{pulse}}',
+      stepCount: '{{steps}} steps',
+      eaten: 'Eaten',
+      notEaten: 'Not eaten',
+      withNote: '{{meal}}, note “{{note}}”',
+      deletion: '{{values}} (to be deleted)',
+    },
+    refused: { title: 'An entry could not be sent', dismiss: 'I have seen this' },
+  },
+})

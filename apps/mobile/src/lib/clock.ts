@@ -1,0 +1,4 @@
+/** The app's one source of the time. */
+export const clock = {
+  now: (): number => Date.now(),
+}
