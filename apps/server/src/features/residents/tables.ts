@@ -1,7 +1,7 @@
 import type { SignOutReason } from '@health-points/rules/api/common'
 import type { Sex } from '@health-points/rules/profile'
 import { sql } from 'drizzle-orm'
-import { boolean, check, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, check, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
 
 export const companies = pgTable('companies', {
@@ -20,15 +20,24 @@ export const groups = pgTable('groups', {
 
 export const residents = pgTable('residents', {
   id: uuid().primaryKey().defaultRandom(),
+  /** For reading out on the telephone. It is no credential. */
+  memberNumber: integer().notNull().generatedByDefaultAsIdentity({ startWith: 100_001 }),
   nickname: text().notNull(),
   birthYear: smallint().notNull(),
   sex: text().$type<Sex>(),
   companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
   /** From the latest checkup that was not rejected. */
   heightCm: doublePrecision(),
+  checkupWeightKg: doublePrecision(),
   sample: boolean().notNull().default(false),
   registeredOn: date().notNull(),
   createdAt: instant().notNull(),
+  /** The terms agreed to at registration. Null where the app did not say. */
+  termsVersion: text(),
+  /** Set by an officer: the resident does not rank. */
+  hidden: boolean().notNull().default(false),
+  /** Set by an officer: the resident neither ranks nor redeems. */
+  suspended: boolean().notNull().default(false),
   deletedAt: instant(),
 
   /** A hash of the registration's request id, by which a retry is recognised. */
@@ -36,6 +45,8 @@ export const residents = pgTable('residents', {
   deviceId: text(),
   /** Goes up by one each time the account moves. */
   phoneSerial: smallint().notNull().default(1),
+  /** The last day for which this phone was paid under another account. */
+  phonePaidThrough: date(),
   tokenHash: text().unique('residents_token_hash'),
   /** Lets a retry be given the same token. Cleared when the token is first used. */
   tokenSalt: text(),
@@ -48,6 +59,7 @@ export const residents = pgTable('residents', {
   revision: integer().notNull().default(0),
 }, table => [
   check('residents_no_debt', sql`${table.balance} >= 0`),
+  uniqueIndex('residents_member_number').on(table.memberNumber),
   index('residents_company').on(table.companyId).where(sql`${table.companyId} is not null`),
   index('residents_deleted').on(table.deletedAt).where(sql`${table.deletedAt} is not null`),
 ])
