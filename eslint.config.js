@@ -8,6 +8,30 @@ const TESTS = ['**/test/**', 'e2e/**']
 const ROUTES = ['apps/mobile/src/app/**']
 const size = max => ['error', { max, skipBlankLines: true, skipComments: true }]
 
+// A line that is one text, or that opens a test with its title.
+const TEXT_LINE = /^\s*(?:(?:\w+: )?(['`]).*\1,?$|(?:it|test|describe)\(['`])/.source
+
+const OTHER_APPS = {
+  group: ['@health-points/*', '!@health-points/rules'],
+  message: 'The apps share code through packages/rules only.',
+}
+
+/** Each folder may import those after it, and none before it. */
+function oneWay(root, folders, addressOf) {
+  return folders.slice(1).map((folder, index) => {
+    const above = {
+      regex: addressOf(folders.slice(0, index + 1).join('|')),
+      message: `Imports run one way: ${folders.join(' → ')}.`,
+    }
+    return {
+      files: [`${root}/${folder}/**`],
+      rules: { 'no-restricted-imports': ['error', { patterns: [OTHER_APPS, above] }] },
+    }
+  })
+}
+
+const APP_LAYERS = ['app', 'routes', 'providers', 'components', 'hooks', 'api', 'stores', 'lib']
+
 export default antfu(
   {
     typescript: true,
@@ -31,13 +55,15 @@ export default antfu(
     },
   },
   {
-    files: ['apps/*/src/**', 'packages/*/src/**'],
-    rules: {
-      'no-restricted-imports': ['error', {
-        patterns: [{ group: ['@health-points/*', '!@health-points/rules'], message: 'The apps share code through packages/rules only.' }],
-      }],
-    },
+    files: ['**/*.{ts,tsx,js,mjs,cjs}'],
+    ignores: ['**/texts/**'],
+    rules: { 'style/max-len': ['error', { code: 120, ignorePattern: TEXT_LINE }] },
   },
+  {
+    files: ['apps/*/src/**', 'packages/*/src/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [OTHER_APPS] }] },
+  },
+  ...oneWay('apps/{mobile,admin}/src', APP_LAYERS, above => `^@/(${above})/`),
   {
     // Metro inlines process.env and finds assets through require().
     files: ['apps/mobile/**'],
