@@ -4,7 +4,7 @@ import { daySchema } from '../days'
 import { deviceSchema } from '../device'
 import { problem, refusing } from '../problems'
 import { birthYearSchema, MAX_GROUPS, nicknameSchema, sexSchema } from '../profile'
-import { idSchema } from '../text'
+import { idSchema, textSchema } from '../text'
 
 const TERMS_NOT_ACCEPTED = problem('terms_required', '利用規約への同意が必要です。', 'Please agree to the terms first.')
 
@@ -13,6 +13,8 @@ export const registerBodySchema = z.object({
   nickname: nicknameSchema,
   birthYear: birthYearSchema,
   termsAccepted: z.boolean().refine(accepted => accepted, refusing(TERMS_NOT_ACCEPTED)),
+  /** Which terms were shown. */
+  termsVersion: textSchema({ max: 40 }).optional(),
   device: deviceSchema,
   sex: sexSchema.nullish(),
   companyCode: joinCodeSchema.nullish(),
@@ -33,6 +35,16 @@ export const residentSchema = z.object({
   heightCm: z.number().nullable(),
   company: teamSchema.nullable(),
   groups: z.array(teamSchema),
+
+  // The service always sends the rest, but a reply that a phone cached before its update lacks them.
+  /** For reading out on the telephone. It is no credential. */
+  memberNumber: z.number().optional(),
+  /** From the latest checkup that has a weight and was not rejected. */
+  checkupWeightKg: z.number().nullish(),
+  /** Days up to this one earn nothing, because the phone was paid for them under another account. */
+  phonePaidThrough: daySchema.nullish(),
+  /** A suspended resident neither ranks nor redeems. */
+  suspended: z.boolean().optional(),
 })
 export type Resident = z.infer<typeof residentSchema>
 

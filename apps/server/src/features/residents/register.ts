@@ -14,17 +14,18 @@ import { issueToken, repeatedToken } from './tokens'
 const ALREADY_REGISTERED = problem('request_used', 'この登録はすでに完了しています。', 'This registration has already been completed.')
 
 export async function register(context: Context, address: string, body: RegisterBody): Promise<SignInReply> {
-  const { nickname, birthYear, sex } = body
+  const { nickname, birthYear, sex, termsVersion } = body
   const nowMs = context.now()
   if (!isBornBy(birthYear, nowMs))
     throw new Refusal(422, IMPOSSIBLE_BIRTH_YEAR, 'birthYear')
   const { companyId, groupIds } = await resolveJoinCodes(context, address, body)
   const registration = hashSecret(body.requestId)
   const { token, columns } = issueToken(body)
+  const profile = { nickname, birthYear, sex, companyId, termsVersion }
 
   return context.db.transaction(async (tx) => {
     const [created] = await tx.insert(residents)
-      .values({ ...columns, registration, nickname, birthYear, sex, companyId, registeredOn: dayOf(nowMs), createdAt: new Date(nowMs) })
+      .values({ ...columns, ...profile, registration, registeredOn: dayOf(nowMs), createdAt: new Date(nowMs) })
       .onConflictDoNothing({ target: residents.registration })
       .returning({ id: residents.id })
     if (created) {
