@@ -8,6 +8,9 @@ export const STEPS_PER_FURTHER_POINT = 2000
 export const MAX_STEP_POINTS = 5
 export const MAX_DAY_STEPS = 200_000
 
+/** A platform that holds less than this share of the pedometer's count was linked late or switched off. */
+const SMALLEST_PLATFORM_SHARE = 1 / 4
+
 export function stepPoints(steps: number): number {
   if (steps < STEP_GOAL)
     return 0
@@ -23,12 +26,20 @@ export function nextStepTarget(steps: number): number | null {
 export const stepSourceSchema = z.enum(['sensor', 'platform'])
 export type StepSource = z.infer<typeof stepSourceSchema>
 
-const IMPOSSIBLE_TOTAL = problem('out_of_range', '歩数は0〜200,000の整数です。', 'A step total is a whole number from 0 to 200,000.')
+const IMPOSSIBLE_TOTAL = problem(
+  'out_of_range',
+  '歩数は0〜200,000の整数です。',
+  'A step total is a whole number from 0 to 200,000.',
+)
+
+function isPossibleTotal(steps: number): boolean {
+  return Number.isInteger(steps) && steps >= 0 && steps <= MAX_DAY_STEPS
+}
 
 /** A day's total, never an increment. */
 export const stepDaySchema = z.object({
   date: daySchema,
-  steps: z.number().refine(steps => Number.isInteger(steps) && steps >= 0 && steps <= MAX_DAY_STEPS, refusing(IMPOSSIBLE_TOTAL)),
+  steps: z.number().refine(isPossibleTotal, refusing(IMPOSSIBLE_TOTAL)),
   source: stepSourceSchema,
   readAt: instantSchema,
 })
@@ -47,6 +58,11 @@ export interface StepTotal {
   phone: string | number
 }
 
+/** Which of one phone's two counts is the day's total: the platform's, even when lower, unless it is a fragment. */
+export function standingSource({ sensor, platform }: Record<StepSource, number>): StepSource {
+  return platform < sensor * SMALLEST_PLATFORM_SHARE ? 'sensor' : 'platform'
+}
+
 /** Whether a newly read total takes the place of the one held for the same day. Totals are never added. */
 export function replacesTotal(held: StepTotal | undefined, read: StepTotal): boolean {
   if (read.steps === 0)
@@ -55,7 +71,8 @@ export function replacesTotal(held: StepTotal | undefined, read: StepTotal): boo
     return true
   if (read.phone !== held.phone)
     return read.steps > held.steps
-  if (read.source !== held.source)
-    return read.source === 'platform'
-  return read.readAtMs > held.readAtMs
+  if (read.source === held.source)
+    return read.readAtMs > held.readAtMs
+  const [sensor, platform] = read.source === 'sensor' ? [read, held] : [held, read]
+  return standingSource({ sensor: sensor.steps, platform: platform.steps }) === read.source
 }

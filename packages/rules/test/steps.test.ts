@@ -3,10 +3,20 @@ import { describe, expect, it } from 'vitest'
 import { caloriesBurned, weightOn } from '../src/calories'
 import { judgeStepDay, nextStepTarget, replacesTotal, stepPoints } from '../src/steps'
 
+const SEEDED = { seed: 20_271_001 }
 const total = fc.oneof(fc.nat(14_000), fc.nat(200_000))
 
 describe('step points', () => {
-  it.each([[3999, 0], [4000, 1], [5999, 1], [6000, 2], [8100, 3], [11_999, 4], [12_000, 5], [200_000, 5]])('%i steps earn %i', (steps, points) => {
+  it.each([
+    [3999, 0],
+    [4000, 1],
+    [5999, 1],
+    [6000, 2],
+    [8100, 3],
+    [11_999, 4],
+    [12_000, 5],
+    [200_000, 5],
+  ])('%i steps earn %i', (steps, points) => {
     expect(stepPoints(steps)).toBe(points)
   })
 
@@ -15,23 +25,55 @@ describe('step points', () => {
       const target = nextStepTarget(steps)
       const points = stepPoints(steps)
       return target === null ? points === 5 : stepPoints(target - 1) === points && stepPoints(target) === points + 1
-    }))
+    }), SEEDED)
   })
 })
 
 describe('a day\'s total', () => {
-  const read = fc.record({ steps: total, source: fc.constantFrom('sensor', 'platform'), readAtMs: fc.nat(), phone: fc.constant('a') })
+  const sensor = (steps, phone = 'a') => ({ steps, source: 'sensor', phone })
+  const platform = (steps, phone = 'a') => ({ steps, source: 'platform', phone })
   const settle = reads => reads.reduce((held, next) => replacesTotal(held, next) ? next : held, undefined)
 
-  it('is the latest platform read, else the latest sensor read, in whatever order they arrive', () => {
-    fc.assert(fc.property(fc.uniqueArray(read, { selector: ({ readAtMs }) => readAtMs }), (reads) => {
+  function readOf(steps) {
+    const source = fc.constantFrom('sensor', 'platform')
+    return fc.record({ steps, source, readAtMs: fc.nat(), phone: fc.constant('a') })
+  }
+
+  it.each([
+    ['a platform linked in the evening', [sensor(8100), platform(20)], 8100],
+    ['a platform switched off in the morning', [platform(1200), sensor(4800), sensor(9000)], 9000],
+    ['a fragment that is read again', [platform(1200), sensor(9000), platform(1200)], 9000],
+    ['a platform that catches up', [sensor(8100), platform(20), platform(4000)], 4000],
+    ['a platform with exactly a quarter', [sensor(8000), platform(2000), sensor(8000)], 2000],
+    ['a platform one step under a quarter', [sensor(8000), platform(1999)], 8000],
+    ['a platform far ahead of the pedometer', [platform(8100), sensor(20)], 8100],
+    ['a platform that corrects itself', [sensor(8100), platform(8200), platform(7900)], 7900],
+    ['a new phone with less', [sensor(8100), platform(4000, 'b')], 8100],
+    ['a new phone with more', [platform(4000), sensor(4001, 'b')], 4001],
+    ['a fragment on a new phone that has counted more', [platform(4000), sensor(9000, 'b'), platform(20, 'b')], 9000],
+  ])('is right after %s', (_, reads, steps) => {
+    expect(settle(reads.map((read, readAtMs) => ({ ...read, readAtMs }))).steps).toBe(steps)
+  })
+
+  it('does not depend on which of two sources came first', () => {
+    fc.assert(fc.property(readOf(total), readOf(total), (one, other) => {
+      fc.pre(one.source !== other.source)
+      expect(settle([one, other, one])).toBe(settle([other, one, other]))
+    }), SEEDED)
+  })
+
+  it('is the latest platform read, else the latest sensor read, in any order, while the two roughly agree', () => {
+    const roughly = fc.oneof(fc.constant(0), fc.integer({ min: 3000, max: 12_000 }))
+    fc.assert(fc.property(fc.uniqueArray(readOf(roughly), { selector: ({ readAtMs }) => readAtMs }), (reads) => {
       const known = reads.filter(({ steps }) => steps > 0).sort((a, b) => b.readAtMs - a.readAtMs)
       expect(settle([...reads, ...reads])).toBe(known.find(({ source }) => source === 'platform') ?? known[0])
-    }))
+    }), SEEDED)
   })
 
   it('is replaced from a new phone only by a larger one', () => {
-    fc.assert(fc.property(read, read, (held, next) => replacesTotal(held, { ...next, phone: 'b' }) === (next.steps > held.steps)))
+    fc.assert(fc.property(readOf(total), readOf(total), (held, next) => {
+      expect(replacesTotal(held, { ...next, phone: 'b' })).toBe(next.steps > held.steps)
+    }), SEEDED)
   })
 
   it.each([
@@ -41,7 +83,8 @@ describe('a day\'s total', () => {
     [{ source: 'manual' }, 'invalid_input'],
   ])('refuses %o', (change, code) => {
     const readAt = '2027-10-01T14:59:59Z'
-    expect(judgeStepDay({ date: '2027-10-01', steps: 1, source: 'sensor', readAt, ...change }, Date.parse(readAt)).problem.code).toBe(code)
+    const stepDay = { date: '2027-10-01', steps: 1, source: 'sensor', readAt, ...change }
+    expect(judgeStepDay(stepDay, Date.parse(readAt)).problem.code).toBe(code)
   })
 })
 
@@ -51,13 +94,16 @@ describe('calories', () => {
   })
 
   it('round as exact arithmetic does', () => {
-    fc.assert(fc.property(fc.nat(800).map(count => count * 25), fc.integer({ min: 20, max: 250 }), (steps, kg) =>
-      caloriesBurned(steps, null, kg) === Math.floor((steps * 7 * kg + 5000) / 10_000)), { numRuns: 5000 })
+    const stepCount = fc.nat(800).map(count => count * 25)
+    fc.assert(fc.property(stepCount, fc.integer({ min: 20, max: 250 }), (steps, kg) => {
+      return caloriesBurned(steps, null, kg) === Math.floor((steps * 7 * kg + 5000) / 10_000)
+    }), { ...SEEDED, numRuns: 5000 })
   })
 
   it('use the latest weight up to the day, else the earliest after it', () => {
     const weighings = [{ day: '2027-10-02', kg: 61 }, { day: '2027-10-02', kg: 62 }, { day: '2027-10-05', kg: 63 }]
-    expect(['2027-10-01', '2027-10-02', '2027-10-04', '2027-10-09'].map(day => weightOn(day, weighings))).toEqual([61, 62, 62, 63])
+    const days = ['2027-10-01', '2027-10-02', '2027-10-04', '2027-10-09']
+    expect(days.map(day => weightOn(day, weighings))).toEqual([61, 62, 62, 63])
     expect(weightOn('2027-10-01', [])).toBeNull()
   })
 })
