@@ -26,7 +26,19 @@ export const mealSchema = z.object({
 })
 export type Meal = z.infer<typeof mealSchema>
 
-export function judgeMeal(input: unknown, nowMs: number): Judged<Meal> {
-  const judged = judge(mealSchema, input)
+/**
+ * A meal as a sync sends it. A toggle or note that is left out stays as it is stored; a note of null or '' is cleared.
+ * Each of the two keeps the value with the latest `updatedAt`, in whatever order the changes arrive.
+ */
+export const mealChangeSchema = mealSchema.partial({ eaten: true })
+export type MealChange = z.infer<typeof mealChangeSchema>
+
+export function judgeMealChange(input: unknown, nowMs: number): Judged<MealChange> {
+  const judged = judge(mealChangeSchema, input)
   return judged.ok && isFuture(judged.value.date, nowMs) ? { ok: false, problem: FUTURE_DATE, field: 'date' } : judged
+}
+
+export function judgeMeal(input: unknown, nowMs: number): Judged<Meal> {
+  const judged = judgeMealChange(input, nowMs)
+  return judged.ok ? judge(mealSchema, input) : judged
 }

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 export const MAX_SYNC_ITEMS = 500
 
-/** Items are judged one at a time, by `judgeStepDay`, `judgeVital` and `judgeMeal`, so that one bad item costs no other. */
+/** The items are left open here and judged one at a time, so that a bad one costs no other. */
 export const syncBodySchema = z.object({
   steps: z.array(z.unknown()).optional(),
   vitals: z.array(z.unknown()).optional(),
