@@ -35,7 +35,7 @@ export const rankingReplySchema = z.object({
   myIndex: z.number().nullable(),
   /** The caller's row, whichever page it is on; null when they are not ranked on this board. */
   me: rankingRowSchema.nullable(),
-  /** The caller's steps on the same days of this month and the last; null on the 1st. */
+  /** The caller's steps on the same days of the month ranked and the one before it; null on that month's 1st. */
   comparison: z.object({ thisMonth: periodTotalSchema, lastMonth: periodTotalSchema }).nullable(),
   nextPage: z.number().nullable(),
 })

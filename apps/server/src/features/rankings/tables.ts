@@ -24,6 +24,8 @@ export const rankingTotals = pgTable('ranking_totals', {
   lastSteps: integer().notNull(),
   thisCompared: integer().notNull(),
   lastCompared: integer().notNull(),
+  /** False for a hidden or suspended walker, whose totals only officers see. */
+  ranked: boolean().notNull().default(true),
   /** As a JSON string, quoted once for all the walker's boards. */
   nicknameJson: text().notNull(),
   birthYear: smallint().notNull(),
@@ -34,16 +36,22 @@ export const rankingTotals = pgTable('ranking_totals', {
 /** A row for each page rather than each resident: far fewer rows to write, and one to read. */
 export const rankingPages = pgTable('ranking_pages', {
   snapshotId: integer().notNull(),
-  /** The month, the kind of board and which one, such as `this age 70`. */
+  /** The month, the kind of board and which one, such as `2028-01-01 age 70`. */
   board: text().notNull(),
   page: integer().notNull(),
   /** Finds the page on which a total first appears, and so its rank. */
   fewestSteps: integer().notNull(),
   steps: integer().array().notNull(),
   residentIds: uuid().array().notNull(),
-  /** JSON, ready to send. */
+  /** The page's rows as JSON. */
   rows: text().notNull(),
 }, table => [
   primaryKey({ name: 'ranking_pages_pkey', columns: [table.snapshotId, table.board, table.page] }),
   index('ranking_pages_steps').on(table.snapshotId, table.board, table.fewestSteps.desc().nullsFirst(), table.page),
 ])
+
+/** Residents whose rows may no longer be shown, until a rebuild has taken the change in. */
+export const rankingWithdrawals = pgTable('ranking_withdrawals', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  residentId: uuid().notNull(),
+})
