@@ -81,9 +81,27 @@ export function finalAt(day: Day): number {
   return endOfDay(day) + REVISION_DAYS * DAY_MS
 }
 
-/** Whether data that is judged at `atMs` can earn points for `day`. */
+/** What bounds the days on which a resident earns. */
+export interface EarningBounds {
+  registeredOn: Day
+  /** The days up to this one were paid to another account on the resident's phone. */
+  phonePaidThrough?: Day | null
+}
+
+export type EarningBar = 'beforeRegistration' | 'paidOnThisPhone' | 'tooLate'
+
+/** Why data that is judged at `atMs` earns nothing for `day`, or null if it can earn. */
+export function earningBar(day: Day, bounds: EarningBounds, atMs: number): EarningBar | null {
+  if (endOfDay(day) < startOfDay(bounds.registeredOn))
+    return 'beforeRegistration'
+  if (bounds.phonePaidThrough && day <= bounds.phonePaidThrough)
+    return 'paidOnThisPhone'
+  return atMs < finalAt(day) ? null : 'tooLate'
+}
+
+/** Whether `day` is within its time for points at `atMs`, whatever was paid on the phone. */
 export function isOpenForPoints(day: Day, registeredOn: Day, atMs: number): boolean {
-  return endOfDay(day) >= startOfDay(registeredOn) && atMs < finalAt(day)
+  return earningBar(day, { registeredOn }, atMs) === null
 }
 
 /** When an entry counts as made: the phone's word from 30 days ago up to now, otherwise its arrival. */

@@ -1,12 +1,28 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { addDays, believedEntryTime, DAY_MS, dayOf, daysBetween, daySchema, endOfDay, firstOfMonth, fiscalYearOf, instantAt, isOpenForPoints, startOfDay, timeOf } from '../src/days'
+import {
+  addDays,
+  believedEntryTime,
+  DAY_MS,
+  dayOf,
+  daysBetween,
+  daySchema,
+  earningBar,
+  endOfDay,
+  firstOfMonth,
+  fiscalYearOf,
+  instantAt,
+  isOpenForPoints,
+  startOfDay,
+  timeOf,
+} from '../src/days'
 
 const instant = fc.integer({ min: Date.UTC(1990, 0), max: Date.UTC(2090, 0) })
 
 describe('days', () => {
   it('change at 15:00Z', () => {
-    expect(['2027-10-01T14:59:59.999Z', '2027-10-01T15:00:00Z'].map(at => dayOf(Date.parse(at)))).toEqual(['2027-10-01', '2027-10-02'])
+    const instants = ['2027-10-01T14:59:59.999Z', '2027-10-01T15:00:00Z']
+    expect(instants.map(at => dayOf(Date.parse(at)))).toEqual(['2027-10-01', '2027-10-02'])
   })
 
   it('agree with the time zone database', () => {
@@ -44,8 +60,19 @@ describe('a day is open for points', () => {
   })
 })
 
+it.each([
+  ['2027-09-29', null, 'beforeRegistration'],
+  ['2027-10-12', null, 'tooLate'],
+  ['2027-10-13', null, null],
+  ['2027-10-18', '2027-10-18', 'paidOnThisPhone'],
+  ['2027-10-19', '2027-10-18', null],
+])('says what bars %s on a phone that was paid through %s: %s', (day, phonePaidThrough, bar) => {
+  expect(earningBar(day, { registeredOn: '2027-10-01', phonePaidThrough }, instantAt('2027-10-20', '10:00'))).toBe(bar)
+})
+
 it('believes the phone about an entry\'s time from 30 days ago up to now', () => {
   const now = Date.UTC(2027, 9, 1)
   const oldest = now - 30 * DAY_MS
-  expect([oldest - 1, oldest, now - 1, now + 1].map(claimed => believedEntryTime(claimed, now))).toEqual([now, oldest, now - 1, now])
+  const claims = [oldest - 1, oldest, now - 1, now + 1]
+  expect(claims.map(claimed => believedEntryTime(claimed, now))).toEqual([now, oldest, now - 1, now])
 })
