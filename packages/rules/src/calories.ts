@@ -8,7 +8,7 @@ export function strideMetres(heightCm: number | null): number {
   return heightCm === null ? ASSUMED_STRIDE_M : heightCm / 100 * STRIDE_PER_HEIGHT
 }
 
-/** `weightKg` is null when the resident has never logged one; the result is then to be labelled as assumed. */
+/** `weightKg` is null when no weight is known; the result is then to be labelled as assumed. */
 export function caloriesBurned(steps: number, heightCm: number | null, weightKg: number | null): number {
   const kcal = steps * strideMetres(heightCm) * (weightKg ?? ASSUMED_WEIGHT_KG) / 1000
   // An exact half can land a hair below .5 in binary.
@@ -20,8 +20,8 @@ export interface Weighing {
   kg: number
 }
 
-/** The latest weight up to that day, else the earliest after it. `weighings` are oldest first. */
-export function weightOn(day: Day, weighings: readonly Weighing[]): number | null {
+/** The latest weight up to that day, else the earliest after it, else the checkup's. `weighings` are oldest first. */
+export function weightOn(day: Day, weighings: readonly Weighing[], checkupKg: number | null = null): number | null {
   let low = 0
   let high = weighings.length
   while (low < high) {
@@ -31,5 +31,5 @@ export function weightOn(day: Day, weighings: readonly Weighing[]): number | nul
     else
       high = middle
   }
-  return weighings[Math.max(low - 1, 0)]?.kg ?? null
+  return weighings[Math.max(low - 1, 0)]?.kg ?? checkupKg
 }

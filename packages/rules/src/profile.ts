@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { dayOf, yearOf } from './days'
 import { problem, refuse, refusing } from './problems'
 import { textSchema } from './text'
-import { typedAs } from './typed-input'
+import { inDigits, typedAs } from './typed-input'
 
 export const MAX_GROUPS = 3
 const EARLIEST_BIRTH_YEAR = 1900
@@ -12,11 +12,20 @@ export const nicknameSchema = textSchema({ max: 20 })
 export const sexSchema = z.enum(['female', 'male', 'other'])
 export type Sex = z.infer<typeof sexSchema>
 
-export const IMPOSSIBLE_BIRTH_YEAR = problem('birth_year_range', '生まれた年は1900年から今年までで入力してください。', 'Enter a birth year from 1900 to this year.')
-const UNCLEAR_YEAR = problem('birth_year_form', '西暦4けた（1954）か、元号つき（昭和29）で入力してください。', 'Enter four digits (1954) or add the era (S29).')
+export const IMPOSSIBLE_BIRTH_YEAR = problem(
+  'birth_year_range',
+  '生まれた年は1900年から今年までで入力してください。',
+  'Enter a birth year from 1900 to this year.',
+)
+const UNCLEAR_YEAR = problem(
+  'birth_year_form',
+  '西暦4けた（1954）か、元号つき（昭和29）で入力してください。',
+  'Enter four digits (1954) or add the era (S29).',
+)
 const NO_SUCH_ERA_YEAR = problem('birth_year_era', 'その元号に、その年はありません。', 'That era has no such year.')
 
-export const birthYearSchema = z.number().refine(year => Number.isInteger(year) && year >= EARLIEST_BIRTH_YEAR, refusing(IMPOSSIBLE_BIRTH_YEAR))
+export const birthYearSchema = z.number()
+  .refine(year => Number.isInteger(year) && year >= EARLIEST_BIRTH_YEAR, refusing(IMPOSSIBLE_BIRTH_YEAR))
 
 export function isBornBy(birthYear: number, nowMs: number): boolean {
   return birthYear <= yearOf(dayOf(nowMs))
@@ -32,7 +41,7 @@ const ERAS = [
 
 /** `1954`, `１９５４年`, `昭和29` or `S29`. A bare `29` could be of any era, so it is refused. */
 export const typedBirthYear = typedAs((typed, context) => {
-  const text = typed.toUpperCase().replace(/^西暦|\s*年(?:生まれ|生)?$/g, '')
+  const text = inDigits(typed).toUpperCase().replace(/^西暦|年(?:生まれ|生)?$/g, '').trim()
   if (/^\d{4}$/.test(text))
     return Number(text)
   const [, eraName = '', count] = /^([^\d\s.元]+)[\s.]*(\d{1,2}|元)$/.exec(text) ?? []

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { judgeMeal, mealPoints } from '../src/meals'
-import { judgeVital } from '../src/vitals'
+import { daypartOf, judgeVital } from '../src/vitals'
 
 const id = '6f1c1c1e-58a7-4c0b-9d52-0a4f4f6b1a11'
 const at = '2027-10-01T01:00:00Z'
@@ -10,14 +10,17 @@ const vital = fields => judgeVital({ id, measuredAt: at, updatedAt: at, ...field
 
 describe('a vital', () => {
   it('is a blood pressure exactly when each number is in range and the upper is larger', () => {
-    const number = fc.oneof(fc.integer({ min: 0, max: 300 }), fc.constantFrom(29, 30, 59, 60, 160, 161, 220, 221, 260, 261))
-    fc.assert(fc.property(number, number, number, (upper, lower, pulse) =>
-      vital({ type: 'bp', value1: upper, value2: lower, value3: pulse }).ok
-      === (upper >= 60 && upper <= 260 && lower >= 30 && lower <= 160 && upper > lower && pulse >= 30 && pulse <= 220)), { numRuns: 2000 })
+    const edges = fc.constantFrom(29, 30, 59, 60, 160, 161, 220, 221, 260, 261)
+    const number = fc.oneof(fc.integer({ min: 0, max: 300 }), edges)
+    fc.assert(fc.property(number, number, number, (upper, lower, pulse) => {
+      const inRange = upper >= 60 && upper <= 260 && lower >= 30 && lower <= 160 && pulse >= 30 && pulse <= 220
+      return vital({ type: 'bp', value1: upper, value2: lower, value3: pulse }).ok === (inRange && upper > lower)
+    }), { numRuns: 2000 })
   })
 
   it.each([[80, 90], [90, 90], [90.4, 90.2]])('refuses %d over %d', (value1, value2) => {
-    expect(vital({ type: 'bp', value1, value2 })).toMatchObject({ ok: false, field: 'value1', problem: { code: 'pressure_order' } })
+    expect(vital({ type: 'bp', value1, value2 }))
+      .toMatchObject({ ok: false, field: 'value1', problem: { code: 'pressure_order' } })
   })
 
   it('is checked before it is rounded', () => {
@@ -26,11 +29,19 @@ describe('a vital', () => {
   })
 
   it('may be later today, but not tomorrow in JST', () => {
-    expect(['2027-10-01T14:59:59Z', '2027-10-01T15:00:00Z'].map(measuredAt => vital({ type: 'temp', value1: 36.5, measuredAt }).ok)).toEqual([true, false])
+    const isTaken = measuredAt => vital({ type: 'temp', value1: 36.5, measuredAt }).ok
+    expect(['2027-10-01T14:59:59Z', '2027-10-01T15:00:00Z'].map(isTaken)).toEqual([true, false])
+  })
+
+  it('is of the morning from 03:00 to 11:59 JST, and otherwise of the evening', () => {
+    const times = ['02:59:59', '03:00:00', '11:59:59', '12:00:00']
+    expect(times.map(time => daypartOf(Date.parse(`2027-10-01T${time}+09:00`))))
+      .toEqual(['evening', 'morning', 'morning', 'evening'])
   })
 
   it('loses its values when deleted', () => {
-    expect(vital({ type: 'weight', value1: 1, deleted: true, id: id.toUpperCase() }).value).toEqual({ id, updatedAt: at, deleted: true })
+    expect(vital({ type: 'weight', value1: 1, deleted: true, id: id.toUpperCase() }).value)
+      .toEqual({ id, updatedAt: at, deleted: true })
   })
 
   it('is refused, never thrown on, whatever arrives', () => {
@@ -44,8 +55,10 @@ describe('meals', () => {
   })
 
   it('keep a note\'s lines, and refuse NUL and tomorrow', () => {
-    const meal = fields => judgeMeal({ id, date: '2027-10-01', slot: 'lunch', eaten: true, updatedAt: at, ...fields }, now)
+    const lunch = { id, date: '2027-10-01', slot: 'lunch', eaten: true, updatedAt: at }
+    const meal = fields => judgeMeal({ ...lunch, ...fields }, now)
     expect(meal({ note: 'そば\nみかん' }).value.note).toBe('そば\nみかん')
-    expect([meal({ note: '\0' }), meal({ date: '2027-10-02' })].map(judged => judged.problem.code)).toEqual(['unusable_character', 'future_date'])
+    expect([meal({ note: '\0' }), meal({ date: '2027-10-02' })].map(judged => judged.problem.code))
+      .toEqual(['unusable_character', 'future_date'])
   })
 })
