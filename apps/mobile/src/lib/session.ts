@@ -9,7 +9,12 @@ import { createStore } from 'zustand/vanilla'
 import { ApiFailure } from './http'
 import { defineSetting } from './storage/settings'
 
-const accountSchema = z.object({ id: z.string(), token: z.string(), registeredOn: z.string() })
+const accountSchema = z.object({
+  id: z.string(),
+  token: z.string(),
+  registeredOn: z.string(),
+  phonePaidThrough: z.string().nullish(),
+})
 export type Account = z.infer<typeof accountSchema>
 
 const farewellSchema = z.object({ reason: signOutReasonSchema, owner: z.string() })
@@ -39,11 +44,15 @@ export interface Session {
 
 const SIGNED_OUT: SessionState = { account: null, permissionsPending: false, farewell: null }
 
+const WIPE_ALL = ['DELETE FROM settings', 'DELETE FROM entries', 'DELETE FROM refusals']
+const WIPE_ALL_BUT_UNSENT = [
+  `DELETE FROM settings WHERE scope = 'account'`,
+  'DELETE FROM entries WHERE unsent IS NULL',
+  'UPDATE entries SET accepted = NULL',
+]
+
 async function wipe(sql: Sql, reason: SignOutReason): Promise<void> {
-  const statements = reason === 'account_deleted'
-    ? ['DELETE FROM settings', 'DELETE FROM entries', 'DELETE FROM refusals']
-    : [`DELETE FROM settings WHERE scope = 'account'`, 'DELETE FROM entries WHERE unsent IS NULL', 'UPDATE entries SET accepted = NULL']
-  for (const statement of statements)
+  for (const statement of reason === 'account_deleted' ? WIPE_ALL : WIPE_ALL_BUT_UNSENT)
     await sql.query(statement)
 }
 
@@ -73,7 +82,7 @@ export function createSession(database: Database): Session {
       return account
     },
     async signIn({ token, user }) {
-      const account = { id: user.id, token, registeredOn: user.registeredOn }
+      const account = { id: user.id, token, registeredOn: user.registeredOn, phonePaidThrough: user.phonePaidThrough }
       await database.transaction(async (sql) => {
         await sql.query('DELETE FROM entries WHERE owner <> ?', account.id)
         await sql.query('DELETE FROM refusals WHERE owner <> ?', account.id)

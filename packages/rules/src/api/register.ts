@@ -43,6 +43,8 @@ export const residentSchema = z.object({
   checkupWeightKg: z.number().nullish(),
   /** Days up to this one earn nothing, because the phone was paid for them under another account. */
   phonePaidThrough: daySchema.nullish(),
+  /** A hidden resident does not rank. */
+  hidden: z.boolean().optional(),
   /** A suspended resident neither ranks nor redeems. */
   suspended: z.boolean().optional(),
 })

@@ -1,8 +1,10 @@
 import type { z } from 'zod'
+import type { SavedRequest } from '../lost-replies'
 import type { Sqlite } from './connection'
 import type { Setting } from './settings'
 import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
+import { defineRequest } from '../lost-replies'
 import { createDatabase, SecondTabError } from './database'
 import { createSendOnce } from './send-once'
 import { defineSetting } from './settings'
@@ -13,7 +15,8 @@ async function connect(): Promise<Sqlite> {
   }
   catch (error) {
     // The browser's lock error reaches us as text. Later tries in that tab fail on the half-started file system.
-    throw /NoModificationAllowedError|Invalid VFS state/.test(String(error)) ? new SecondTabError('The app is open in another tab') : error
+    const isLocked = /NoModificationAllowedError|Invalid VFS state/.test(String(error))
+    throw isLocked ? new SecondTabError('The app is open in another tab') : error
   }
 }
 
@@ -27,4 +30,8 @@ export function installSetting<Value>(name: string, schema: z.ZodType<Value>): S
 
 export function accountSetting<Value>(name: string, schema: z.ZodType<Value>): Setting<Value> {
   return defineSetting(database, 'account', name, schema)
+}
+
+export function savedRequest<Content, Item = unknown>(name: string): SavedRequest<Content, Item> {
+  return defineRequest(database, randomUUID, name)
 }

@@ -4,7 +4,7 @@ import { prepared } from '../../db/database'
 
 const selectResident = prepared<Resident>('describe-resident', `
   select r.id, r.nickname, r.birth_year as "birthYear", r.sex, r.registered_on as "registeredOn",
-    r.member_number as "memberNumber", r.suspended, r.phone_paid_through as "phonePaidThrough",
+    r.member_number as "memberNumber", r.hidden, r.suspended, r.phone_paid_through as "phonePaidThrough",
     r.height_cm as "heightCm", r.checkup_weight_kg as "checkupWeightKg",
     (select json_build_object('id', c.id, 'name', c.name) from companies c where c.id = r.company_id) as company,
     (select coalesce(json_agg(json_build_object('id', g.id, 'name', g.name) order by g.name, g.id), '[]')
