@@ -1,9 +1,9 @@
 import type { Measure } from './measures'
 import type { Judged, Wording } from './problems'
 import { z } from 'zod'
-import { dayOf, FUTURE_DATE, instantSchema, isFuture, timeOf } from './days'
+import { dayOf, FUTURE_DATE, instantSchema, isFuture, MINUTE_MS, timeOf } from './days'
 import { DIASTOLIC, PRESSURE_ORDER, PULSE, SYSTOLIC, TEMPERATURE, WEIGHT } from './measures'
-import { judge, refusing } from './problems'
+import { judge, problem, refusing } from './problems'
 import { idSchema } from './text'
 
 /** What any number of readings on one day earn together. */
@@ -72,6 +72,13 @@ export function daypartOf(atMs: number): Daypart {
 /** Of two numbers, the first is the upper one. */
 export function isInOrder({ value1, value2 }: VitalValues): boolean {
   return !value1 || !value2 || value1 > value2
+}
+
+export const FUTURE_TIME = problem('future_time', '今より後の時刻は記録できません。', 'This time has not come yet.')
+
+/** A form's rule. The service refuses only a later day, so that a fast clock loses no reading. */
+export function isTimeAhead(measuredAtMs: number, nowMs: number): boolean {
+  return measuredAtMs > nowMs + 5 * MINUTE_MS
 }
 
 const entry = {
