@@ -9,16 +9,38 @@ import { typedPoints } from './typed-input'
 export const REDEMPTION_UNIT = 100
 export const LINK_CODE_LIFE_MS = 168 * HOUR_MS
 export const LINK_CODE_LENGTH = 12
+const HIGHEST_CEILING = 100_000_000
 
-const NOT_IN_HUNDREDS = problem('redemption_amount', '100ポイント以上を、100ポイント単位で入力してください。', 'Enter 100 points or more, in hundreds.')
+const NOT_IN_HUNDREDS = problem(
+  'redemption_amount',
+  '100ポイント以上を、100ポイント単位で入力してください。',
+  'Enter 100 points or more, in hundreds.',
+)
+const CEILING_OUT_OF_RANGE = problem(
+  'out_of_range',
+  '0〜100,000,000の整数で入力してください。',
+  'Enter a whole number from 0 to 100,000,000.',
+)
 export const OVER_BALANCE = problem('over_balance', 'ポイント残高を超えています。', 'This is more than your balance.')
+export const SUSPENDED = problem(
+  'account_suspended',
+  'このアカウントは市が利用を停止しているため、ポイントを移せません。ポイントと記録は残っています。市の窓口へお問い合わせください。',
+  'The city has suspended this account, so it cannot transfer points. Your points and records are kept. Please contact the city.',
+)
 
-export const redemptionPointsSchema = z.number().refine(points => points >= REDEMPTION_UNIT && points % REDEMPTION_UNIT === 0, refusing(NOT_IN_HUNDREDS))
+export const redemptionPointsSchema = z.number()
+  .refine(points => points >= REDEMPTION_UNIT && points % REDEMPTION_UNIT === 0, refusing(NOT_IN_HUNDREDS))
 
 /** The amount box of a resident with this balance. */
 export function typedRedemptionPoints(balance: number): Typed<number> {
   return typedPoints.pipe(redemptionPointsSchema.refine(points => points <= balance, refusing(OVER_BALANCE)))
 }
+
+/** 0 pauses redemption. */
+export const ceilingPointsSchema = z.number().refine(
+  points => Number.isInteger(points) && points >= 0 && points <= HIGHEST_CEILING,
+  refusing(CEILING_OUT_OF_RANGE),
+)
 
 export const linkCodeSchema = codeSchema(LINK_CODE_LENGTH)
 

@@ -1,5 +1,5 @@
 import type { Redemption } from '@health-points/rules/api/redemptions'
-import { openRedemptionsSchema, redemptionSchema } from '@health-points/rules/api/redemptions'
+import { redemptionSchema, redemptionsReplySchema } from '@health-points/rules/api/redemptions'
 import { MINUTE_MS } from '@health-points/rules/days'
 import { z } from 'zod'
 import { clock } from '@/lib/clock'
@@ -16,8 +16,8 @@ const lastTry = accountSetting('redeem-last-try', z.object({ points: z.number(),
 export const unansweredAmount = unansweredInput('redeem')
 
 /**
- * An unanswered request with no open code of its amount never arrived, or its code has been used or refunded, so there is
- * nothing left to recover. While such a code is open the request stays, and asking again gives that code.
+ * An unanswered request with no open code of its amount never arrived, or its code has been used or refunded, so there
+ * is nothing left to recover. While such a code is open the request stays, and asking again gives that code.
  */
 function lapseSettledRequest(openCodes: Redemption[], listedAtMs: number): Promise<void> {
   return database.transaction(async (sql) => {
@@ -32,7 +32,7 @@ function lapseSettledRequest(openCodes: Redemption[], listedAtMs: number): Promi
 
 export async function fetchOpenCodes(): Promise<Redemption[]> {
   const askedAtMs = clock.now()
-  const { redemptions } = await api.get('/redemptions', openRedemptionsSchema)
+  const { redemptions } = await api.get('/redemptions', redemptionsReplySchema)
   await lapseSettledRequest(redemptions, askedAtMs)
   return redemptions
 }

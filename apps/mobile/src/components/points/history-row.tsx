@@ -15,10 +15,12 @@ const ICONS: Record<PointReason, IconName> = {
   event: 'calendar',
   survey: 'clipboard',
   course: 'map',
+  adjustment: 'business',
   transfer: 'swap-horizontal',
 }
 
-export function HistoryRow({ row: { day, reason, amount, steps, title }, thisYear }: { row: PointRow, thisYear: number }): ReactNode {
+export function HistoryRow({ row, thisYear }: { row: PointRow, thisYear: number }): ReactNode {
+  const { day, reason, amount, steps, title } = row
   const { t } = useTranslation('points', { keyPrefix: 'reasons' })
   const format = useFormat()
   const date = yearOf(day) === thisYear ? format.day(day) : format.fullDay(day)
@@ -28,7 +30,11 @@ export function HistoryRow({ row: { day, reason, amount, steps, title }, thisYea
       icon={ICONS[reason]}
       title={title ?? (steps === null ? kind : t('stepTotal', { steps: format.number(steps) }))}
       detail={date}
-      trailing={<Text variant="figure" color={amount > 0 ? 'success' : 'text'} style={{ flexShrink: 0 }}>{format.signed(amount)}</Text>}
+      trailing={(
+        <Text variant="figure" color={amount > 0 ? 'success' : 'text'} style={{ flexShrink: 0 }}>
+          {format.signed(amount)}
+        </Text>
+      )}
     />
   )
 }

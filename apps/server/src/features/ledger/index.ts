@@ -10,7 +10,11 @@ export const ledgerFeature: Feature = {
     api.get('/points', {
       config: { caller: 'resident' },
       serializerCompiler: asBuilt,
-      schema: { summary: 'The balance and its history, newest first', querystring: pageQuerySchema, response: { 200: pointsReplySchema } },
+      schema: {
+        summary: 'The balance and its history, newest first',
+        querystring: pageQuerySchema,
+        response: { 200: pointsReplySchema },
+      },
     }, request => pointsPage(db, request.resident.id, request.query.cursor))
   },
   purgeResident: unlinkEntries,

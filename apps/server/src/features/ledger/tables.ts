@@ -11,6 +11,6 @@ export const ledger = pgTable('ledger', {
   reason: text().$type<PointReason>().notNull(),
   /** Empty for steps, vitals and meals, which have one row a day. */
   refId: text().notNull(),
-  /** The name of the event, survey or course. */
+  /** The name of the event, survey or course, or the officer's reason for an adjustment. */
   title: text(),
 }, table => [uniqueIndex('ledger_key').on(table.residentId, table.day, table.reason, table.refId)])

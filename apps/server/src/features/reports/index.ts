@@ -1,45 +1,53 @@
-import type { Feature } from '../../context'
+import type { ExportLog } from '@health-points/rules/api/reports'
+import type { Api, Context, Feature } from '../../context'
+import type { Db } from '../../db/database'
 import { pageQuerySchema } from '@health-points/rules/api/common'
 import { exportLogSchema, redemptionFilterSchema, redemptionListSchema } from '@health-points/rules/api/reports'
-import { linkCodeSchema } from '@health-points/rules/redemptions'
-import { z } from 'zod'
 import { languageOf } from '../../http/refusal'
-import { claimRedemption } from '../redemptions/claim'
-import { balancesCsv } from './balances'
+import { listActs } from '../officer-log/log'
+import { listRedemptions } from '../redemptions/list'
 import { sendCsv } from './csv'
-import { listExports } from './export-log'
-import { listRedemptions, redemptionsCsv } from './redemptions'
+import { balancesCsv, redemptionsCsv } from './exports'
 
-export const reportsFeature: Feature = {
-  routes(api, context) {
-    const { db, now } = context
-
-    api.get('/admin/redemptions', {
-      config: { caller: 'officer' },
-      schema: { summary: 'Redemptions, newest first', querystring: redemptionFilterSchema.safeExtend(pageQuerySchema.shape), response: { 200: redemptionListSchema } },
-    }, ({ query }) => listRedemptions(db, query, query.cursor))
-
-    api.post('/admin/redemptions/:linkCode/claim', {
-      config: { caller: 'officer' },
-      schema: { summary: 'Mark a link code as claimed, in this officer\'s name', params: z.object({ linkCode: linkCodeSchema }) },
-    }, async ({ params, officer }, reply) => {
-      await claimRedemption(db, { linkCode: params.linkCode, nowMs: now(), officerName: officer.name })
-      return reply.code(204).send()
-    })
-
-    api.get('/admin/exports/redemptions.csv', {
-      config: { caller: 'officer' },
-      schema: { summary: 'Redemptions as CSV', querystring: redemptionFilterSchema },
-    }, (request, reply) => sendCsv(context, reply, redemptionsCsv(db, request.query, languageOf(request))))
-
-    api.get('/admin/exports/balances.csv', {
-      config: { caller: 'officer' },
-      schema: { summary: 'Every resident\'s balance as CSV' },
-    }, (_request, reply) => sendCsv(context, reply, balancesCsv(db)))
-
-    api.get('/admin/exports', {
-      config: { caller: 'officer' },
-      schema: { summary: 'The export log, newest first', querystring: pageQuerySchema, response: { 200: exportLogSchema } },
-    }, ({ query }) => listExports(db, query.cursor))
-  },
+async function listExports(db: Db, cursor?: string): Promise<ExportLog> {
+  const { acts, next } = await listActs(db, { kind: 'export', cursor })
+  return {
+    exports: acts.map(act => ({ id: act.id, officer: act.officer, exportedAt: act.actedAt, subject: act.exported! })),
+    next,
+  }
 }
+
+function routes(api: Api, context: Context): void {
+  const { db } = context
+  const config = { caller: 'officer' } as const
+
+  api.get('/admin/redemptions', {
+    config,
+    schema: {
+      summary: 'Redemptions, newest first',
+      querystring: redemptionFilterSchema.safeExtend(pageQuerySchema.shape),
+      response: { 200: redemptionListSchema },
+    },
+  }, ({ query }) => listRedemptions(db, query, query.cursor))
+
+  api.get('/admin/exports/redemptions.csv', {
+    config,
+    schema: { summary: 'Redemptions as CSV', querystring: redemptionFilterSchema },
+  }, (request, reply) => sendCsv(context, reply, redemptionsCsv(db, request.query, languageOf(request))))
+
+  api.get('/admin/exports/balances.csv', {
+    config,
+    schema: { summary: 'Every resident\'s balance as CSV' },
+  }, (_request, reply) => sendCsv(context, reply, balancesCsv(db)))
+
+  api.get('/admin/exports', {
+    config,
+    schema: {
+      summary: 'The exports in the officers\' log, newest first',
+      querystring: pageQuerySchema,
+      response: { 200: exportLogSchema },
+    },
+  }, ({ query }) => listExports(db, query.cursor))
+}
+
+export const reportsFeature: Feature = { routes }
