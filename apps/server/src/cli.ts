@@ -1,8 +1,9 @@
 import process from 'node:process'
 import { Command, InvalidArgumentError } from 'commander'
+import { version } from '../../../package.json'
 import { runLocal, runServe } from './commands/run-service'
+import { loggable } from './db/errors'
 import { addAdminCommands } from './features/officers/commands'
-import { loggable } from './http/errors'
 import { StartupError } from './startup-error'
 
 const DEFAULT_PORT = 8080
@@ -13,7 +14,9 @@ function parsePort(text: string): number {
   return Number(text)
 }
 
-const program = new Command('health-points').description('Municipal Health Points: the API and the city\'s console')
+const program = new Command('health-points')
+  .description('Municipal Health Points: the API and the city\'s console')
+  .version(version)
 
 function listeningCommand(name: string): Command {
   return program.command(name)

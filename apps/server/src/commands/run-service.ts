@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net'
 import type { Context } from '../context'
-import type { Service, ServiceOptions } from '../service'
+import type { Service } from '../service'
 import { isIPv6 } from 'node:net'
 import process from 'node:process'
 import { API_PREFIX } from '@health-points/rules/api/common'
@@ -9,8 +9,10 @@ import { ensureSampleCity } from '../features/sample-city'
 import { createService } from '../service'
 import { StartupError } from '../startup-error'
 import { builtPath, openCityDatabase, openLocalDatabase } from './databases'
+import { readSettings } from './settings'
 
-const MIN_OPERATOR_KEY_LENGTH = 32
+/** Whatever is still running by then has acknowledged nothing, and a job carries on at the next start. */
+const EXIT_DEADLINE_MS = 12_000
 
 export interface Address {
   host: string
@@ -23,15 +25,18 @@ export interface LocalOptions extends Address {
   inMemory?: boolean
 }
 
-function settings(): Pick<ServiceOptions, 'now' | 'operatorKey' | 'trustProxy'> {
-  const { OPERATOR_KEY: operatorKey, TRUST_PROXY: trustProxy } = process.env
-  if (operatorKey && operatorKey.length < MIN_OPERATOR_KEY_LENGTH)
-    throw new StartupError(`OPERATOR_KEY needs at least ${MIN_OPERATOR_KEY_LENGTH} characters. "openssl rand -hex 32" makes one.`)
-  return { now: () => Date.now(), operatorKey, trustProxy }
-}
-
 function print(lines: string[]): void {
   process.stdout.write(lines.map(line => `${line}\n`).join(''))
+}
+
+function closeOnSignal(service: Service): void {
+  let closing: Promise<void> | undefined
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => {
+      closing ??= service.close()
+      setTimeout(() => process.exit(), EXIT_DEADLINE_MS).unref()
+    })
+  }
 }
 
 /** Serves until SIGTERM or SIGINT. */
@@ -42,12 +47,12 @@ async function listen(service: Service, { host, port }: Address, greeting: strin
   catch (error) {
     await service.close()
     const { code, message } = error as NodeJS.ErrnoException
-    throw new StartupError(code === 'EADDRINUSE' ? `Port ${port} is in use. Choose another with --port.` : `Cannot listen on ${host}: ${message}.`)
+    if (code === 'EADDRINUSE')
+      throw new StartupError(`Port ${port} is in use. Choose another with --port.`)
+    throw new StartupError(`Cannot listen on ${host}: ${message}.`)
   }
   service.jobs.start()
-  let closing: Promise<void> | undefined
-  for (const signal of ['SIGTERM', 'SIGINT'])
-    process.once(signal, () => closing ??= service.close())
+  closeOnSignal(service)
 
   const origin = `http://${isIPv6(host) ? `[${host}]` : host}:${(service.app.server.address() as AddressInfo).port}`
   print([
@@ -64,17 +69,23 @@ async function furnish(context: Context, empty: boolean): Promise<string[]> {
 
 export async function runLocal({ data, empty = false, inMemory, ...address }: LocalOptions): Promise<void> {
   const service = await createService({
-    ...settings(),
+    ...readSettings(process.env),
     mode: 'local',
     database: await openLocalDatabase(inMemory ? undefined : data),
     pages: { console: builtPath('../console'), app: builtPath('../app') },
   })
   const greeting = await furnish(service.context, empty)
-  await service.jobs.runDue()
+  // A job that fails has been logged, and must not keep the rest of the service from starting.
+  await service.jobs.runDue().catch(() => {})
   await listen(service, address, greeting)
 }
 
 export async function runServe(address: Address): Promise<void> {
-  const service = await createService({ ...settings(), mode: 'serve', database: await openCityDatabase(), pages: { console: builtPath('../console') } })
+  const service = await createService({
+    ...readSettings(process.env),
+    mode: 'serve',
+    database: await openCityDatabase(),
+    pages: { console: builtPath('../console') },
+  })
   await listen(service, address)
 }

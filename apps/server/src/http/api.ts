@@ -1,10 +1,12 @@
+import type { FastifyReply } from 'fastify'
 import type { z } from 'zod'
 import type { Api, Context } from '../context'
 import type { RouteEntry } from './callers'
 import swagger from '@fastify/swagger'
-import { errorReplySchema } from '@health-points/rules/api/common'
+import { errorReplySchema, SERVICE_TIME_HEADER } from '@health-points/rules/api/common'
 import { judge } from '@health-points/rules/problems'
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod'
+import { refuseOldApps } from './app-version'
 import { guardRoutes } from './callers'
 import { limitRates } from './limits'
 import { NOT_FOUND, Refusal } from './refusal'
@@ -18,6 +20,11 @@ declare module 'fastify' {
 
 const BEARER = { type: 'http', scheme: 'bearer' } as const
 const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' }
+
+/** Phones correct their clocks by it, so it is read as the reply leaves. */
+export function stampTime(reply: FastifyReply, nowMs: number): FastifyReply {
+  return reply.header(SERVICE_TIME_HEADER, new Date(nowMs).toISOString())
+}
 
 async function describeRoutes(api: Api): Promise<void> {
   await api.register(swagger, {
@@ -50,6 +57,12 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
     void reply.headers(API_HEADERS)
     done()
   })
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    void stampTime(reply, context.now())
+    done()
+  })
+  if (context.minAppVersion)
+    refuseOldApps(api, context.minAppVersion)
   await limitRates(api, context)
   guardRoutes(api, context, table)
   await describeRoutes(api)

@@ -1,18 +1,16 @@
 import type { ErrorReply } from '@health-points/rules/api/common'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import { MALFORMED, problem } from '@health-points/rules/problems'
-import { driverError, isPassingFault, isUnstorableValue } from '../db/errors'
-import { languageOf, NOT_FOUND, Refusal } from './refusal'
+import { isPassingFault, isUnstorableValue, loggable } from '../db/errors'
+import { languageOf, NOT_FOUND, Refusal, TooSoon } from './refusal'
 
 const TOO_LARGE = problem('too_large', '送信するデータが大きすぎます。', 'This is too large to send.')
-const UNAVAILABLE = problem('unavailable', 'ただいまご利用いただけません。しばらくしてからお試しください。', 'The service is not available just now. Please try again shortly.')
+const UNAVAILABLE = problem(
+  'unavailable',
+  'ただいまご利用いただけません。しばらくしてからお試しください。',
+  'The service is not available just now. Please try again shortly.',
+)
 const FAULT = problem('server_error', '問題が起きました。しばらくしてからお試しください。', 'Something went wrong. Please try again shortly.')
-
-/** What a log may say of an error. A database error's other fields quote the row. */
-export function loggable(error: unknown): { type: string, code?: string, message: string, stack: string } {
-  const { name, code, message, stack = '' } = driverError(error)
-  return { type: name, code, message, stack }
-}
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal)
@@ -36,6 +34,8 @@ export function answerError(error: unknown, request: FastifyRequest, reply: Fast
   if (statusCode === 503)
     request.log.warn({ route, cause: loggable(error).message }, 'database unavailable')
   const body: ErrorReply = { error: { code, message: text[languageOf(request)], field } }
-  // Fastify would hang up on a body that is still arriving, and its sender would see a broken pipe instead of this answer.
+  if (error instanceof TooSoon)
+    void reply.header('retry-after', error.waitSeconds)
+  // Fastify would hang up on a body that is still arriving, and its sender would see a broken pipe, not this answer.
   void reply.removeHeader('connection').code(statusCode).type('application/json').send(JSON.stringify(body))
 }

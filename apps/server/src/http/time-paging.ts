@@ -8,8 +8,13 @@ import { readCursor } from './paging'
 
 const keySchema = z.tuple([instantSchema, idSchema])
 
+interface TimeOrder {
+  order: SQL[]
+  afterCursor?: SQL
+}
+
 /** The order of a list by a time and then an id, and the condition for the rows after a cursor of `[time, id]`. */
-export function byTime([time, id]: [PgColumn, PgColumn], direction: 'asc' | 'desc', cursor?: string): { order: SQL[], afterCursor?: SQL } {
+export function byTime([time, id]: [PgColumn, PgColumn], direction: 'asc' | 'desc', cursor?: string): TimeOrder {
   const key = readCursor(keySchema, cursor)
   const [sorted, beyond] = direction === 'asc' ? [asc, sql`>`] : [desc, sql`<`]
   return {

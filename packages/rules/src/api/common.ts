@@ -4,6 +4,12 @@ import { problem, refusing } from '../problems'
 
 export const API_PREFIX = '/api/v1'
 
+// In lower case, which is how Node and axios give the headers that they receive.
+/** On every reply: the service's clock, as an ISO instant with milliseconds. */
+export const SERVICE_TIME_HEADER = 'service-time'
+/** On every call from the phone app: its version, such as `1.4.0`. */
+export const APP_VERSION_HEADER = 'app-version'
+
 export const errorReplySchema = z.object({
   error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
 })
@@ -17,8 +23,13 @@ export type SignOutReason = z.infer<typeof signOutReasonSchema>
 export const pageQuerySchema = z.object({ cursor: z.string().max(200).optional() })
 export const nextCursorSchema = z.string().nullable()
 
-export const BACKWARDS = problem('backwards_period', '開始日は終了日以前にしてください。', 'The first day must not be after the last.')
+export const BACKWARDS = problem(
+  'backwards_period',
+  '開始日は終了日以前にしてください。',
+  'The first day must not be after the last.',
+)
 
 /** Both days are included. */
-export const periodSchema = z.object({ from: daySchema, to: daySchema }).refine(({ from, to }) => from <= to, refusing(BACKWARDS, 'from'))
+export const periodSchema = z.object({ from: daySchema, to: daySchema })
+  .refine(({ from, to }) => from <= to, refusing(BACKWARDS, 'from'))
 export type Period = z.infer<typeof periodSchema>

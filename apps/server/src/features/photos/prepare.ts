@@ -15,9 +15,21 @@ const MAX_WAITING = 16
 
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'].map(hex => Buffer.from(hex, 'hex'))
 
-const WRONG_FORMAT = problem('photo_format', '写真はJPEGかPNGにしてください。HEICなどの形式は、名前を変えても使えません。', 'The photo must be a JPEG or a PNG. Renaming another format, such as HEIC, does not convert it.')
-const BROKEN = problem('photo_broken', '写真が壊れているため読み込めません。別の写真でお試しください。', 'The photo is damaged and cannot be read. Please try another.')
-const TOO_MANY_PIXELS = problem('photo_too_many_pixels', '写真の画素数が多すぎます。長い辺を3,600ピクセル以下にしてください。', 'The photo has too many pixels. Reduce its longer side to 3,600 pixels or less.')
+const WRONG_FORMAT = problem(
+  'photo_format',
+  '写真はJPEGかPNGにしてください。HEICなどの形式は、名前を変えても使えません。',
+  'The photo must be a JPEG or a PNG. Renaming another format, such as HEIC, does not convert it.',
+)
+const BROKEN = problem(
+  'photo_broken',
+  '写真が壊れているため読み込めません。別の写真でお試しください。',
+  'The photo is damaged and cannot be read. Please try another.',
+)
+const TOO_MANY_PIXELS = problem(
+  'photo_too_many_pixels',
+  '写真の画素数が多すぎます。長い辺を3,600ピクセル以下にしてください。',
+  'The photo has too many pixels. Reduce its longer side to 3,600 pixels or less.',
+)
 
 // One photo at a time, on one thread and with nothing kept, bounds the memory that uploads can take.
 sharp.cache(false)
@@ -41,7 +53,7 @@ async function reencode(file: Buffer, field: string): Promise<Buffer> {
     .catch(refuseAsBroken)
 }
 
-/** Turns an upload into an upright sRGB JPEG with no metadata, and so no location. It is slow: call it outside transactions. */
+/** Makes an upright sRGB JPEG with no metadata, and so no location. It is slow: call it outside transactions. */
 export async function preparePhoto(base64: string, field = 'photo'): Promise<Buffer> {
   const file = Buffer.from(base64, 'base64')
   // Checked here so that sharp's other decoders never see an upload.

@@ -1,0 +1,50 @@
+import type { Context } from '../context'
+import { isOutage, loggable } from '../db/errors'
+
+type Source<Item> = Iterable<Item> | AsyncIterable<Item>
+
+/** Its causes have been logged already. */
+class ItemsFailed extends Error {
+  constructor(readonly count: number) {
+    super(`${count} of the job's items failed`)
+  }
+}
+
+/**
+ * Does a job's work for each item in turn. One that fails is logged, without its values, and the rest go on. The call
+ * then fails, so that the job is tried again and monitoring shows it. Only an outage of the database ends it early.
+ */
+export async function forEachItem<Item>(
+  { log }: Pick<Context, 'log'>,
+  items: Source<Item>,
+  work: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  let failed = 0
+  for await (const item of items) {
+    try {
+      await work(item)
+    }
+    catch (error) {
+      if (isOutage(error))
+        throw error
+      if (!(error instanceof ItemsFailed))
+        log.error({ error: loggable(error) }, 'job item failed')
+      failed += error instanceof ItemsFailed ? error.count : 1
+    }
+  }
+  if (failed)
+    throw new ItemsFailed(failed)
+}
+
+/** The same for work that takes many items at once, and is safe to repeat: a batch that fails is tried item by item. */
+export function forEachBatch<Item>(
+  context: Pick<Context, 'log'>,
+  batches: Source<Item[]>,
+  work: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
+  return forEachItem(context, batches, batch => work(batch).catch((error) => {
+    if (isOutage(error))
+      throw error
+    return forEachItem(context, batch, item => work([item]))
+  }))
+}
