@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest'
 import { ensureFirstOfficer } from '../src/features/officers/first-officer'
 import { addOfficer, removeOfficer, renewPassword } from '../src/features/officers/roster'
 import { officers, officerSignIns } from '../src/features/officers/tables'
+import { groups } from '../src/features/residents/tables'
 import { signedInOfficer } from './support/officer'
 import { registeredPhone } from './support/phone'
 import { serviceForFile } from './support/service-for-file'
@@ -82,17 +83,35 @@ describe('companies and groups', () => {
     await registeredPhone(city, { companyCode: company.joinCode })
     await officer.ok('PATCH', `/admin/teams/${company.id}`, { name: '川辺産業' })
 
-    expect((await officer.ok('GET', '/admin/teams?kind=company')).teams).toEqual([{ ...company, name: '川辺産業', members: 2 }])
-    expect((await officer.ok('GET', '/admin/teams?kind=group')).teams).toMatchObject([{ id: group.id, members: 1 }, { members: 0 }])
+    expect((await officer.ok('GET', '/admin/teams?kind=company')).teams).toEqual([{
+      ...company,
+      name: '川辺産業',
+      members: 2,
+    }])
+    expect((await officer.ok('GET', '/admin/teams?kind=group')).teams).toMatchObject([
+      { id: group.id, members: 1 },
+      { members: 0 },
+    ])
     expect((await phone.ok('GET', '/me')).company.name).toBe('川辺産業')
     expect((await officer.call('PATCH', `/admin/teams/${phone.id}`, { name: 'x' })).status).toBe(404)
     expect((await officer.call('POST', '/admin/teams', { kind: 'group', name: '　' })).body.error.field).toBe('name')
   })
 
+  it('cannot share a name, however it is typed and however many officers try at once', async () => {
+    const officer = await signedInOfficer(city)
+    const create = (name: string) => officer.call('POST', '/admin/teams', { kind: 'company', name })
+    const replies = await Promise.all(['ABC商事', 'ＡＢＣ　商事', 'abc 商事'].map(create))
+    expect(replies.map(reply => reply.body.error?.code).sort()).toEqual(['name_taken', 'name_taken', undefined])
+
+    const { id } = (await create('山手商事')).body
+    const rename = async (name: string) => (await officer.call('PATCH', `/admin/teams/${id}`, { name })).status
+    expect([await rename('ABC商事'), await rename('山手 商事')]).toEqual([422, 204])
+  })
+
   it('are paged without a gap or a repeat, even when names are alike', async () => {
     const officer = await signedInOfficer(city)
-    for (let made = 0; made < 60; made++)
-      await officer.ok('POST', '/admin/teams', { kind: 'group', name: '歩こう会' })
+    const twins = Array.from({ length: 60 }, (_, index) => ({ name: '歩こう会', joinCode: `twin ${index}` }))
+    await city.db.insert(groups).values(twins)
     const first = await officer.ok('GET', '/admin/teams?kind=group')
     const second = await officer.ok('GET', `/admin/teams?kind=group&cursor=${first.next}`)
     const alike = [...first.teams, ...second.teams].filter(team => team.name === '歩こう会')

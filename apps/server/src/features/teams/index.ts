@@ -1,5 +1,11 @@
 import type { Feature } from '../../context'
-import { listedTeamSchema, newTeamBodySchema, teamNameBodySchema, teamsQuerySchema, teamsReplySchema } from '@health-points/rules/api/teams'
+import {
+  listedTeamSchema,
+  newTeamBodySchema,
+  teamNameBodySchema,
+  teamsQuerySchema,
+  teamsReplySchema,
+} from '@health-points/rules/api/teams'
 import { idParams } from '../../http/id-params'
 import { createTeam, listTeams, renameTeam } from './teams'
 
@@ -7,7 +13,11 @@ export const teamsFeature: Feature = {
   routes(api, { db }) {
     api.get('/admin/teams', {
       config: { caller: 'officer' },
-      schema: { summary: 'Companies or groups by name, with their join codes', querystring: teamsQuerySchema, response: { 200: teamsReplySchema } },
+      schema: {
+        summary: 'Companies or groups by name, with their join codes',
+        querystring: teamsQuerySchema,
+        response: { 200: teamsReplySchema },
+      },
     }, ({ query }) => listTeams(db, query.kind, query.cursor))
 
     api.post('/admin/teams', {
