@@ -1,10 +1,12 @@
-import type { OfficerSignInBody, OfficerSignInReply } from '@health-points/rules/api/officers'
+import type { OfficerSignInBody } from '@health-points/rules/api/officers'
 import { officerSignInReplySchema } from '@health-points/rules/api/officers'
 import { useSignInStore } from '@/stores/sign-in'
 import { request, send } from './client'
 
-export function signIn(data: OfficerSignInBody): Promise<OfficerSignInReply> {
-  return request(officerSignInReplySchema, { method: 'POST', url: '/sign-in', data })
+/** The token is kept before this resolves, because the open page reloads the moment it does. */
+export async function signIn(data: OfficerSignInBody): Promise<void> {
+  const officer = await request(officerSignInReplySchema, { method: 'POST', url: '/sign-in', data })
+  useSignInStore.setState({ officer, expired: false })
 }
 
 /** Forgets the token even when the service cannot be told; it then lapses by itself. */

@@ -8,6 +8,9 @@ import { currentLanguage } from '@/i18n/i18n'
 export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<Typed, unknown, Parsed>
 
 /** A form that a shared schema checks, with its messages in the officer's language. */
-export function useSchemaForm<Typed extends FieldValues, Parsed>(schema: z.ZodType<Parsed, Typed>, defaultValues: NoInfer<DefaultValues<Typed>>): SchemaForm<Typed, Parsed> {
+export function useSchemaForm<Typed extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
+): SchemaForm<Typed, Parsed> {
   return useForm<Typed, unknown, Parsed>({ defaultValues, resolver: zodResolver(schema, wordedIn(currentLanguage())) })
 }

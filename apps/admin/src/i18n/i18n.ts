@@ -22,7 +22,9 @@ declare module 'i18next' {
 }
 
 function textsIn(language: Language): { translation: object } {
-  return { translation: Object.fromEntries(Object.entries(FEATURES).map(([feature, texts]) => [feature, texts[language]])) }
+  return {
+    translation: Object.fromEntries(Object.entries(FEATURES).map(([feature, texts]) => [feature, texts[language]])),
+  }
 }
 
 export const i18n = createInstance().use(initReactI18next)

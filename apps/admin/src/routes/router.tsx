@@ -2,13 +2,13 @@ import { createBrowserRouter, Navigate, redirect } from 'react-router'
 import { signOut } from '@/api/officers'
 import { CrashPage, NotFoundPage } from '@/components/shell/fallback-pages'
 import { Shell } from '@/components/shell/shell'
+import { TeamsPage } from '@/components/teams/teams-page'
 import { checkupRoutes } from './checkups'
 import { courseRoutes } from './courses'
 import { eventRoutes } from './events'
 import { redemptionRoutes } from './redemptions'
 import { reportRoutes } from './reports'
 import { surveyRoutes } from './surveys'
-import { teamRoutes } from './teams'
 
 export const router = createBrowserRouter([{
   Component: Shell,
@@ -20,7 +20,7 @@ export const router = createBrowserRouter([{
       ...eventRoutes,
       ...surveyRoutes,
       ...courseRoutes,
-      ...teamRoutes,
+      { path: 'teams', Component: TeamsPage },
       ...redemptionRoutes,
       ...reportRoutes,
       // An address, so that a half-filled form asks first, as it does for any other way of leaving.

@@ -4,7 +4,7 @@ import { createTheme } from '@mantine/core'
 const SECONDARY_TEXT = '#52525B'
 const DANGER = '#B91C1C'
 
-/** Mantine draws with a ten-shade scale; each of ours is a tint and one strong shade that has AA contrast on it and on white. */
+/** Mantine wants ten shades. Ours are a tint, and a strong shade that has AA contrast on it and on white. */
 function shades(tint: string, strong: string, pressed: string): MantineColorsTuple {
   return [tint, tint, tint, tint, strong, strong, strong, pressed, pressed, pressed]
 }
@@ -29,6 +29,10 @@ export const theme = createTheme({
 /** Mantine's own greys are too faint for AA. */
 export const colourVariables: CSSVariablesResolver = () => ({
   variables: {},
-  light: { '--mantine-color-dimmed': SECONDARY_TEXT, '--mantine-color-placeholder': '#71717A', '--mantine-color-error': DANGER },
+  light: {
+    '--mantine-color-dimmed': SECONDARY_TEXT,
+    '--mantine-color-placeholder': '#71717A',
+    '--mantine-color-error': DANGER,
+  },
   dark: {},
 })

@@ -10,5 +10,6 @@ export function NotFoundPage(): ReactNode {
 
 export function CrashPage(): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t('common.crashed')} actions={<Button onClick={() => location.reload()}>{t('common.retry')}</Button>} />
+  const reload = <Button onClick={() => location.reload()}>{t('common.retry')}</Button>
+  return <Page title={t('common.crashed')} actions={reload} />
 }

@@ -8,5 +8,12 @@ const LANGUAGES = [{ value: 'ja', label: '日本語' }, { value: 'en', label: 'E
 
 export function LanguageSwitch(): ReactNode {
   const { t } = useTranslation()
-  return <NativeSelect aria-label={t('common.language')} data={LANGUAGES} value={currentLanguage()} onChange={event => chooseLanguage(event.target.value as Language)} />
+  return (
+    <NativeSelect
+      aria-label={t('common.language')}
+      data={LANGUAGES}
+      value={currentLanguage()}
+      onChange={event => chooseLanguage(event.target.value as Language)}
+    />
+  )
 }

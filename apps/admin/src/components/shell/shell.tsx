@@ -34,7 +34,16 @@ export function Shell(): ReactNode {
         </Group>
       </AppShell.Header>
       <AppShell.Navbar p="xs" aria-label={t('common.navigation')} className="screen-only" style={{ overflowY: 'auto' }}>
-        {MENU.map(({ to, label }) => <NavLink key={to} component={RouterLink} to={to} label={t(label)} fw={500} bdrs="md" />)}
+        {MENU.map(({ to, label }) => (
+          <NavLink
+            key={to}
+            component={RouterLink}
+            to={to}
+            label={t(label)}
+            fw={500}
+            bdrs="md"
+          />
+        ))}
       </AppShell.Navbar>
       <AppShell.Main><Outlet /></AppShell.Main>
       {expired && <ExpiredDialog name={officer.name} />}

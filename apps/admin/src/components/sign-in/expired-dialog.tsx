@@ -16,7 +16,10 @@ export function ExpiredDialog({ name }: { name: string }): ReactNode {
         <Modal.Title fw={700} fz="lg" p="md">{t('signIn.expired')}</Modal.Title>
         <Modal.Body>
           <Text mb="md">{t('signIn.expiredHelp')}</Text>
-          <SignInForm name={name} actions={<Button variant="default" onClick={() => void signOut()}>{t('signIn.signOut')}</Button>} />
+          <SignInForm
+            name={name}
+            actions={<Button variant="default" onClick={() => void signOut()}>{t('signIn.signOut')}</Button>}
+          />
         </Modal.Body>
       </Modal.Content>
     </Modal.Root>

@@ -25,7 +25,16 @@ function TeamsTable({ kind, onRename }: { kind: TeamKind, onRename: (team: Liste
         { header: t('teams.members'), cell: team => formatNumber(team.members), numeric: true },
         {
           header: t('common.actions'),
-          cell: team => <Button variant="default" size="xs" aria-label={t('teams.renameOf', { name: team.name })} onClick={() => onRename(team)}>{t('teams.rename')}</Button>,
+          cell: team => (
+            <Button
+              variant="default"
+              size="xs"
+              aria-label={t('teams.renameOf', { name: team.name })}
+              onClick={() => onRename(team)}
+            >
+              {t('teams.rename')}
+            </Button>
+          ),
         },
       ]}
     />
@@ -36,11 +45,16 @@ export function TeamsPage(): ReactNode {
   const { t } = useTranslation()
   const [kind, setKind] = useState<TeamKind>('company')
   const [editing, setEditing] = useState<{ team?: ListedTeam }>()
+  const add = <Button onClick={() => setEditing({})}>{t(`teams.${kind}.add`)}</Button>
   return (
-    <Page title={t('teams.title')} description={t('teams.description')} actions={<Button onClick={() => setEditing({})}>{t(`teams.${kind}.add`)}</Button>}>
+    <Page title={t('teams.title')} description={t('teams.description')} actions={add}>
       <Tabs value={kind} onChange={value => setKind(teamKindSchema.parse(value))}>
         <Tabs.List mb="md">
-          {teamKindSchema.options.map(option => <Tabs.Tab key={option} value={option}>{t(`teams.${option}.title`)}</Tabs.Tab>)}
+          {teamKindSchema.options.map(option => (
+            <Tabs.Tab key={option} value={option}>
+              {t(`teams.${option}.title`)}
+            </Tabs.Tab>
+          ))}
         </Tabs.List>
         <Tabs.Panel value={kind}>
           <Stack><TeamsTable kind={kind} onRename={team => setEditing({ team })} /></Stack>

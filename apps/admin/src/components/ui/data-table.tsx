@@ -22,13 +22,30 @@ export function DataTable<Row>({ rows, columns, rowKey, empty }: TableLayout<Row
     <Table withTableBorder highlightOnHover tabularNums verticalSpacing="sm" horizontalSpacing="md">
       <Table.Thead bg="gray.0">
         <Table.Tr>
-          {columns.map(({ header, numeric }) => <Table.Th key={header} ta={numeric ? 'right' : 'left'} style={{ wordBreak: 'keep-all' }}>{header}</Table.Th>)}
+          {columns.map(({ header, numeric }) => (
+            <Table.Th
+              key={header}
+              ta={numeric ? 'right' : 'left'}
+              style={{ wordBreak: 'keep-all' }}
+            >
+              {header}
+            </Table.Th>
+          ))}
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
         {rows.map(row => (
           <Table.Tr key={rowKey(row)}>
-            {columns.map(({ header, cell, numeric }) => <Table.Td key={header} ta={numeric ? 'right' : 'left'} maw={360} style={{ overflowWrap: 'break-word' }}>{cell(row)}</Table.Td>)}
+            {columns.map(({ header, cell, numeric }) => (
+              <Table.Td
+                key={header}
+                ta={numeric ? 'right' : 'left'}
+                maw={360}
+                style={{ overflowWrap: 'break-word' }}
+              >
+                {cell(row)}
+              </Table.Td>
+            ))}
           </Table.Tr>
         ))}
       </Table.Tbody>

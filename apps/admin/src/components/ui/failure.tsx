@@ -7,7 +7,16 @@ export function Failure({ message, onRetry }: { message: string, onRetry?: () =>
   return (
     <Alert color="red">
       {message}
-      {onRetry && <Button variant="default" size="xs" ml="md" onClick={() => void onRetry()}>{t('common.retry')}</Button>}
+      {onRetry && (
+        <Button
+          variant="default"
+          size="xs"
+          ml="md"
+          onClick={() => void onRetry()}
+        >
+          {t('common.retry')}
+        </Button>
+      )}
     </Alert>
   )
 }

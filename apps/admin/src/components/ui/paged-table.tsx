@@ -18,7 +18,13 @@ export function PagedTable<Page, Row>({ query, rowsOf, ...layout }: PagedTablePr
       <QueryView query={query}>{({ pages }) => <DataTable rows={pages.flatMap(rowsOf)} {...layout} />}</QueryView>
       {query.hasNextPage && (
         <Center>
-          <Button variant="default" loading={query.isFetchingNextPage} onClick={() => void query.fetchNextPage()}>{t('common.more')}</Button>
+          <Button
+            variant="default"
+            loading={query.isFetchingNextPage}
+            onClick={() => void query.fetchNextPage()}
+          >
+            {t('common.more')}
+          </Button>
         </Center>
       )}
     </>

@@ -15,7 +15,11 @@ export function QueryView<Data>({ query: { data, error, refetch }, children }: Q
   return (
     <>
       {error && <Failure message={messageOf(error)} onRetry={refetch} />}
-      {data === undefined && !error && <Center p="xl"><Loader role="status" aria-label={t('common.loading')} /></Center>}
+      {data === undefined && !error && (
+        <Center p="xl">
+          <Loader role="status" aria-label={t('common.loading')} />
+        </Center>
+      )}
       {data !== undefined && children(data)}
     </>
   )
