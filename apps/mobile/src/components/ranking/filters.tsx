@@ -17,10 +17,25 @@ export function Filters({ filter, groups = [], shownTeamId = '', onChange }: Fil
   const { t } = useTranslation('ranking')
   return (
     <Column gap="sm">
-      <Segments label={t('month.label')} options={RANKING_MONTHS.map(value => ({ value, label: t(`month.${value}`) }))} value={filter.month} onChange={month => onChange({ ...filter, month })} />
-      <Segments label={t('board.label')} options={RANKING_BOARDS.map(value => ({ value, label: t(`board.${value}`) }))} value={filter.board} onChange={board => onChange({ ...filter, board })} />
+      <Segments
+        label={t('month.label')}
+        options={RANKING_MONTHS.map(value => ({ value, label: t(`month.${value}`) }))}
+        value={filter.month}
+        onChange={month => onChange({ ...filter, month })}
+      />
+      <Segments
+        label={t('board.label')}
+        options={RANKING_BOARDS.map(value => ({ value, label: t(`board.${value}`) }))}
+        value={filter.board}
+        onChange={board => onChange({ ...filter, board })}
+      />
       {filter.board === 'group' && groups.length > 1 && (
-        <Segments label={t('whichGroup')} options={groups.map(({ id, name }) => ({ value: id, label: name }))} value={shownTeamId} onChange={groupId => onChange({ ...filter, groupId })} />
+        <Segments
+          label={t('whichGroup')}
+          options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+          value={shownTeamId}
+          onChange={groupId => onChange({ ...filter, groupId })}
+        />
       )}
     </Column>
   )

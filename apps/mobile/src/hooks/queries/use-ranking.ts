@@ -1,9 +1,10 @@
 import type { RankingFilter, RankingReply, RankingRow } from '@health-points/rules/api/rankings'
 import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query'
+import { rankingReplySchema } from '@health-points/rules/api/rankings'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useMemo } from 'react'
-import { fetchRankingPage } from '@/api/rankings'
+import { api } from '@/api/client'
 import { cacheKeys } from '@/lib/cache-keys'
 import { queryClient } from '@/lib/query-client'
 
@@ -15,11 +16,15 @@ export interface Ranking extends Pick<RankingReply, 'rankedAt' | 'month' | 'ageB
   mixed: boolean
 }
 
+function listedRows({ rows, myIndex }: RankingReply, page: number): ListedRow[] {
+  return rows.map((row, index) => ({ ...row, key: `${page}-${index}`, mine: index === myIndex }))
+}
+
 function joinPages({ pages }: InfiniteData<RankingReply>): Ranking {
   const first = pages[0]!
   return {
     ...first,
-    rows: pages.flatMap(({ rows, myIndex }, page) => rows.map((row, index) => ({ ...row, key: `${page}-${index}`, mine: index === myIndex }))),
+    rows: pages.flatMap(listedRows),
     mixed: pages.some(page => page.rankedAt !== first.rankedAt),
   }
 }
@@ -27,16 +32,23 @@ function joinPages({ pages }: InfiniteData<RankingReply>): Ranking {
 /** Or a long scroll would be stored, and fetched again page by page, for ever after. */
 function keepFirstPage(queryKey: QueryKey): void {
   const held = queryClient.getQueryState<InfiniteData<RankingReply>>(queryKey)
-  if (held?.data && held.data.pages.length > 1)
-    queryClient.setQueryData(queryKey, { pages: held.data.pages.slice(0, 1), pageParams: [0] }, { updatedAt: held.dataUpdatedAt })
+  if (!held?.data || held.data.pages.length <= 1)
+    return
+  const firstPage = { pages: held.data.pages.slice(0, 1), pageParams: [0] }
+  queryClient.setQueryData(queryKey, firstPage, { updatedAt: held.dataUpdatedAt })
 }
 
-export function useRanking({ board, month }: RankingFilter, teamId: string | undefined, enabled: boolean): UseInfiniteQueryResult<Ranking> {
+export function useRanking(
+  { board, month }: RankingFilter,
+  teamId: string | undefined,
+  enabled: boolean,
+): UseInfiniteQueryResult<Ranking> {
   const queryKey = useMemo(() => [...cacheKeys.ranking, board, month, teamId ?? null], [board, month, teamId])
   const focused = useIsFocused()
+  const groupId = board === 'group' ? teamId : undefined
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchRankingPage({ board, month, groupId: board === 'group' ? teamId : undefined, page: pageParam }),
+    queryFn: ({ pageParam }) => api.get('/rankings', rankingReplySchema, { board, month, groupId, page: pageParam }),
     initialPageParam: 0,
     getNextPageParam: page => page.nextPage,
     select: joinPages,
