@@ -11,7 +11,7 @@ import { useLanguage } from '@/i18n/language'
 import { shareText } from '@/lib/share'
 
 export function AboutCard(): ReactNode {
-  const { t } = useTranslation(['more', 'common', 'onboarding', 'terms'])
+  const { t } = useTranslation(['more', 'common', 'help', 'onboarding', 'terms'])
   const share = useMutation({ mutationFn: shareText })
   const city = env.cityName[useLanguage()]
   const official = city ? t('onboarding:officialAppOf', { city }) : t('onboarding:officialApp')
@@ -19,7 +19,8 @@ export function AboutCard(): ReactNode {
   return (
     <>
       <Card flush title={t('about')}>
-        <ListRow icon="share-social-outline" title={t('recommend.title')} onPress={recommend} />
+        <ListRow icon="ribbon-outline" title={t('help:earning.title')} onPress={() => router.push('/more/earning')} />
+        <ListRow divided icon="share-social-outline" title={t('recommend.title')} onPress={recommend} />
         <ListRow divided icon="document-text-outline" title={t('terms:title')} onPress={() => router.push('/terms')} />
       </Card>
       {share.data === 'copied' && <Notice tone="success" message={t('recommend.copied')} />}

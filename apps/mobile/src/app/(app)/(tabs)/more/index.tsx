@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { AboutCard } from '@/components/more/about-card'
+import { ContactCard } from '@/components/more/contact-card'
 import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Screen } from '@/components/ui/screen'
@@ -15,17 +16,48 @@ export default function MoreRoute(): ReactNode {
   return (
     <Screen title={t('common:tabs.more')}>
       <Card flush>
-        <ListRow icon="person-outline" title={t('profile.title')} detail={resident?.nickname} onPress={() => router.push('/more/profile')} />
-        <ListRow divided icon="phone-portrait-outline" title={t('transfer:title')} onPress={() => router.push('/more/transfer')} />
+        <ListRow
+          icon="person-outline"
+          title={t('profile.title')}
+          detail={resident?.nickname}
+          onPress={() => router.push('/more/profile')}
+        />
+        <ListRow
+          divided
+          icon="phone-portrait-outline"
+          title={t('transfer:title')}
+          onPress={() => router.push('/more/transfer')}
+        />
       </Card>
       <Card flush title={t('settings')}>
-        <ListRow icon="notifications-outline" title={t('reminders:title')} onPress={() => router.push('/more/reminders')} />
-        <ListRow divided icon="footsteps-outline" title={t('steps:source.title')} onPress={() => router.push('/more/steps')} />
-        <ListRow divided icon="shield-checkmark-outline" title={t('permissions.title')} detail={t('permissions.detail')} onPress={() => router.push('/more/permissions')} />
+        <ListRow
+          icon="notifications-outline"
+          title={t('reminders:title')}
+          onPress={() => router.push('/more/reminders')}
+        />
+        <ListRow
+          divided
+          icon="footsteps-outline"
+          title={t('steps:source.title')}
+          onPress={() => router.push('/more/steps')}
+        />
+        <ListRow
+          divided
+          icon="shield-checkmark-outline"
+          title={t('permissions.title')}
+          detail={t('permissions.detail')}
+          onPress={() => router.push('/more/permissions')}
+        />
       </Card>
       <AboutCard />
+      <ContactCard />
       <Card flush>
-        <ListRow icon="trash-outline" tone="danger" title={t('deletion.title')} onPress={() => router.push('/more/delete')} />
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('deletion.title')}
+          onPress={() => router.push('/more/delete')}
+        />
       </Card>
       <Text variant="note" color="secondary" centered>{t('version', { version: env.version })}</Text>
     </Screen>
