@@ -47,7 +47,11 @@ test('the installed package runs the core job with `local`, and a city with `ser
 
   test.skip(!process.env.CI && !postgresPrograms(), '`serve` needs PostgreSQL')
   const postgres = await startPostgres()
-  const service = new ServiceProcess({ command, args: ['serve', '--port', '0'], env: { DATABASE_URL: await createDatabase(postgres.url) } })
+  const service = new ServiceProcess({
+    command,
+    args: ['serve', '--port', '0'],
+    env: { DATABASE_URL: await createDatabase(postgres.url) },
+  })
   try {
     const url = await service.listening
     const at = new Date()

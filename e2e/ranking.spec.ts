@@ -8,13 +8,15 @@ import { openTab, register } from './support/onboarding'
 import { cutNetwork, expect, LOCALES } from './support/test'
 
 function walk(city: City, resident: Caller, steps: number) {
-  return resident.ok('POST', '/sync', { steps: [{ date: city.day(), steps, source: 'platform', readAt: new Date(city.now).toISOString() }] })
+  const readAt = new Date(city.now).toISOString()
+  return resident.ok('POST', '/sync', { steps: [{ date: city.day(), steps, source: 'platform', readAt }] })
 }
 
 /** Moves to tomorrow, and waits until the service has ranked again. */
 async function rankAgain(city: City, resident: Caller) {
   await city.goTo(1)
-  await expect.poll(async () => city.now - Date.parse((await resident.ok('GET', '/rankings')).rankedAt)).toBeLessThan(600_000)
+  const ageMs = async () => city.now - Date.parse((await resident.ok('GET', '/rankings')).rankedAt)
+  await expect.poll(ageMs).toBeLessThan(600_000)
 }
 
 const pinned = (page: Page, language: 'ja' | 'en' = 'ja') => page.getByRole('region', { name: texts[language].myRank })
@@ -29,7 +31,9 @@ test('acceptance 9: the company filter lists only my company, with my own row pi
   const companyCode = (await consolePage.getByRole('row', { name: '川辺工業' }).getByText(/^\w{4}-\w{4}$/).textContent())!
   const other = await officer.ok('POST', '/admin/teams', { kind: 'company', name: '山手商事' })
 
-  await Promise.all(Array.from({ length: 60 }, async (_, index) => walk(city, await city.resident({ nickname: `同僚${index + 1}`, companyCode }), 20_000 - index)))
+  await Promise.all(Array.from({ length: 60 }, async (_, index) => {
+    await walk(city, await city.resident({ nickname: `同僚${index + 1}`, companyCode }), 20_000 - index)
+  }))
   await walk(city, await city.resident({ nickname: 'よその社員', companyCode: other.joinCode }), 30_000)
   await walk(city, await city.resident({ nickname: '無所属' }), 25_000)
   const me = await register(page, { companyCode })
@@ -57,7 +61,8 @@ test('acceptance 9: the company filter lists only my company, with my own row pi
 })
 
 test('groups, last month, the change against it, and the cached copy offline', async ({ page, city, officer }) => {
-  const [dawn, dusk] = await Promise.all(['朝の会', '夕の会'].map(name => officer.ok('POST', '/admin/teams', { kind: 'group', name })))
+  const dawn = await officer.ok('POST', '/admin/teams', { kind: 'group', name: '朝の会' })
+  const dusk = await officer.ok('POST', '/admin/teams', { kind: 'group', name: '夕の会' })
   const me = await register(page, { groupCodes: [dawn.joinCode, dusk.joinCode] })
   await walk(city, me, 5000)
   await walk(city, await city.resident({ nickname: '夕方の人', groupCodes: [dusk.joinCode] }), 9000)
@@ -69,6 +74,8 @@ test('groups, last month, the change against it, and the cached copy offline', a
   await expect(page.getByText('+1,200 歩')).toBeVisible()
   await expect(page.getByText('10/1〜10/12：5,000歩')).toBeVisible()
   await choose(page, '先月')
+  await expect(page.getByText(texts.ja.change.nothingBefore.last)).toBeVisible()
+  await expect(page.getByText('+1,200 歩')).toBeHidden()
   await choose(page, 'グループ')
   await expect(page.getByRole('heading', { name: /^10月・.の会/ })).toBeVisible()
   await choose(page, '朝の会')

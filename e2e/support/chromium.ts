@@ -7,12 +7,15 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-s
 
 export function chromiumPath(): string {
   const { CHROMIUM_PATH } = process.env
-  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...NAMES.map(name => which.sync(name, { nothrow: true })), chromium.executablePath()]
+  const onPath = NAMES.map(name => which.sync(name, { nothrow: true }))
+  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : [...onPath, chromium.executablePath()]
   const found = candidates.find(path => path && existsSync(path))
   if (found)
     return found
   throw new Error([
-    CHROMIUM_PATH ? `CHROMIUM_PATH is ${CHROMIUM_PATH}, and there is no such file.` : 'The browser tests need Chromium, and none was found.',
+    CHROMIUM_PATH
+      ? `CHROMIUM_PATH is ${CHROMIUM_PATH}, and there is no such file.`
+      : 'The browser tests need Chromium, and none was found.',
     'Run `npx playwright install chromium`, or `sudo apt-get install chromium fonts-noto-cjk`,',
     'or set CHROMIUM_PATH to a Chrome or Chromium program.',
   ].join('\n'))

@@ -5,14 +5,16 @@
 export function findLayoutFaults(): string[] {
   const SLACK = 2
   const MIN_TARGET = 48
-  const CONTROLS = 'button, a[href], input, textarea, [role=button], [role=link], [role=tab], [role=checkbox], [role=radio], [role=switch]'
+  const CONTROL_ROLES = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch'].map(role => `[role=${role}]`)
+  const CONTROLS = `button, a[href], input, textarea, ${CONTROL_ROLES.join()}`
   const AXES = [['left', 'right', 'overflowX'], ['top', 'bottom', 'overflowY']] as const
 
   const isShown = (element: Element) => element.checkVisibility({ visibilityProperty: true, opacityProperty: true })
     && !element.closest('[aria-hidden=true], [inert]')
     && element.getBoundingClientRect().width > 1
     && element.getBoundingClientRect().height > 1
-  const scope = [...document.querySelectorAll('[role=dialog], [role=alertdialog], dialog[open]')].findLast(isShown) ?? document.body
+  const dialogs = [...document.querySelectorAll('[role=dialog], [role=alertdialog], dialog[open]')]
+  const scope = dialogs.findLast(isShown) ?? document.body
   const nameOf = (element: Element) => `"${(element.ariaLabel ?? element.textContent ?? '').slice(0, 40)}"`
 
   function isCut(start: Element, startBox: DOMRect, [near, far, overflow]: typeof AXES[number]) {
@@ -37,17 +39,21 @@ export function findLayoutFaults(): string[] {
     const holder = texts.currentNode.parentElement!
     const range = document.createRange()
     range.selectNodeContents(texts.currentNode)
-    if (texts.currentNode.textContent?.trim() && isShown(holder) && AXES.some(axis => isCut(holder, range.getBoundingClientRect(), axis)))
+    const isRead = texts.currentNode.textContent?.trim() && isShown(holder)
+    if (isRead && AXES.some(axis => isCut(holder, range.getBoundingClientRect(), axis)))
       faults.push(`cut off: ${nameOf(holder)}`)
   }
 
-  const scrolled = [...scope.querySelectorAll('*')].filter(element => element.scrollHeight > element.clientHeight).map(element => [element, element.scrollTop] as const)
+  const scrolled = [...scope.querySelectorAll('*')]
+    .filter(element => element.scrollHeight > element.clientHeight)
+    .map(element => [element, element.scrollTop] as const)
   for (const control of [...scope.querySelectorAll(CONTROLS)].filter(isShown)) {
     control.scrollIntoView({ block: 'center', inline: 'nearest', behavior: 'instant' })
     const { left, top, width, height } = control.getBoundingClientRect()
     if (Math.min(width, height) < MIN_TARGET - SLACK)
       faults.push(`too small (${Math.round(width)}×${Math.round(height)}): ${nameOf(control)}`)
-    if (!control.matches(':disabled, [aria-disabled=true]') && !control.contains(document.elementFromPoint(left + width / 2, top + height / 2)))
+    const underFinger = document.elementFromPoint(left + width / 2, top + height / 2)
+    if (!control.matches(':disabled, [aria-disabled=true]') && !control.contains(underFinger))
       faults.push(`unreachable: ${nameOf(control)}`)
   }
   for (const [element, scrollTop] of scrolled)

@@ -8,7 +8,8 @@ import { findLayoutFaults } from './layout-faults'
 const SETTLING = { timeout: 20_000 }
 
 async function seriousFindings(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze()
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] })
+  const { violations } = await axe.analyze()
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`))
@@ -29,8 +30,10 @@ async function present(page: Page, size: { width: number, height: number }, text
 
 /** With SCREENSHOTS set to a folder, every checked state is saved there to be looked at. */
 async function keepPicture(page: Page, name: string) {
-  if (process.env.SCREENSHOTS)
-    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${await page.evaluate(() => navigator.language.slice(0, 2))}-${name}.png` })
+  if (!process.env.SCREENSHOTS)
+    return
+  const language = await page.evaluate(() => navigator.language.slice(0, 2))
+  await page.screenshot({ path: `${process.env.SCREENSHOTS}/${language}-${name}.png` })
 }
 
 /** Checks what the page shows now: axe in both themes, then a small screen at normal and doubled text size. */
@@ -43,7 +46,8 @@ export async function expectSoundLayout(page: Page, name: string, smallScreen = 
   }
   for (const percent of [100, 200]) {
     await present(page, smallScreen, `${percent}%`)
-    await expect.poll(() => page.evaluate(findLayoutFaults), { message: `${name}, ${percent}% text`, ...SETTLING }).toEqual([])
+    const message = `${name}, ${percent}% text`
+    await expect.poll(() => page.evaluate(findLayoutFaults), { message, ...SETTLING }).toEqual([])
   }
   await keepPicture(page, `${name}-200`)
   await present(page, ownSize, '')

@@ -13,7 +13,7 @@ export function printedSignIn(city: City) {
   return { name, password }
 }
 
-/** Calls the API as the officer; paths start with /admin. A sign-in lasts 8 hours, so get another after moving the clock further. */
+/** Calls the API as the officer. A sign-in lasts 8 hours, so get another after moving the clock further. */
 async function officerCaller(city: City) {
   const { token } = await new Caller(city.url).ok('POST', '/admin/sign-in', printedSignIn(city))
   return new Caller(city.url, token)

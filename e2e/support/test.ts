@@ -64,7 +64,7 @@ export { expect }
 
 export const LOCALES = { ja: 'ja-JP', en: 'en-GB' } as const
 
-/** Makes the API unreachable until the returned function is called. The page itself still loads, as an installed app would. */
+/** Cuts the API off until the returned function is called. The page still loads, as an installed app would. */
 export async function cutNetwork(page: Page) {
   await page.context().route('**/api/**', route => route.abort('internetdisconnected'))
   return () => page.context().unroute('**/api/**')

@@ -22,7 +22,8 @@ describe('the sample city', () => {
     expect(made.length).toBeGreaterThan(200)
     expect(made.every(resident => resident.sample)).toBe(true)
     expect(await city.db.$count(residents)).toBe(made.length)
-    expect(await city.db.$count(residents, sql`balance <> (select coalesce(sum(amount), 0) from ledger where resident_id = residents.id)`)).toBe(0)
+    const unbalanced = sql`balance <> (select coalesce(sum(amount), 0) from ledger where resident_id = residents.id)`
+    expect(await city.db.$count(residents, unbalanced)).toBe(0)
   })
 
   it('prints a transfer code for a year of records and 250 points, also on a later day', async () => {
@@ -33,7 +34,8 @@ describe('the sample city', () => {
 
     const { days } = await phone.ok('GET', `/steps?from=${city.day(-367)}&to=${city.day(-3)}`)
     expect(days).toHaveLength(365)
-    expect(days.map((day: { points: number }) => day.points)).toEqual(days.map((day: { steps: number }) => stepPoints(day.steps)))
+    const earned = days.map((day: { steps: number }) => stepPoints(day.steps))
+    expect(days.map((day: { points: number }) => day.points)).toEqual(earned)
     expect((await phone.ok('GET', `/vitals?from=${city.day(-300)}&to=${city.day(-300)}`)).vitals).toHaveLength(3)
     expect((await phone.ok('GET', '/rankings?board=company')).me.nickname).toBe('サンプルさん')
   })

@@ -9,7 +9,12 @@ export default function NotFoundRoute(): ReactNode {
   return (
     <Page>
       <PageScroll>
-        <EmptyView icon="help" title={t('notFound.title')} message={t('notFound.message')} action={{ label: t('notFound.home'), onPress: () => router.replace('/') }} />
+        <EmptyView
+          icon="help"
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{ label: t('notFound.home'), onPress: () => router.replace('/') }}
+        />
       </PageScroll>
     </Page>
   )

@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 type Scheme = 'light' | 'dark'
 
-// react-native-web reads its query at every render, and a read just after a switch costs its listeners the change event.
+// react-native-web reads its query at every render, and a read just after a switch swallows the change event.
 const query = matchMedia('(prefers-color-scheme: dark)')
 const schemeOf = ({ matches }: { matches: boolean }): Scheme => matches ? 'dark' : 'light'
 

@@ -15,7 +15,7 @@ export function useIsLargeText(): boolean {
   return useTextScale() >= LARGE_TEXT_SCALE
 }
 
-/** A style that is already scaled, for text with `allowFontScaling={false}`, so that phone and browser lay out alike. */
+/** An already scaled style, for text with `allowFontScaling={false}`, so that phone and browser lay out alike. */
 export function useTypeStyle(name: TypeStyle): Required<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>> {
   const { fontFamily, fontSize, leading, maxScale } = typeScale[name]
   const scaled = fontSize * Math.min(useTextScale(), maxScale)

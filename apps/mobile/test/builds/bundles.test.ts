@@ -8,8 +8,9 @@ const MB = 1_000_000
 const output = scratchFolder()
 
 function exportPhones(env: Record<string, string>) {
-  // With source maps Hermes leaves its debug tables out of the bundle, as docs/phone-build.md has a release do.
-  expo(['export', '--source-maps', '--platform', 'ios', '--platform', 'android', '--output-dir', output], { env: { ...RELEASE_SETTINGS, ...env } })
+  // With source maps Hermes leaves its debug tables out of the bundle, as it does in a release.
+  const platforms = ['--platform', 'ios', '--platform', 'android']
+  expo(['export', '--source-maps', ...platforms, '--output-dir', output], { env: { ...RELEASE_SETTINGS, ...env } })
 }
 
 it.each(['', 'http://points.city.example'])('a release with the address "%s" is refused', (address) => {
@@ -20,17 +21,19 @@ describe('the exported bundles', () => {
   beforeAll(() => exportPhones({}))
 
   describe.each(['ios', 'android'])('%s', (platform) => {
-    const bundle = () => readFileSync(filesIn(path.join(output, '_expo/static/js', platform)).find(name => name.endsWith('.hbc'))!)
+    const folder = path.join(output, '_expo/static/js', platform)
+    const bundle = () => readFileSync(filesIn(folder).find(name => name.endsWith('.hbc'))!)
 
     it('is Hermes bytecode under 7 MB, with fonts and pictures under 12 MB', () => {
-      const { assets } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8')).fileMetadata[platform] as { assets: { path: string }[] }
+      const metadata = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'))
+      const { assets } = metadata.fileMetadata[platform] as { assets: { path: string }[] }
       expect(bundle().length).toBeLessThan(7 * MB)
       expect(assets.reduce((sum, asset) => sum + statSync(path.join(output, asset.path)).size, 0)).toBeLessThan(12 * MB)
     })
 
     it('holds the device gate and no simulated pedometer', () => {
       // Each is the name of a setting, which the code that uses it cannot do without.
-      const browserCounter = readFileSync(path.join(import.meta.dirname, '../../src/lib/steps/step-counters.web.ts'), 'utf8')
+      const browserCounter = readFileSync(new URL('../../src/lib/steps/step-counters.web.ts', import.meta.url), 'utf8')
       expect(browserCounter).toContain('simulated-pedometer')
       expect(bundle().includes('device-pass')).toBe(true)
       expect(bundle().includes('simulated-pedometer')).toBe(false)

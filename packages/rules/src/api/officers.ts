@@ -6,7 +6,11 @@ import { API_PREFIX } from './common'
 
 export const ADMIN_PREFIX = `${API_PREFIX}/admin`
 
-const UNUSABLE_NAME = problem('officer_name', '職員名は、空白を含まない40文字以内の文字・数字と . _ @ - で入力してください。', 'An officer\'s name has up to 40 letters, digits and . _ @ - with no spaces.')
+const UNUSABLE_NAME = problem(
+  'officer_name',
+  '職員名は、空白を含まない40文字以内の文字・数字と . _ @ - で入力してください。',
+  'An officer\'s name has up to 40 letters, digits and . _ @ - with no spaces.',
+)
 
 /** Folded, so that full-width letters and capitals sign in to the same officer. */
 export const officerNameSchema = z.string()

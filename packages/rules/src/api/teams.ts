@@ -14,7 +14,13 @@ export type NewTeamBody = z.infer<typeof newTeamBodySchema>
 
 export const teamsQuerySchema = pageQuerySchema.extend({ kind: teamKindSchema })
 
-export const listedTeamSchema = z.object({ id: z.string(), kind: teamKindSchema, name: z.string(), joinCode: z.string(), members: z.number() })
+export const listedTeamSchema = z.object({
+  id: z.string(),
+  kind: teamKindSchema,
+  name: z.string(),
+  joinCode: z.string(),
+  members: z.number(),
+})
 export type ListedTeam = z.infer<typeof listedTeamSchema>
 
 export const teamsReplySchema = z.object({ teams: z.array(listedTeamSchema), next: nextCursorSchema })

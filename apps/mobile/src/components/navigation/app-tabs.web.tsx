@@ -54,7 +54,11 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function AppTabs(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} screenLayout={({ children }) => <Scene>{children}</Scene>} tabBar={props => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={props => <TabBar {...props} />}
+    >
       {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}
     </Tabs>
   )

@@ -3,7 +3,7 @@ import { Stack } from 'expo-router'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useColors } from '@/theme/colors'
 
-/** A stack of screens that draw their own headers. It measures its own insets, because Android's tab bar has already cleared the system's. */
+/** Screens that draw their own headers. It measures its own insets, as Android's tab bar has cleared the system's. */
 export function ScreenStack({ children }: { children?: ReactNode }): ReactNode {
   const colors = useColors()
   return (

@@ -17,7 +17,15 @@ interface BadgeProps {
 const styles = StyleSheet.create({
   // The outer row keeps the badge to its own width in a column, and leaves it centred in a row.
   holder: { flexDirection: 'row', maxWidth: '100%' },
-  badge: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.md, paddingVertical: 2, borderRadius: radius.card },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+  },
 })
 
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {

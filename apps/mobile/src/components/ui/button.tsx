@@ -38,18 +38,37 @@ interface ButtonProps {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: size.button, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: size.button / 2, borderWidth: 1.5 },
+  button: {
+    minHeight: size.button,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: size.button / 2,
+    borderWidth: 1.5,
+  },
   compact: { minHeight: size.target, alignSelf: 'flex-start' },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
 })
 
-export function Button({ label, variant = 'filled', icon, busy, disabled, compact, style, ...props }: ButtonProps): ReactNode {
+export function Button(
+  { label, variant = 'filled', icon, busy, disabled, compact, style, ...props }: ButtonProps,
+): ReactNode {
   const colors = useColors()
   const { ink, fill, edge }: Look = disabled ? DISABLED : LOOKS[variant]
   const paint = { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : 'transparent' }
   return (
-    <Touch disabled={disabled || busy} aria-busy={busy} style={[styles.button, compact && styles.compact, paint, style]} {...props}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} color={ink} size={22} />}
+    <Touch
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.button, compact && styles.compact, paint, style]}
+      {...props}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
+      {!busy && icon && <Icon name={icon} color={ink} size={22} />}
       <Text bold centered color={ink}>{label}</Text>
     </Touch>
   )
@@ -66,7 +85,11 @@ interface IconButtonProps {
 export function IconButton({ icon, label, ...props }: IconButtonProps): ReactNode {
   const colors = useColors()
   return (
-    <Touch aria-label={label} style={[styles.round, { backgroundColor: props.disabled ? undefined : colors.inset }]} {...props}>
+    <Touch
+      aria-label={label}
+      style={[styles.round, { backgroundColor: props.disabled ? undefined : colors.inset }]}
+      {...props}
+    >
       <Icon name={icon} color={props.disabled ? 'outline' : 'text'} />
     </Touch>
   )

@@ -20,7 +20,15 @@ const styles = StyleSheet.create({
 export function Card({ title, flush, style, children, ...props }: CardProps): ReactNode {
   const colors = useColors()
   return (
-    <View style={[styles.card, !flush && styles.padded, { backgroundColor: colors.card, borderColor: colors.hairline }, style]} {...props}>
+    <View
+      style={[
+        styles.card,
+        !flush && styles.padded,
+        { backgroundColor: colors.card, borderColor: colors.hairline },
+        style,
+      ]}
+      {...props}
+    >
       {title !== undefined && <Text variant="heading" style={flush && styles.flushTitle}>{title}</Text>}
       {children}
     </View>

@@ -29,13 +29,23 @@ const MARKS: Record<ChoiceProps['role'], Record<'on' | 'off', IconName>> = {
 }
 
 const styles = StyleSheet.create({
-  choice: { minHeight: size.button, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md, borderRadius: radius.field, borderWidth: 1 },
+  choice: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+  },
   label: { flex: 1 },
 })
 
 function Choice({ label, checked, ...props }: ChoiceProps): ReactNode {
   const colors = useColors()
-  const paint = checked ? { backgroundColor: colors.accentTint, borderColor: colors.accent } : { backgroundColor: colors.card, borderColor: colors.hairline }
+  const paint = checked
+    ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
+    : { backgroundColor: colors.card, borderColor: colors.hairline }
   return (
     <Touch aria-label={label} aria-checked={checked} style={[styles.choice, paint]} {...props}>
       <Icon name={MARKS[props.role][checked ? 'on' : 'off']} color={checked ? 'accent' : 'outline'} size={28} />
@@ -44,7 +54,9 @@ function Choice({ label, checked, ...props }: ChoiceProps): ReactNode {
   )
 }
 
-export function Checkbox({ onChange, ...props }: Omit<ChoiceProps, 'role' | 'onPress'> & { onChange: (checked: boolean) => void }): ReactNode {
+export function Checkbox(
+  { onChange, ...props }: Omit<ChoiceProps, 'role' | 'onPress'> & { onChange: (checked: boolean) => void },
+): ReactNode {
   return <Choice role="checkbox" onPress={() => onChange(!props.checked)} {...props} />
 }
 
@@ -54,11 +66,21 @@ interface RadioGroupProps<Value> extends FieldWords {
   onChange: (value: Value) => void
 }
 
-export function RadioGroup<Value extends string | number | null>({ options, value, onChange, ...words }: RadioGroupProps<Value>): ReactNode {
+export function RadioGroup<Value extends string | number | null>(
+  { options, value, onChange, ...words }: RadioGroupProps<Value>,
+): ReactNode {
   return (
     <Field {...words}>
       <Column role="radiogroup" aria-label={words.label} gap="sm">
-        {options.map(option => <Choice key={String(option.value)} role="radio" label={option.label} checked={option.value === value} onPress={() => onChange(option.value)} />)}
+        {options.map(option => (
+          <Choice
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
       </Column>
     </Field>
   )

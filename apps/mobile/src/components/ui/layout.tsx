@@ -19,6 +19,10 @@ export function Column({ gap = 'md', align, style, ...props }: ColumnProps): Rea
 }
 
 export function Row({ gap = 'sm', align = 'center', wrap, spread, style, ...props }: RowProps): ReactNode {
-  const flow: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap', justifyContent: spread ? 'space-between' : 'flex-start' }
+  const flow: ViewStyle = {
+    flexDirection: 'row',
+    flexWrap: wrap ? 'wrap' : 'nowrap',
+    justifyContent: spread ? 'space-between' : 'flex-start',
+  }
   return <Column gap={gap} align={align} style={[flow, style]} {...props} />
 }

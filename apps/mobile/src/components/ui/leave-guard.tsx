@@ -5,7 +5,10 @@ import { usePreventRemove } from 'expo-router/react-navigation'
 import { useState } from 'react'
 import { DiscardDialog } from './discard-dialog'
 
-/** Asks before going back would throw typed text away. Turn `when` off, and let that render, before leaving after a save. */
+/**
+ * Asks before going back would throw typed text away.
+ * Turn `when` off, and let that render, before leaving after a save.
+ */
 export function LeaveGuard({ when }: { when: boolean }): ReactNode {
   const navigation = useNavigation()
   const [held, setHeld] = useState<NavigationAction | null>(null)

@@ -20,7 +20,12 @@ interface NoticeProps {
   children?: ReactNode
 }
 
-const ICONS: Record<Tone, IconName> = { accent: 'information-circle', success: 'checkmark-circle', warning: 'warning', danger: 'alert-circle' }
+const ICONS: Record<Tone, IconName> = {
+  accent: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+}
 const ROLES: Partial<Record<Tone, 'alert' | 'status'>> = { danger: 'alert', success: 'status' }
 
 const styles = StyleSheet.create({
@@ -28,13 +33,14 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1, flexGrow: 1, gap: space.sm },
 })
 
-export function Notice({ message, title, tone = 'accent', icon = ICONS[tone], action, children }: NoticeProps): ReactNode {
+export function Notice({ message, title, tone = 'accent', icon, action, children }: NoticeProps): ReactNode {
   const colors = useColors()
   const stacked = useIsLargeText()
+  const look = { flexDirection: stacked ? 'column' : 'row', backgroundColor: colors[`${tone}Tint`] } as const
   useAnnouncement(ROLES[tone] && message)
   return (
-    <View role={ROLES[tone]} style={[styles.notice, { flexDirection: stacked ? 'column' : 'row', backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} color={tone} />
+    <View role={ROLES[tone]} style={[styles.notice, look]}>
+      <Icon name={icon ?? ICONS[tone]} color={tone} />
       <View style={styles.words}>
         {title !== undefined && <Text bold color={tone}>{title}</Text>}
         <Text variant="note">{message}</Text>

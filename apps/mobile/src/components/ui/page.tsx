@@ -19,7 +19,11 @@ const styles = StyleSheet.create({
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors()
   return (
-    <KeyboardAvoidingView behavior="padding" enabled={SHRINKS_FOR_KEYBOARD} style={[styles.fill, { backgroundColor: colors.page }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={SHRINKS_FOR_KEYBOARD}
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
       <SafeAreaView role="main" style={styles.fill}>{children}</SafeAreaView>
     </KeyboardAvoidingView>
   )

@@ -20,7 +20,15 @@ export function ProgressBar({ label, value, max, tone = 'accent' }: ProgressBarP
   const colors = useColors()
   const percent = max > 0 ? Math.floor(100 * Math.min(Math.max(value / max, 0), 1)) : 0
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.bar, { backgroundColor: colors.hairline }]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.hairline }]}
+    >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>
   )

@@ -32,7 +32,14 @@ export function Text({ variant = 'body', color = 'text', bold, centered, style, 
     <NativeText
       allowFontScaling={false}
       {...HEADINGS[variant]}
-      style={[styles.text, typeStyle, { color: colors[color] }, bold && styles.bold, centered && styles.centered, style]}
+      style={[
+        styles.text,
+        typeStyle,
+        { color: colors[color] },
+        bold && styles.bold,
+        centered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   )

@@ -24,13 +24,26 @@ const styles = StyleSheet.create({
 /** The whole row is the switch. The platform's own is a small target and shows its state by colour alone. */
 export function Toggle({ label, detail, value, onChange, disabled }: ToggleProps): ReactNode {
   const colors = useColors()
+  const track = {
+    alignItems: value ? 'flex-end' : 'flex-start',
+    backgroundColor: value ? colors.accent : colors.outline,
+    opacity: disabled ? 0.4 : 1,
+  } as const
   return (
-    <Touch role="switch" aria-label={label} accessibilityHint={detail} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+    <Touch
+      role="switch"
+      aria-label={label}
+      accessibilityHint={detail}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       <View style={styles.words}>
         <Text bold color={disabled ? 'secondary' : 'text'}>{label}</Text>
         {detail !== undefined && <Text variant="note" color="secondary">{detail}</Text>}
       </View>
-      <View style={[styles.track, { alignItems: value ? 'flex-end' : 'flex-start', backgroundColor: value ? colors.accent : colors.outline, opacity: disabled ? 0.4 : 1 }]}>
+      <View style={[styles.track, track]}>
         <View style={[styles.thumb, { backgroundColor: colors.card }]}>
           {value && <Icon name="checkmark" color="accent" size={18} />}
         </View>

@@ -27,5 +27,13 @@ export function Touch({ onPress, role = 'button', style, ...props }: TouchProps)
       press()
     }
   }
-  return <Pressable role={role} onPress={press} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...{ onKeyDown }} {...props} />
+  return (
+    <Pressable
+      role={role}
+      onPress={press}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...{ onKeyDown }}
+      {...props}
+    />
+  )
 }

@@ -26,8 +26,10 @@ function credentials(name: string, password: string): string {
 
 async function add(db: Db, name: string): Promise<string> {
   const password = await addOfficer(db, name)
-  if (!password)
-    throw new StartupError(`There is already an officer named ${name}. "health-points admin password ${name}" gives them a new password.`)
+  if (!password) {
+    const remedy = `"health-points admin password ${name}" gives them a new password.`
+    throw new StartupError(`There is already an officer named ${name}. ${remedy}`)
+  }
   return credentials(name, password)
 }
 
@@ -58,7 +60,7 @@ async function printResult(folder: string | undefined, work: (db: Db) => Promise
 
 export function addAdminCommands(program: Command): void {
   const admin = program.command('admin').description('manage the officers who can sign in to the console')
-  const define = (name: string, description: string, work: (db: Db, officer: string) => Promise<string>): Command => admin.command(name)
+  const define = (name: string, description: string, work: typeof add): Command => admin.command(name)
     .description(description)
     .option('--data <folder>', 'the data folder of a stopped "local", instead of the database in DATABASE_URL')
     .action(function (officer) {

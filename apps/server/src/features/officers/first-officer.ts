@@ -3,7 +3,7 @@ import { addOfficer, renewPassword } from './roster'
 
 const NAME = 'demo'
 
-/** Returns the lines for `local` to print. Only a hash is kept, so each start makes a new password in order to show one. */
+/** Gives the lines for `local` to print. Only a hash is kept, so each start makes a new password to show. */
 export async function ensureFirstOfficer({ db }: Context): Promise<string[]> {
   const password = await renewPassword(db, NAME) ?? await addOfficer(db, NAME)
   return ['Console sign-in (the password is new at every start)', `  Officer:  ${NAME}`, `  Password: ${password}`, '']

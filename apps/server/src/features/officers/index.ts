@@ -7,7 +7,11 @@ export const officersFeature: Feature = {
   routes(api, context) {
     api.post('/admin/sign-in', {
       config: { caller: 'public' },
-      schema: { summary: 'Sign an officer in for 8 hours', body: officerSignInBodySchema, response: { 200: officerSignInReplySchema } },
+      schema: {
+        summary: 'Sign an officer in for 8 hours',
+        body: officerSignInBodySchema,
+        response: { 200: officerSignInReplySchema },
+      },
     }, request => signIn(context, addressOf(request), request.body))
 
     api.post('/admin/sign-out', {

@@ -8,7 +8,7 @@ import { isSameSecret, newCode, newToken } from '../../secrets'
 /** 99 bits. */
 const PASSWORD_LENGTH = 20
 const HASH_BYTES = 32
-/** The work of Node's default in 1 MB instead of 16, which each worker thread would keep. The strength is in the password's length. */
+/** Node's default work in 1 MB, not the 16 that each worker thread would keep. The strength is in the length. */
 const COST: ScryptOptions = { N: 1024, p: 16 }
 
 interface StoredPassword {
@@ -22,7 +22,7 @@ async function hashPassword(typed: string, salt: string): Promise<string> {
   return (await slowHash(normaliseCode(typed), salt, HASH_BYTES, COST)).toString('base64url')
 }
 
-/** Passwords are always generated: none is weak, used elsewhere or left in a shell's history. They are typed like any code. */
+/** Always generated, so none is weak, used elsewhere or left in a shell's history. It is typed like any code. */
 export async function newPassword(): Promise<{ password: string, stored: StoredPassword }> {
   const password = groupCode(newCode(PASSWORD_LENGTH))
   const passwordSalt = newToken()

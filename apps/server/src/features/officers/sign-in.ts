@@ -25,20 +25,22 @@ async function openSignIn({ db, now }: Context, { name, password }: OfficerSignI
   const expiresAt = new Date(now() + SIGN_IN_LIFE_MS)
   await db.transaction(async (tx) => {
     // The password may have been replaced while it was being checked.
-    const [unchanged] = await tx.select().from(officers).where(eq(officers.passwordHash, officer.passwordHash)).for('update')
+    const samePassword = eq(officers.passwordHash, officer.passwordHash)
+    const [unchanged] = await tx.select().from(officers).where(samePassword).for('update')
     if (!unchanged)
       throw new Refusal(422, WRONG_PASSWORD, 'password')
-    await tx.delete(officerSignIns).where(and(eq(officerSignIns.officerId, officer.id), lte(officerSignIns.expiresAt, new Date(now()))))
+    const lapsed = lte(officerSignIns.expiresAt, new Date(now()))
+    await tx.delete(officerSignIns).where(and(eq(officerSignIns.officerId, officer.id), lapsed))
     await tx.insert(officerSignIns).values({ tokenHash: hashSecret(token), officerId: officer.id, expiresAt })
   })
   return { token, name, expiresAt: expiresAt.toISOString() }
 }
 
-/** No limit is on the name alone: that would let a stranger lock an officer out, and generated passwords cannot be guessed. */
+/** No limit is on the name alone, or a stranger could lock an officer out. Generated passwords cannot be guessed. */
 export function signIn(context: Context, address: string, body: OfficerSignInBody): Promise<OfficerSignInReply> {
-  return limitGuesses(context, { kind: 'officer-address', who: address, max: WRONG_PER_ADDRESS }, () =>
-    limitGuesses(context, { kind: 'officer-name', who: `${address} ${body.name}`, max: WRONG_PER_NAME_AND_ADDRESS }, () =>
-      openSignIn(context, body)))
+  const byAddress = { kind: 'officer-address', who: address, max: WRONG_PER_ADDRESS }
+  const byName = { kind: 'officer-name', who: `${address} ${body.name}`, max: WRONG_PER_NAME_AND_ADDRESS }
+  return limitGuesses(context, byAddress, () => limitGuesses(context, byName, () => openSignIn(context, body)))
 }
 
 export async function signOut({ db }: Context, tokenHash: string): Promise<void> {
