@@ -5,6 +5,7 @@ import { coursesFeature } from './courses'
 import { eventsFeature } from './events'
 import { guessesFeature } from './guesses'
 import { ledgerFeature } from './ledger'
+import { officerLogFeature } from './officer-log'
 import { officersFeature } from './officers'
 import { rankingsFeature } from './rankings'
 import { recordsFeature } from './records'
@@ -26,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
   transferFeature,
   accountFeature,
   officersFeature,
+  officerLogFeature,
   teamsFeature,
   reportsFeature,
   checkupsFeature,
