@@ -17,7 +17,7 @@ export interface Database {
 /** Whatever the city has not set is undefined. */
 export interface City {
   name: Partial<Wording>
-  contact?: { name?: string, phone?: string, url?: string }
+  contact?: { name: Partial<Wording>, telephone?: string, url?: string }
 }
 
 /** What routes and jobs are given. */

@@ -25,9 +25,10 @@ const settingsSchema = z.object({
   MIN_APP_VERSION: z.string().regex(/^\d+\.\d+\.\d+$/, 'takes three numbers, such as 1.4.0.'),
   CITY_NAME_JA: z.string(),
   CITY_NAME_EN: z.string(),
-  CITY_CONTACT_NAME: z.string(),
-  CITY_CONTACT_PHONE: z.string(),
-  CITY_CONTACT_URL: z.url({ protocol: /^https?$/, error: 'takes the address of a web page, from https://.' }),
+  CONTACT_NAME_JA: z.string(),
+  CONTACT_NAME_EN: z.string(),
+  CONTACT_TELEPHONE: z.string(),
+  CONTACT_URL: z.url({ protocol: /^https?$/, error: 'takes the address of a web page, from https://.' }),
 }).partial()
 
 type Settings = Pick<ServiceOptions, 'operatorKey' | 'trustProxy' | 'minAppVersion' | 'city'>
@@ -39,14 +40,14 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   if (error)
     throw new StartupError(error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'))
 
-  const contact = { name: env.CITY_CONTACT_NAME, phone: env.CITY_CONTACT_PHONE, url: env.CITY_CONTACT_URL }
+  const { CONTACT_NAME_JA: ja, CONTACT_NAME_EN: en, CONTACT_TELEPHONE: telephone, CONTACT_URL: url } = env
   return {
     operatorKey: env.OPERATOR_KEY,
     trustProxy: env.TRUST_PROXY,
     minAppVersion: env.MIN_APP_VERSION,
     city: {
       name: { ja: env.CITY_NAME_JA, en: env.CITY_NAME_EN },
-      contact: Object.values(contact).some(Boolean) ? contact : undefined,
+      contact: [ja, en, telephone, url].some(Boolean) ? { name: { ja, en }, telephone, url } : undefined,
     },
   }
 }

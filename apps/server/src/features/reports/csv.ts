@@ -10,7 +10,7 @@ import { wallClock } from '@health-points/rules/days'
 import { stringify } from 'csv-stringify/sync'
 import { loggable } from '../../db/errors'
 import { languageOf } from '../../http/refusal'
-import { exportLog } from './tables'
+import { logAct } from '../officer-log/log'
 
 const BATCH_SIZE = 1000
 
@@ -67,8 +67,7 @@ export async function sendCsv<Row>(context: Context, reply: FastifyReply, csv: C
   const { db, now } = context
   const { request } = reply
   const first = await csv.rowsAfter(undefined, BATCH_SIZE)
-  const entry = { officer: request.officer.name, exportedAt: new Date(now()), subject: csv.subject }
-  await db.insert(exportLog).values(entry)
+  await logAct(db, { officer: request.officer.name, nowMs: now() }, { kind: 'export', exported: csv.subject })
   const stamp = wallClock(now()).replace(/[-:]/g, '').replace('T', '-')
   return reply
     .type('text/csv; charset=utf-8')
