@@ -1,5 +1,7 @@
+import type { Position } from './geography'
 import type { Problem } from './problems'
 import { z } from 'zod'
+import { fitsOneSpot } from './checkpoints'
 import { problem, refusing } from './problems'
 import { textSchema } from './text'
 import { normalise, typedDecimal } from './typed-input'
@@ -9,7 +11,11 @@ export const MAX_STOPS = 60
 const METRES_PER_KM = 1000
 const MAX_LENGTH_M = 50_000 * METRES_PER_KM
 
-const DISTANCE_OUT_OF_RANGE = problem('out_of_range', '距離は0〜50,000 kmの範囲で入力してください。', 'The distance must be from 0 to 50,000 km.')
+const DISTANCE_OUT_OF_RANGE = problem(
+  'out_of_range',
+  '距離は0〜50,000 kmの範囲で入力してください。',
+  'The distance must be from 0 to 50,000 km.',
+)
 const OUT_OF_ORDER = problem('stop_order', '前の地点より大きい距離を入力してください。', 'Enter a larger distance than the stop before.')
 const CAPTION_NEEDED = problem('required', '到着したときに表示する説明文を入力してください。', 'Enter the caption to show on arrival.')
 const PHOTO_NEEDED = problem('required', '到着したときに表示する写真を選んでください。', 'Choose the photo to show on arrival.')
@@ -20,7 +26,8 @@ export type CourseKind = z.infer<typeof courseKindSchema>
 
 export const stopNameSchema = textSchema({ max: 40 })
 export const captionSchema = textSchema({ max: 200, multiline: true, mayBeEmpty: true })
-export const distanceSchema = z.number().refine(metres => Number.isInteger(metres) && metres >= 0 && metres <= MAX_LENGTH_M, refusing(DISTANCE_OUT_OF_RANGE))
+export const distanceSchema = z.number()
+  .refine(metres => Number.isInteger(metres) && metres >= 0 && metres <= MAX_LENGTH_M, refusing(DISTANCE_OUT_OF_RANGE))
 
 const GROUPED_THOUSANDS = /^[1-9]\d?[,、]\d{3}(?!\d)/
 
@@ -33,6 +40,11 @@ export const typedDistance = z.string()
 
 export function toKilometres(metres: number): number {
   return metres / METRES_PER_KM
+}
+
+/** Such a course would pay for standing still. */
+export function needsNoWalking({ kind, stops }: { kind: CourseKind, stops: readonly Position[] }): boolean {
+  return kind === 'real' && fitsOneSpot(stops)
 }
 
 interface Outline {

@@ -10,14 +10,24 @@ export const MANUAL_CODE_LENGTH = 8
 const MAX_CAPACITY = 100_000
 const QR_PREFIX = 'health-points-event:'
 
-const CAPACITY_OUT_OF_RANGE = problem('out_of_range', '定員は1〜100,000の整数で入力してください。', 'Capacity must be a whole number from 1 to 100,000.')
+const CAPACITY_OUT_OF_RANGE = problem(
+  'out_of_range',
+  '定員は1〜100,000の整数で入力してください。',
+  'Capacity must be a whole number from 1 to 100,000.',
+)
 const CHECK_IN_NOT_OPEN = problem('check_in_not_open', '受付は、開始の1時間前からです。', 'Check-in opens 1 hour before the start.')
 export const EVENT_OVER = problem('event_over', 'このイベントは終了しました。', 'This event is over.')
-export const NOT_THIS_EVENTS_QR = problem('wrong_qr', 'このイベントの受付用QRコードではありません。', 'That is not this event\'s check-in QR code.')
+export const NOT_THIS_EVENTS_QR = problem(
+  'wrong_qr',
+  'このイベントの受付用QRコードではありません。',
+  'That is not this event\'s check-in QR code.',
+)
 
 export const placeSchema = textSchema({ max: 100 })
-export const capacitySchema = z.number().refine(seats => Number.isInteger(seats) && seats >= 1 && seats <= MAX_CAPACITY, refusing(CAPACITY_OUT_OF_RANGE))
+export const capacitySchema = z.number()
+  .refine(seats => Number.isInteger(seats) && seats >= 1 && seats <= MAX_CAPACITY, refusing(CAPACITY_OUT_OF_RANGE))
 export const typedCapacity = typedWholeNumber(['人', '名', 'people']).pipe(capacitySchema)
+export const cancellationReasonSchema = textSchema({ max: 100 })
 export const manualCodeSchema = codeSchema(MANUAL_CODE_LENGTH)
 
 export function checkInOpensAt(startsAtMs: number): number {

@@ -4,7 +4,11 @@ import { problem, refusing } from './problems'
 const EARTH_RADIUS_M = 6_371_008.8
 const RADIANS_PER_DEGREE = Math.PI / 180
 
-const LATITUDE_RANGE = problem('out_of_range', '緯度は-90〜90の範囲で入力してください。経度と逆になっていませんか。', 'Latitude must be from -90 to 90. Is it swapped with the longitude?')
+const LATITUDE_RANGE = problem(
+  'out_of_range',
+  '緯度は-90〜90の範囲で入力してください。経度と逆になっていませんか。',
+  'Latitude must be from -90 to 90. Is it swapped with the longitude?',
+)
 const LONGITUDE_RANGE = problem('out_of_range', '経度は-180〜180の範囲で入力してください。', 'Longitude must be from -180 to 180.')
 
 export const positionSchema = z.object({

@@ -30,7 +30,8 @@ const textQuestionSchema = z.object({ ...asked, kind: z.literal('text') })
 const questionSchema = z.discriminatedUnion('kind', [choiceQuestionSchema, textQuestionSchema])
 export type Question = z.infer<typeof questionSchema>
 
-export const typedQuestion = z.discriminatedUnion('kind', [choiceQuestionSchema.extend({ options: typedOptions }), textQuestionSchema])
+const typedChoiceQuestion = choiceQuestionSchema.extend({ options: typedOptions })
+export const typedQuestion = z.discriminatedUnion('kind', [typedChoiceQuestion, textQuestionSchema])
 
 export const questionsSchema = z.array(questionSchema).min(1).max(MAX_QUESTIONS)
 
@@ -57,7 +58,7 @@ export function blankAnswerTo(question: Question): Answer {
   return question.kind === 'text' ? '' : []
 }
 
-/** Answers for edited questions: those given to a question that is unchanged, wherever it now stands, and blanks for the rest. */
+/** After an edit, a question that is unchanged keeps its answer wherever it now stands. The rest are blank. */
 export function carryAnswers(before: Question[], answers: Answer[], after: Question[]): Answer[] {
   const given = new Map(before.map((question, index) => [JSON.stringify(question), answers[index]]))
   return after.map(question => given.get(JSON.stringify(question)) ?? blankAnswerTo(question))

@@ -3,7 +3,11 @@ import { positionSchema } from './geography'
 import { problem, refuse } from './problems'
 import { normalise, typedAs } from './typed-input'
 
-const NOT_A_COORDINATE = problem('not_a_coordinate', '35.6812 のように、度を小数で入力してください。', 'Enter degrees as a decimal, like 35.6812.')
+const NOT_A_COORDINATE = problem(
+  'not_a_coordinate',
+  '35.6812 のように、度を小数で入力してください。',
+  'Enter degrees as a decimal, like 35.6812.',
+)
 
 /** The words for the two halves of the globe along one axis. */
 interface Axis {

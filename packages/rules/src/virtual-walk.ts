@@ -43,7 +43,19 @@ export function metresWalked(steps: number, heightCm: number | null): number {
   return Math.floor(steps * strideMetres(heightCm) + 1e-6)
 }
 
+/** What is left of the legs from the start of a day on. */
+export function legsSince(day: Day, legs: readonly Leg[]): Leg[] {
+  return legs
+    .filter(({ to }) => !to || to.date >= day)
+    .map(({ from, to }) => ({ from: from.date < day ? { date: day, steps: 0 } : from, to }))
+}
+
+export interface SplitStops<Stop> {
+  reached: Stop[]
+  ahead: Stop[]
+}
+
 /** Splits a route's stops, which are in order of distance, at the resident's position. */
-export function splitStops<Stop extends { atM: number }>(stops: readonly Stop[], metersDone: number): { reached: Stop[], ahead: Stop[] } {
+export function splitStops<Stop extends { atM: number }>(stops: readonly Stop[], metersDone: number): SplitStops<Stop> {
   return { reached: stops.filter(({ atM }) => atM <= metersDone), ahead: stops.filter(({ atM }) => atM > metersDone) }
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod'
 import { checkupResultsSchema, rejectionReasonSchema, venueSchema } from '../checkups'
 import { daySchema, instantSchema } from '../days'
+import { paidOnPhoneSchema } from '../items'
 import { photoSchema } from '../photos'
 import { idSchema } from '../text'
 import { nextCursorSchema } from './common'
+import { orUnknown } from './tolerant'
 
 export const checkupBodySchema = z.object({
   requestId: idSchema,
@@ -19,14 +21,17 @@ export type CheckupStatus = z.infer<typeof checkupStatusSchema>
 
 export const checkupSchema = z.object({
   id: z.string(),
+  /** By which a phone that lost the reply finds its checkup in the list. */
+  requestId: z.string().optional(),
   date: daySchema,
   venue: z.string(),
   results: checkupResultsSchema,
   hasPhoto: z.boolean(),
-  status: checkupStatusSchema,
+  status: orUnknown(checkupStatusSchema),
   rejectionReason: z.string().nullable(),
   /** What its approval paid: 0 for a second checkup in one fiscal year. */
   points: z.number(),
+  paidOnPhone: paidOnPhoneSchema,
   submittedAt: instantSchema,
 })
 export type Checkup = z.infer<typeof checkupSchema>
@@ -34,8 +39,11 @@ export type Checkup = z.infer<typeof checkupSchema>
 export const checkupPageSchema = z.object({ checkups: z.array(checkupSchema), next: nextCursorSchema })
 export type CheckupPage = z.infer<typeof checkupPageSchema>
 
+export const withdrawalReplySchema = z.object({ withdrawn: z.literal(true) })
+
 /** A checkup as an officer sees it. */
 export const checkupClaimSchema = checkupSchema.extend({
+  status: checkupStatusSchema,
   nickname: z.string(),
   birthYear: z.number(),
   reviewedAt: instantSchema.nullable(),

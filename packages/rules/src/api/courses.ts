@@ -1,12 +1,21 @@
 import { z } from 'zod'
 import { fixSchema } from '../checkpoints'
-import { captionSchema, checkStops, courseKindSchema, distanceSchema, MAX_STOPS, MIN_STOPS, stopNameSchema } from '../courses'
+import {
+  captionSchema,
+  checkStops,
+  courseKindSchema,
+  distanceSchema,
+  MAX_STOPS,
+  MIN_STOPS,
+  stopNameSchema,
+} from '../courses'
 import { instantSchema } from '../days'
 import { positionSchema } from '../geography'
-import { itemPointsSchema, itemTitleSchema } from '../items'
+import { itemPointsSchema, itemTitleSchema, paidOnPhoneSchema, saveStampSchema } from '../items'
 import { photoSchema } from '../photos'
 import { stepDaySchema } from '../steps'
 import { idSchema } from '../text'
+import { orUnknown } from './tolerant'
 
 const stopIdSchema = z.int32().min(1)
 
@@ -20,7 +29,7 @@ export const stopBodySchema = positionSchema.extend({
   photoKey: idSchema.nullable(),
 })
 
-export const courseBodySchema = z.object({
+export const courseBodySchema = saveStampSchema.extend({
   kind: courseKindSchema,
   name: itemTitleSchema,
   points: itemPointsSchema,
@@ -50,15 +59,19 @@ const courseSchema = z.object({
   stops: z.array(stopSchema),
 })
 
-export const progressSchema = z.object({
+const progressStatusSchema = z.enum(['active', 'paused', 'finished'])
+export type ProgressStatus = z.infer<typeof progressStatusSchema>
+
+const progressSchema = z.object({
   /** A virtual route is `paused` while another is the active one. */
-  status: z.enum(['active', 'paused', 'finished']),
+  status: orUnknown(progressStatusSchema),
   metersDone: z.number(),
-  /** Stop ids. */
+  /** Stop ids. A virtual route has them once it is finished: those of the stops that it had then. */
   checkpointsHit: z.array(z.number()),
   finishedAt: instantSchema.nullable(),
   /** What finishing paid, which a later change to the course's points does not alter. */
   awarded: z.number(),
+  paidOnPhone: paidOnPhoneSchema,
 })
 export type Progress = z.infer<typeof progressSchema>
 
@@ -80,7 +93,7 @@ export const pickBodySchema = z.object({
 })
 export type PickBody = z.infer<typeof pickBodySchema>
 
-export const managedCourseSchema = courseSchema.extend({ listed: z.boolean() })
+export const managedCourseSchema = courseSchema.extend({ listed: z.boolean(), version: z.number() })
 export type ManagedCourse = z.infer<typeof managedCourseSchema>
 
 export const managedCoursesSchema = z.object({ courses: z.array(managedCourseSchema) })

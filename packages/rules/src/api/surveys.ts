@@ -1,18 +1,24 @@
 import { z } from 'zod'
 import { instantSchema } from '../days'
-import { itemPointsSchema, itemTitleSchema } from '../items'
+import { itemPointsSchema, itemTitleSchema, saveStampSchema } from '../items'
 import { MAX_OPTIONS, MAX_QUESTIONS, questionsSchema } from '../surveys'
 import { nextCursorSchema } from './common'
 
-export const surveyBodySchema = z.object({
+const surveyContentSchema = z.object({
   title: itemTitleSchema,
   points: itemPointsSchema,
   closesAt: instantSchema,
   questions: questionsSchema,
 })
+
+export const surveyBodySchema = surveyContentSchema.extend(saveStampSchema.shape)
 export type SurveyBody = z.infer<typeof surveyBodySchema>
 
-const storedSurveySchema = surveyBodySchema.extend({ id: z.string() })
+/** An edit without questions leaves them as they are. */
+export const surveyEditSchema = surveyBodySchema.partial({ questions: true })
+export type SurveyEdit = z.infer<typeof surveyEditSchema>
+
+const storedSurveySchema = surveyContentSchema.extend({ id: z.string() })
 
 const surveySchema = storedSurveySchema.extend({
   /** Rises when the questions are edited. An answer names the revision it was written for. */
@@ -30,17 +36,12 @@ export const answerBodySchema = z.object({
 })
 export type AnswerBody = z.infer<typeof answerBodySchema>
 
-export const answerReplySchema = z.object({
-  /** What this call paid: 0 for a second answer, which is not kept. */
-  awarded: z.number(),
-})
-export type AnswerReply = z.infer<typeof answerReplySchema>
-
 /** A survey as an officer sees it. */
 export const managedSurveySchema = storedSurveySchema.extend({
   answerCount: z.number(),
   /** True from the first answer on. */
   questionsLocked: z.boolean(),
+  version: z.number(),
 })
 export type ManagedSurvey = z.infer<typeof managedSurveySchema>
 

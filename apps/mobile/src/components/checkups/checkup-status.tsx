@@ -16,7 +16,7 @@ export function CheckupStatus({ checkup: { status, points, rejectionReason } }: 
   const { t } = useTranslation('checkups')
   return (
     <Column gap="xs" align="flex-start">
-      <Badge label={t(`statuses.${status}`)} {...LOOKS[status]} />
+      {status !== 'unknown' && <Badge label={t(`statuses.${status}`)} {...LOOKS[status]} />}
       {status === 'approved' && <Text variant="note">{points ? t('paid', { points }) : t('unpaid')}</Text>}
       {rejectionReason !== null && <Text variant="note">{t('reason', { reason: rejectionReason })}</Text>}
     </Column>

@@ -23,7 +23,10 @@ function ProgressBadge({ course, disabled }: { course: WalkedCourse, disabled: b
     return <Badge icon="lock-closed" label={t('real.disabled')} />
   if (kind === 'real')
     return passed > 0 && <Badge tone="accent" label={t('real.passedOf', { passed, total: stops.length })} />
-  return progress && <Badge tone={progress.status === 'active' ? 'accent' : undefined} label={t(`virtual.${progress.status}`, { distance: distanceText(progress.metersDone) })} />
+  if (!progress || progress.status === 'unknown')
+    return null
+  const label = t(`virtual.${progress.status}`, { distance: distanceText(progress.metersDone) })
+  return <Badge tone={progress.status === 'active' ? 'accent' : undefined} label={label} />
 }
 
 function CourseRows({ courses, disabled = false }: { courses: WalkedCourse[], disabled?: boolean }): ReactNode {

@@ -1,4 +1,5 @@
-import type { AnswerBody, AnswerReply, Survey } from '@health-points/rules/api/surveys'
+import type { AnswerBody, Survey } from '@health-points/rules/api/surveys'
+import type { Payment } from '@health-points/rules/items'
 import type { UseMutationResult } from '@tanstack/react-query'
 import type { PagedList } from './paged-list'
 import { useMutation } from '@tanstack/react-query'
@@ -8,10 +9,13 @@ import { feelSuccess } from '@/lib/haptics'
 import { amendItem, reload, usePagedList } from './paged-list'
 
 export function useSurveys(): PagedList<Survey> {
-  return usePagedList(cacheKeys.surveys, cursor => fetchSurveys(cursor).then(({ surveys, next }) => ({ items: surveys, next })))
+  return usePagedList(cacheKeys.surveys, async (cursor) => {
+    const { surveys, next } = await fetchSurveys(cursor)
+    return { items: surveys, next }
+  })
 }
 
-export function useAnswerSurvey(id: string): UseMutationResult<AnswerReply, Error, AnswerBody> {
+export function useAnswerSurvey(id: string): UseMutationResult<Payment, Error, AnswerBody> {
   return useMutation({
     mutationFn: body => answerSurvey(id, body),
     onSuccess: () => {

@@ -1,6 +1,6 @@
 import type { CheckupStatus } from '@health-points/rules/api/checkups'
 import type { CheckupResults } from '@health-points/rules/checkups'
-import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
 import { photos } from '../photos/tables'
 import { residents } from '../residents/tables'
@@ -18,6 +18,7 @@ export const checkups = pgTable('checkups', {
   rejectionReason: text(),
   /** What the approval paid. */
   points: integer().notNull().default(0),
+  paidOnPhone: boolean().notNull().default(false),
   reviewedAt: instant(),
   /** The officer's name, which outlasts their account. */
   reviewedBy: text(),

@@ -1,11 +1,21 @@
 import type { Api, Context, Feature } from '../../context'
-import { courseBodySchema, hitsBodySchema, managedCourseSchema, managedCoursesSchema, pickBodySchema, stopPhotoBodySchema, stopPhotoReplySchema, walkedCoursesSchema } from '@health-points/rules/api/courses'
+import {
+  courseBodySchema,
+  hitsBodySchema,
+  managedCourseSchema,
+  managedCoursesSchema,
+  pickBodySchema,
+  stopPhotoBodySchema,
+  stopPhotoReplySchema,
+  walkedCoursesSchema,
+} from '@health-points/rules/api/courses'
 import { DAY_MS } from '@health-points/rules/days'
 import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
 import { eq } from 'drizzle-orm'
 import { idParams, onlyRow } from '../../http/id-params'
+import { saveItem } from '../items/saving'
 import { preparePhoto } from '../photos/prepare'
-import { createCourse, updateCourse } from './editing'
+import { COURSE } from './editing'
 import { finishUnseenWalks } from './finish-job'
 import { sendStopPhoto, storeStopPhoto, sweepStopPhotos } from './stop-photos'
 import { courses } from './tables'
@@ -23,16 +33,24 @@ function residentRoutes(api: Api, context: Context): void {
 
   api.post('/courses/:id/hits', {
     config,
-    schema: { summary: 'Report positions that passed checkpoints; each is checked again, and none is kept', params: idParams, body: hitsBodySchema, response },
-  }, ({ resident, params: { id }, body }) => changeWalks(context, resident, (tx, standing) => recordHits(tx, standing, id, body.hits)))
+    schema: {
+      summary: 'Report positions that passed checkpoints; each is checked again, and none is kept',
+      params: idParams,
+      body: hitsBodySchema,
+      response,
+    },
+  }, ({ resident, params: { id }, body }) =>
+    changeWalks(context, resident, (tx, standing) => recordHits(tx, standing, id, body.hits)))
 
   api.post('/courses/:id/pick', {
     config,
     schema: { summary: 'Make a virtual course the active one', params: idParams, body: pickBodySchema, response },
-  }, ({ resident, params: { id }, body }) => changeWalks(context, resident, (tx, standing) => pickRoute(tx, standing, id, body.today)))
+  }, ({ resident, params: { id }, body }) =>
+    changeWalks(context, resident, (tx, standing) => pickRoute(tx, standing, id, body.today)))
 }
 
-function officerRoutes(api: Api, { db, now }: Context): void {
+function officerRoutes(api: Api, context: Context): void {
+  const { db, now } = context
   const config = { caller: 'officer' } as const
 
   api.get('/admin/courses', {
@@ -48,17 +66,26 @@ function officerRoutes(api: Api, { db, now }: Context): void {
   api.post('/admin/courses', {
     config,
     schema: { summary: 'Add a course', body: courseBodySchema, response: { 201: managedCourseSchema } },
-  }, async ({ body }, reply) => reply.code(201).send(await db.transaction(tx => createCourse(tx, body, now()))))
+  }, async ({ officer, body }, reply) => reply.code(201).send(await saveItem(context, COURSE, { officer, body })))
 
   api.put('/admin/courses/:id', {
     config,
-    schema: { summary: 'Change a course; stops that are sent with their ids keep residents\' passes', params: idParams, body: courseBodySchema, response: { 200: managedCourseSchema } },
-  }, ({ params: { id }, body }) => db.transaction(tx => updateCourse(tx, id, body, now())))
+    schema: {
+      summary: 'Change a course; stops that are sent with their ids keep residents\' passes',
+      params: idParams,
+      body: courseBodySchema,
+      response: { 200: managedCourseSchema },
+    },
+  }, ({ officer, params: { id }, body }) => saveItem(context, COURSE, { officer, id, body }))
 
   api.post('/admin/course-photos', {
     config,
     bodyLimit: PHOTO_BODY_LIMIT,
-    schema: { summary: 'Upload a photo for a stop', body: stopPhotoBodySchema, response: { 201: stopPhotoReplySchema } },
+    schema: {
+      summary: 'Upload a photo for a stop',
+      body: stopPhotoBodySchema,
+      response: { 201: stopPhotoReplySchema },
+    },
   }, async ({ body }, reply) => {
     const jpeg = await preparePhoto(body.photo)
     return reply.code(201).send({ photoKey: await db.transaction(tx => storeStopPhoto(tx, jpeg, now())) })
@@ -69,7 +96,10 @@ export const coursesFeature: Feature = {
   routes(api, context) {
     residentRoutes(api, context)
     officerRoutes(api, context)
-    for (const [caller, path] of [['resident', '/course-photos/:id'], ['officer', '/admin/course-photos/:id']] as const) {
+    for (const [caller, path] of [
+      ['resident', '/course-photos/:id'],
+      ['officer', '/admin/course-photos/:id'],
+    ] as const) {
       api.get(path, {
         config: { caller },
         schema: { summary: 'A stop\'s photo, as a JPEG', params: idParams },

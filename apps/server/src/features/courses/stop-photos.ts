@@ -27,7 +27,11 @@ export async function holdStopPhotos(tx: Db, stops: CourseBody['stops'], nowMs: 
     .returning()
   const index = stops.findIndex(({ photoKey }) => photoKey && !held.some(({ key }) => key === photoKey))
   if (index >= 0) {
-    const lost = problem('photo_unknown', `地点${index + 1}の写真が見つかりません。もう一度選んでください。`, `The photo of stop ${index + 1} was not found. Please choose it again.`)
+    const lost = problem(
+      'photo_unknown',
+      `地点${index + 1}の写真が見つかりません。もう一度選んでください。`,
+      `The photo of stop ${index + 1} was not found. Please choose it again.`,
+    )
     throw new Refusal(422, lost, `stops.${index}.photoKey`)
   }
 }
@@ -41,8 +45,10 @@ export async function sendStopPhoto(db: Db, reply: FastifyReply, key: string): P
 
 export async function sweepStopPhotos({ db, now }: Context): Promise<void> {
   await db.transaction(async (tx) => {
-    const inUse = tx.select().from(courses).where(sql`${courses.stops} @> jsonb_build_array(jsonb_build_object('photoKey', ${coursePhotos.key}))`)
-    const unused = await tx.delete(coursePhotos).where(and(lt(coursePhotos.touchedAt, new Date(now() - UNUSED_PHOTO_MS)), notExists(inUse))).returning()
+    const showsIt = sql`${courses.stops} @> jsonb_build_array(jsonb_build_object('photoKey', ${coursePhotos.key}))`
+    const inNoCourse = notExists(tx.select().from(courses).where(showsIt))
+    const longUntouched = lt(coursePhotos.touchedAt, new Date(now() - UNUSED_PHOTO_MS))
+    const unused = await tx.delete(coursePhotos).where(and(longUntouched, inNoCourse)).returning()
     await deletePhotos(tx, unused.map(({ key }) => key))
   })
 }

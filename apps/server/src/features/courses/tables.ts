@@ -1,9 +1,10 @@
-import type { Progress, Stop } from '@health-points/rules/api/courses'
+import type { ProgressStatus, Stop } from '@health-points/rules/api/courses'
 import type { Checkpoint } from '@health-points/rules/checkpoints'
 import type { CourseKind } from '@health-points/rules/courses'
 import type { Leg } from '@health-points/rules/virtual-walk'
-import { boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, doublePrecision, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
+import { itemColumns } from '../items/columns'
 import { photos } from '../photos/tables'
 import { residents } from '../residents/tables'
 
@@ -13,7 +14,7 @@ export interface FormerPlace extends Checkpoint {
 }
 
 export const courses = pgTable('courses', {
-  id: uuid().primaryKey().defaultRandom(),
+  ...itemColumns,
   kind: text().$type<CourseKind>().notNull(),
   name: text().notNull(),
   lengthM: integer().notNull(),
@@ -31,12 +32,17 @@ export type CourseRow = typeof courses.$inferSelect
 export const courseProgress = pgTable('course_progress', {
   residentId: uuid().notNull().references(() => residents.id, { onDelete: 'cascade' }),
   courseId: uuid().notNull().references(() => courses.id),
-  status: text().$type<Progress['status']>().notNull(),
+  status: text().$type<ProgressStatus>().notNull(),
   checkpointsHit: integer().array().notNull().default([]),
   /** Oldest first. */
   legs: jsonb().$type<Leg[]>().notNull().default([]),
+  /** The steps of days that are final, and have been cut from the legs. */
+  stepsBanked: integer().notNull().default(0),
+  /** The approved height when the route was first picked, which fixes its stride. */
+  heightCm: doublePrecision(),
   finishedAt: instant(),
   awarded: integer().notNull().default(0),
+  paidOnPhone: boolean().notNull().default(false),
 }, table => [primaryKey({ name: 'course_progress_pkey', columns: [table.residentId, table.courseId] })])
 export type ProgressRow = typeof courseProgress.$inferSelect
 

@@ -1,7 +1,9 @@
 import type { CheckInBody, CheckInReply, CityEvent, EntryStatus } from '@health-points/rules/api/events'
+import type { Payment } from '@health-points/rules/items'
 import type { SQL } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
+import type { Actor } from '../officer-log/log'
 import type { SignedInResident } from '../residents/guard'
 import type { EventRow } from './tables'
 import { dayOf } from '@health-points/rules/days'
@@ -11,45 +13,69 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { isSameSecret } from '../../secrets'
 import { limitGuesses } from '../guesses/limit-guesses'
-import { payOnce } from '../ledger/ledger'
-import { lockCaller } from '../residents/locks'
-import { findEvent, lockEvent } from './find'
+import { paidTo, payForItem } from '../items/paying'
+import { logAct } from '../officer-log/log'
+import { lockCaller, lockResident } from '../residents/locks'
+import { refuseIfCancelled } from './manage'
+import { describeEvent, findEvent, lockEvent } from './reading'
 import { eventEntries, events } from './tables'
-import { describeEvent } from './upcoming'
 
 const MAX_WRONG_CODES = 10
 
 const FULL = problem('event_full', '定員に達したため、申し込みは締め切られました。', 'This event is full, so registration has closed.')
-const NOT_REGISTERED = problem('not_registered', '受付の前に、このイベントに申し込んでください。', 'Please register for this event before checking in.')
-const ALREADY_ATTENDED = problem('already_attended', '受付が済んでいるため、取り消せません。', 'You have checked in, so this cannot be cancelled.')
-const WRONG_CODE = problem('wrong_code', '受付コードが違います。会場の掲示をお確かめください。', 'That is not this event\'s code. Please check the sheet at the venue.')
+const NOT_REGISTERED = problem(
+  'not_registered',
+  '受付の前に、このイベントに申し込んでください。',
+  'Please register for this event before checking in.',
+)
+const HOLDS_NO_SEAT = problem(
+  'not_registered',
+  'この方は申し込んでいないか、申し込みを取り消しています。',
+  'This resident has not registered, or has cancelled.',
+)
+const ALREADY_ATTENDED = problem(
+  'already_attended',
+  '受付が済んでいるため、取り消せません。',
+  'You have checked in, so this cannot be cancelled.',
+)
+const WRONG_CODE = problem(
+  'wrong_code',
+  '受付コードが違います。会場の掲示をお確かめください。',
+  'That is not this event\'s code. Please check the sheet at the venue.',
+)
 
 interface Seat {
   tx: Db
+  residentId: string
   event: EventRow
   entry: EntryStatus | null
   /** Picks the resident's row of `eventEntries`. */
   ownEntry: SQL | undefined
 }
 
-function withSeat<Result>(db: Db, caller: SignedInResident, eventId: string, change: (seat: Seat) => Promise<Result>): Promise<Result> {
-  const ownEntry = and(eq(eventEntries.residentId, caller.id), eq(eventEntries.eventId, eventId))
-  return db.transaction(async (tx) => {
-    await lockCaller(tx, caller)
-    const event = await lockEvent(tx, eventId)
-    const [entry] = await tx.select().from(eventEntries).where(ownEntry)
-    return change({ tx, event, entry: entry?.status ?? null, ownEntry })
-  })
+/** The transaction holds the resident's lock. */
+async function lockSeat(tx: Db, residentId: string, eventId: string): Promise<Seat> {
+  const ownEntry = and(eq(eventEntries.residentId, residentId), eq(eventEntries.eventId, eventId))
+  const event = await lockEvent(tx, eventId)
+  const [entry] = await tx.select().from(eventEntries).where(ownEntry)
+  return { tx, residentId, event, entry: entry?.status ?? null, ownEntry }
 }
 
-async function recount({ tx, event }: Seat, counts: Partial<Pick<EventRow, 'seatsTaken' | 'attended'>>): Promise<EventRow> {
+async function lockOwnSeat(tx: Db, caller: SignedInResident, eventId: string): Promise<Seat> {
+  await lockCaller(tx, caller)
+  return lockSeat(tx, caller.id, eventId)
+}
+
+async function recount({ tx, event }: Seat, counts: { seatsTaken: number } | { attended: number }): Promise<EventRow> {
   await tx.update(events).set(counts).where(eq(events.id, event.id))
   return { ...event, ...counts }
 }
 
 export function takeSeat({ db, now }: Context, caller: SignedInResident, eventId: string): Promise<CityEvent> {
-  return withSeat(db, caller, eventId, async (seat) => {
-    const { tx, event, entry } = seat
+  return db.transaction(async (tx) => {
+    const seat = await lockOwnSeat(tx, caller, eventId)
+    const { event, entry } = seat
+    refuseIfCancelled(event)
     if (entry === 'registered' || entry === 'attended')
       return describeEvent(event, entry)
     if (isEventOver(event.startsAt.getTime(), now()))
@@ -65,8 +91,9 @@ export function takeSeat({ db, now }: Context, caller: SignedInResident, eventId
 }
 
 export function giveUpSeat({ db }: Context, caller: SignedInResident, eventId: string): Promise<CityEvent> {
-  return withSeat(db, caller, eventId, async (seat) => {
-    const { tx, event, entry, ownEntry } = seat
+  return db.transaction(async (tx) => {
+    const seat = await lockOwnSeat(tx, caller, eventId)
+    const { event, entry, ownEntry } = seat
     if (entry === 'attended')
       throw new Refusal(422, ALREADY_ATTENDED)
     if (entry !== 'registered')
@@ -76,6 +103,14 @@ export function giveUpSeat({ db }: Context, caller: SignedInResident, eventId: s
   })
 }
 
+async function attend(seat: Seat, nowMs: number): Promise<Payment> {
+  const { tx, residentId, event, ownEntry } = seat
+  await tx.update(eventEntries).set({ status: 'attended', attendedAt: new Date(nowMs) }).where(ownEntry)
+  await recount(seat, { attended: event.attended + 1 })
+  const { id: refId, points: amount, title } = event
+  return payForItem(tx, { residentId, reason: 'event', refId, day: dayOf(nowMs), amount, title })
+}
+
 function verifyProof(event: EventRow, proof: CheckInBody): void {
   if (proof.by === 'qr' && !isSameSecret(proof.text, qrTextOf(event.qrSecret)))
     throw new Refusal(422, NOT_THIS_EVENTS_QR, 'text')
@@ -83,22 +118,48 @@ function verifyProof(event: EventRow, proof: CheckInBody): void {
     throw new Refusal(422, WRONG_CODE, 'code')
 }
 
-export async function checkIn(context: Context, caller: SignedInResident, eventId: string, proof: CheckInBody): Promise<CheckInReply> {
+export async function checkIn(
+  context: Context,
+  caller: SignedInResident,
+  eventId: string,
+  proof: CheckInBody,
+): Promise<CheckInReply> {
   const { db, now } = context
   // The secrets never change, so they are compared before any lock is taken.
   const secrets = await findEvent(db, eventId)
-  await limitGuesses(context, { kind: 'check-in', who: caller.id, max: MAX_WRONG_CODES }, async () => verifyProof(secrets, proof))
+  const limit = { kind: 'check-in', who: caller.id, max: MAX_WRONG_CODES }
+  await limitGuesses(context, limit, async () => verifyProof(secrets, proof))
 
-  return withSeat(db, caller, eventId, async (seat) => {
-    const { tx, event, entry, ownEntry } = seat
+  return db.transaction(async (tx) => {
+    const seat = await lockOwnSeat(tx, caller, eventId)
+    const { event, entry } = seat
     if (entry === 'attended')
       return { event: describeEvent(event, entry), awarded: 0 }
-    const obstacle = checkInObstacle(event.startsAt.getTime(), now()) ?? (entry === 'registered' ? null : NOT_REGISTERED)
-    if (obstacle)
+    refuseIfCancelled(event)
+    const obstacle = checkInObstacle(event.startsAt.getTime(), now())
+    if (obstacle || entry !== 'registered')
+      throw new Refusal(422, obstacle ?? NOT_REGISTERED)
+    return { event: describeEvent(event, 'attended'), ...await attend(seat, now()) }
+  })
+}
+
+/** For an attendee who could not check in. It has no deadline, so a paper list can be entered back at the office. */
+export function markAttended(db: Db, actor: Actor, eventId: string, residentId: string): Promise<Payment> {
+  return db.transaction(async (tx) => {
+    const resident = await lockResident(tx, residentId)
+    const seat = await lockSeat(tx, residentId, eventId)
+    const { event, entry } = seat
+    if (entry === 'attended')
+      return { awarded: 0 }
+    refuseIfCancelled(event)
+    const obstacle = checkInObstacle(event.startsAt.getTime(), actor.nowMs)
+    if (obstacle && obstacle !== EVENT_OVER)
       throw new Refusal(422, obstacle)
-    await tx.update(eventEntries).set({ status: 'attended', attendedAt: new Date(now()) }).where(ownEntry)
-    const awarded = await payOnce(tx, { residentId: caller.id, reason: 'event', refId: eventId, day: dayOf(now()), amount: event.points, title: event.title })
-    return { event: describeEvent(await recount(seat, { attended: event.attended + 1 }), 'attended'), awarded }
+    if (!resident || entry !== 'registered')
+      throw new Refusal(422, HOLDS_NO_SEAT)
+    const payment = await attend(seat, actor.nowMs)
+    await logAct(tx, actor, { kind: 'attendance-marked', title: event.title, ...paidTo(resident, payment.awarded) })
+    return payment
   })
 }
 

@@ -2,10 +2,11 @@ import type { EntryStatus } from '@health-points/rules/api/events'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
+import { itemColumns } from '../items/columns'
 import { residents } from '../residents/tables'
 
 export const events = pgTable('events', {
-  id: uuid().primaryKey().defaultRandom(),
+  ...itemColumns,
   title: text().notNull(),
   startsAt: instant().notNull(),
   place: text().notNull(),
@@ -17,6 +18,8 @@ export const events = pgTable('events', {
   /** Entries that are registered or attended. Both counts change under the event's row lock. */
   seatsTaken: integer().notNull().default(0),
   attended: integer().notNull().default(0),
+  /** Null while the event goes ahead. Empty if it was cancelled with no reason given. */
+  cancellationReason: text(),
 }, table => [
   check('events_within_capacity', sql`${table.seatsTaken} between 0 and ${table.capacity}`),
   index('events_start').on(table.startsAt, table.id),

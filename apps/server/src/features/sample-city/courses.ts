@@ -1,10 +1,11 @@
 import type { Context } from '../../context'
 import { Buffer } from 'node:buffer'
 import sharp from 'sharp'
-import { createCourse } from '../courses/editing'
+import { COURSE } from '../courses/editing'
 import { SAMPLE_COURSES } from '../courses/sample/routes'
 import { storeStopPhoto } from '../courses/stop-photos'
 import { courses } from '../courses/tables'
+import { saveItem } from '../items/saving'
 
 function render(svg: string): Promise<Buffer> {
   // Flat colours smear at their edges unless colour is kept at full resolution.
@@ -18,9 +19,12 @@ export async function ensureSampleCourses({ db, now }: Context): Promise<string[
       return
     for (const course of SAMPLE_COURSES) {
       const stops = []
-      for (const { picture, caption = '', ...place } of course.stops)
-        stops.push({ ...place, id: null, caption, photoKey: picture ? await storeStopPhoto(tx, await render(picture), now()) : null })
-      await createCourse(tx, { ...course, name: `${course.name}（サンプル）`, listed: true, stops }, now())
+      for (const { picture, caption = '', ...place } of course.stops) {
+        const photoKey = picture ? await storeStopPhoto(tx, await render(picture), now()) : null
+        stops.push({ ...place, id: null, caption, photoKey })
+      }
+      const body = { ...course, name: `${course.name}（サンプル）`, listed: true, stops }
+      await saveItem({ db: tx, now }, COURSE, { body })
     }
   })
   return []

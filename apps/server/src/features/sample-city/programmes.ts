@@ -2,14 +2,15 @@ import type { Question } from '@health-points/rules/surveys'
 import type { Context } from '../../context'
 import { groupCode } from '@health-points/rules/codes'
 import { addDays, dayOf, HOUR_MS, instantAt, startOfDay } from '@health-points/rules/days'
-import { and, eq, gt, gte } from 'drizzle-orm'
-import { createEvent } from '../events/manage'
+import { and, eq, gt, gte, isNull } from 'drizzle-orm'
+import { EVENT } from '../events/manage'
 import { events } from '../events/tables'
-import { createSurvey } from '../surveys/manage'
+import { saveItem } from '../items/saving'
+import { SURVEY } from '../surveys/manage'
 import { surveys } from '../surveys/tables'
 
-const EVENT = { title: 'みんなで歩こう会（サンプル）', place: '市役所前広場', capacity: 50, points: 20 }
-const SURVEY = { title: 'ウォーキングについてのアンケート（サンプル）', points: 10 }
+const WALK = { title: 'みんなで歩こう会（サンプル）', place: '市役所前広場', capacity: 50, points: 20 }
+const POLL = { title: 'ウォーキングについてのアンケート（サンプル）', points: 10 }
 const SURVEY_DAYS = 30
 
 const QUESTIONS: Question[] = [
@@ -21,19 +22,25 @@ const QUESTIONS: Question[] = [
 /** Returns its manual code. A new one starts on the present hour, so check-in is open for the rest of the day. */
 async function ensureTodaysEvent(context: Context): Promise<string> {
   const nowMs = context.now()
-  const [existing] = await context.db.select().from(events).where(and(eq(events.title, EVENT.title), gte(events.startsAt, new Date(startOfDay(dayOf(nowMs))))))
-  return (existing ?? await createEvent(context, { ...EVENT, startsAt: new Date(nowMs - nowMs % HOUR_MS).toISOString() })).manualCode
+  const stillOn = and(gte(events.startsAt, new Date(startOfDay(dayOf(nowMs)))), isNull(events.cancellationReason))
+  const [existing] = await context.db.select().from(events).where(and(eq(events.title, WALK.title), stillOn))
+  const body = { ...WALK, startsAt: new Date(nowMs - nowMs % HOUR_MS).toISOString() }
+  return (existing ?? await saveItem(context, EVENT, { body })).manualCode
 }
 
 async function ensureOpenSurvey(context: Context): Promise<void> {
   const nowMs = context.now()
   const closesAt = new Date(instantAt(addDays(dayOf(nowMs), SURVEY_DAYS), '23:59')).toISOString()
-  if (!await context.db.$count(surveys, and(eq(surveys.title, SURVEY.title), gt(surveys.closesAt, new Date(nowMs)))))
-    await createSurvey(context, { ...SURVEY, closesAt, questions: QUESTIONS })
+  if (!await context.db.$count(surveys, and(eq(surveys.title, POLL.title), gt(surveys.closesAt, new Date(nowMs)))))
+    await saveItem(context, SURVEY, { body: { ...POLL, closesAt, questions: QUESTIONS } })
 }
 
 /** Runs at every start of `local`, and returns lines to print. */
 export async function ensureSampleProgrammes(context: Context): Promise<string[]> {
   await ensureOpenSurvey(context)
-  return ['Today\'s sample event (register for it in the app, then check in)', `  Check-in code: ${groupCode(await ensureTodaysEvent(context))}`, '']
+  return [
+    'Today\'s sample event (register for it in the app, then check in)',
+    `  Check-in code: ${groupCode(await ensureTodaysEvent(context))}`,
+    '',
+  ]
 }

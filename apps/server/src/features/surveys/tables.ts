@@ -1,10 +1,11 @@
 import type { Answer, Question } from '@health-points/rules/surveys'
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
+import { itemColumns } from '../items/columns'
 import { residents } from '../residents/tables'
 
 export const surveys = pgTable('surveys', {
-  id: uuid().primaryKey().defaultRandom(),
+  ...itemColumns,
   title: text().notNull(),
   points: integer().notNull(),
   closesAt: instant().notNull(),

@@ -1,5 +1,20 @@
 import type { Shape } from './poster'
-import { at, birds, cloud, disc, fill, fuji, ground, line, mirrored, poster, times, tree, water } from './poster'
+import {
+  at,
+  birds,
+  cloud,
+  disc,
+  fill,
+  fuji,
+  ground,
+  layers,
+  line,
+  mirrored,
+  poster,
+  times,
+  tree,
+  water,
+} from './poster'
 
 const LEAF: [string, string] = ['#3f8556', '#6fae68']
 
@@ -31,12 +46,20 @@ export const HANEDA = poster(
   fill('#6fae68', 'M0 346H600V400H0Z'),
   fill('#4b5566', 'M0 360H600V392H0Z'),
   times(8, index => line('#fff', 4, `M${14 + index * 78} 376h40`)),
-  at(530, 350, 1, mirrored(fill('#f4f1ea', 'M0 0H14L9 -96L24 -110H0Z'), fill('#27406e', 'M0 -110H22L26 -126H0Z'), fill('#f4f1ea', 'M0 -126H28L14 -136H0Z'))),
+  at(530, 350, 1, mirrored(
+    fill('#f4f1ea', 'M0 0H14L9 -96L24 -110H0Z'),
+    fill('#27406e', 'M0 -110H22L26 -126H0Z'),
+    fill('#f4f1ea', 'M0 -126H28L14 -136H0Z'),
+  )),
   at(330, 124, 1.1, ...AIRLINER),
 )
 
 function watchtower(x: number, y: number, scale: number): Shape {
-  return at(x, y, scale, fill('#e3c08a', 'M-36 10L-32 -62h12v9h10v-9h12v9h10v-9h12V10Z'), fill('#b98f5c', 'M24 -62L44 -56L48 4L24 10Z'), times(2, index => fill('#5a3d2c', `M${-21 + index * 22} -20v-14a6 6 0 0 1 12 0v14Z`)))
+  return at(x, y, scale, layers(
+    fill('#e3c08a', 'M-36 10L-32 -62h12v9h10v-9h12v9h10v-9h12V10Z'),
+    fill('#b98f5c', 'M24 -62L44 -56L48 4L24 10Z'),
+    times(2, index => fill('#5a3d2c', `M${-21 + index * 22} -20v-14a6 6 0 0 1 12 0v14Z`)),
+  ))
 }
 
 export const GREAT_WALL = poster(
@@ -66,7 +89,11 @@ function pointedArch(x: number, y: number, scale: number): Shape {
 }
 
 function onionDome(x: number, y: number, scale: number): Shape {
-  return at(x, y, scale, line('#d9a53c', 3, 'M0 -90V-112'), fill(MARBLE, 'M-38 0V-18C-64 -62 -20 -78 0 -96C20 -78 64 -62 38 -18V0Z'), line(MARBLE_SHADE, 2, 'M-37 -17H37'))
+  return at(x, y, scale, layers(
+    line('#d9a53c', 3, 'M0 -90V-112'),
+    fill(MARBLE, 'M-38 0V-18C-64 -62 -20 -78 0 -96C20 -78 64 -62 38 -18V0Z'),
+    line(MARBLE_SHADE, 2, 'M-37 -17H37'),
+  ))
 }
 
 export const TAJ_MAHAL = poster(
@@ -82,15 +109,29 @@ export const TAJ_MAHAL = poster(
     onionDome(181, -130, 0.24),
     times(4, index => pointedArch(58 + index % 2 * 28, index < 2 ? -6 : -46, 0.95)),
   ), pointedArch(0, -2, 2.7)),
-  at(300, 282, 1, mirrored(fill('#ecd3b0', 'M0 0H34L130 118H0Z'), fill('#6fb4d4', 'M0 0H18L80 118H0Z'), times(4, index => at(56 + index * index * 10 + index * 22, 18 + index * 32, 0.5 + index * 0.26, fill('#1f5c4a', 'M-9 0Q-16 -30 0 -64Q16 -30 9 0Z'))))),
+  at(300, 282, 1, mirrored(
+    fill('#ecd3b0', 'M0 0H34L130 118H0Z'),
+    fill('#6fb4d4', 'M0 0H18L80 118H0Z'),
+    times(4, index => at(56 + index * index * 10 + index * 22, 18 + index * 32, 0.5 + index * 0.26, layers(
+      fill('#1f5c4a', 'M-9 0Q-16 -30 0 -64Q16 -30 9 0Z'),
+    ))),
+  )),
 )
 
 function pyramid(x: number, y: number, scale: number): Shape {
-  return at(x, y, scale, fill('#f0bd6a', 'M-150 0L0 -170L50 0Z'), fill('#b9743c', 'M50 0L0 -170L150 0Z'), line('#dba455', 1.5, 'M-119 -34H39M-89 -68H29M-59 -102H19M-29 -136H9'))
+  return at(x, y, scale, layers(
+    fill('#f0bd6a', 'M-150 0L0 -170L50 0Z'),
+    fill('#b9743c', 'M50 0L0 -170L150 0Z'),
+    line('#dba455', 1.5, 'M-119 -34H39M-89 -68H29M-59 -102H19M-29 -136H9'),
+  ))
 }
 
 function camel(x: number, y: number, scale: number): Shape {
-  return at(x, y, scale, fill('#5a3226', 'M-28 -30Q-30 -46 -16 -50Q-4 -68 10 -48Q24 -42 26 -60Q28 -68 42 -62V-56L34 -55Q34 -30 12 -28Z'), line('#5a3226', 4, 'M-24 -32L-28 0M-18 -32L-14 0M6 -32L2 0M12 -32L17 0'), fill('#d6452f', 'M-13 -57Q-4 -64 5 -55V-38H-13Z'))
+  return at(x, y, scale, layers(
+    fill('#5a3226', 'M-28 -30Q-30 -46 -16 -50Q-4 -68 10 -48Q24 -42 26 -60Q28 -68 42 -62V-56L34 -55Q34 -30 12 -28Z'),
+    line('#5a3226', 4, 'M-24 -32L-28 0M-18 -32L-14 0M6 -32L2 0M12 -32L17 0'),
+    fill('#d6452f', 'M-13 -57Q-4 -64 5 -55V-38H-13Z'),
+  ))
 }
 
 export const GIZA = poster(
@@ -106,7 +147,11 @@ export const GIZA = poster(
 )
 
 function mansard(x: number): Shape {
-  return at(x, 326, 1, fill('#f6e6cc', 'M0 0V-56H66V0Z'), fill('#5d6a8c', 'M-1 -56L8 -76H58L67 -56Z'), times(8, index => fill('#8792b0', `M${7 + index % 4 * 15} ${index < 4 ? -48 : -26}h7v14h-7Z`)))
+  return at(x, 326, 1, layers(
+    fill('#f6e6cc', 'M0 0V-56H66V0Z'),
+    fill('#5d6a8c', 'M-1 -56L8 -76H58L67 -56Z'),
+    times(8, index => fill('#8792b0', `M${7 + index % 4 * 15} ${index < 4 ? -48 : -26}h7v14h-7Z`)),
+  ))
 }
 
 export const PARIS = poster(
@@ -116,13 +161,24 @@ export const PARIS = poster(
   birds(400, 150, '#4a4468'),
   times(3, index => mansard(index * 68 - 6) + mansard(404 + index * 68)),
   at(300, 326, 1, mirrored(
-    fill('#54445c', 'M0 -306H2L6 -268Q12 -130 92 0H58Q44 -50 0 -52V-76H26L14 -124H0ZM0 -276H11V-264H0ZM0 -138H34V-126H0ZM0 -78H58V-64H0Z'),
-    line('#a08ca0', 1.5, 'M0 -250L7 -232L0 -214L11 -196L0 -178L18 -160L0 -142M20 -122L35 -106L27 -96L44 -82M38 -62L60 -46L52 -34L74 -20L62 -4'),
+    fill(
+      '#54445c',
+      'M0 -306H2L6 -268Q12 -130 92 0H58Q44 -50 0 -52V-76H26L14 -124H0ZM0 -276H11V-264H0ZM0 -138H34V-126H0ZM0 -78H58V-64H0Z',
+    ),
+    line(
+      '#a08ca0',
+      1.5,
+      'M0 -250L7 -232L0 -214L11 -196L0 -178L18 -160L0 -142M20 -122L35 -106L27 -96L44 -82M38 -62L60 -46L52 -34L74 -20L62 -4',
+    ),
   )),
   times(2, index => tree(176 + index * 248, 332, 0.75, LEAF)),
   water('#4f7fb4', '#b4cdea', 338),
   fill('#d9c4a4', 'M0 324H600V340H0Z'),
-  at(440, 380, 1, fill('#fff', 'M-46 -8V-22H36L46 -8Z'), fill('#27406e', 'M-62 -8H66L54 6H-56Z'), times(6, index => fill('#4f7fb4', `M${-40 + index * 13} -18h8v7h-8Z`))),
+  at(440, 380, 1, layers(
+    fill('#fff', 'M-46 -8V-22H36L46 -8Z'),
+    fill('#27406e', 'M-62 -8H66L54 6H-56Z'),
+    times(6, index => fill('#4f7fb4', `M${-40 + index * 13} -18h8v7h-8Z`)),
+  )),
 )
 
 const PATINA = '#7cc4ac'
@@ -137,13 +193,30 @@ export const NEW_YORK = poster(
   times(36, index => fill('#ffd977', `M${270 + index * 31 % 330} ${288 + index * 7 % 18}h4v5h-4Z`)),
   water('#2c3f74', '#f0b48e', 310),
   yacht(470, 366, 0.8),
-  at(150, 372, 1, mirrored(fill('#2c6349', 'M0 14H130Q110 -6 0 -8Z'), fill('#cdb497', 'M0 0H64V-20H38L30 -84H36V-94H0Z'), fill('#94806e', 'M5 -50h10v-24h-10Z'))),
-  at(150, 278, 1, line(PATINA, 11, 'M-14 -112L-28 -166'), fill(PATINA, 'M-28 0L-20 -114Q0 -128 20 -114L28 0Z'), disc(PATINA, 0, -134, 12), line(PATINA, 3, 'M-8 -141L-19 -150M-4 -144L-9 -159M1 -144L2 -162M6 -144L13 -158M9 -140L22 -148M-37 -172H-21')),
-  at(150, 278, 1, line('#4f9a86', 2.5, 'M14 -110Q4 -76 -19 -66M16 -70Q6 -44 -21 -36M-8 -30V-4M10 -40V-4'), fill('#4f9a86', 'M18 -108L38 -102L30 -70L12 -76Z'), fill('#ffd24a', 'M-29 -175Q-43 -184 -29 -202Q-17 -184 -29 -175Z')),
+  at(150, 372, 1, mirrored(
+    fill('#2c6349', 'M0 14H130Q110 -6 0 -8Z'),
+    fill('#cdb497', 'M0 0H64V-20H38L30 -84H36V-94H0Z'),
+    fill('#94806e', 'M5 -50h10v-24h-10Z'),
+  )),
+  at(150, 278, 1, layers(
+    line(PATINA, 11, 'M-14 -112L-28 -166'),
+    fill(PATINA, 'M-28 0L-20 -114Q0 -128 20 -114L28 0Z'),
+    disc(PATINA, 0, -134, 12),
+    line(PATINA, 3, 'M-8 -141L-19 -150M-4 -144L-9 -159M1 -144L2 -162M6 -144L13 -158M9 -140L22 -148M-37 -172H-21'),
+  )),
+  at(150, 278, 1, layers(
+    line('#4f9a86', 2.5, 'M14 -110Q4 -76 -19 -66M16 -70Q6 -44 -21 -36M-8 -30V-4M10 -40V-4'),
+    fill('#4f9a86', 'M18 -108L38 -102L30 -70L12 -76Z'),
+    fill('#ffd24a', 'M-29 -175Q-43 -184 -29 -202Q-17 -184 -29 -175Z'),
+  )),
 )
 
 function stoneHouse(x: number, y: number): Shape {
-  return at(x, y, 1, fill('#d3cab4', 'M-16 0V-16L0 -32L16 -16V0Z'), fill('#9d9582', 'M16 0V-16H42V0Z'), fill('#55503f', 'M-4 0L-3 -13H3L4 0Z'))
+  return at(x, y, 1, layers(
+    fill('#d3cab4', 'M-16 0V-16L0 -32L16 -16V0Z'),
+    fill('#9d9582', 'M16 0V-16H42V0Z'),
+    fill('#55503f', 'M-4 0L-3 -13H3L4 0Z'),
+  ))
 }
 
 export const MACHU_PICCHU = poster(
@@ -154,14 +227,28 @@ export const MACHU_PICCHU = poster(
   cloud(490, 226, 1.4),
   cloud(100, 226, 1.2),
   fill('#4d8c5c', 'M0 320L150 270H470L600 330V400H0Z'),
-  times(5, index => at(300, 274 + index * 26, 1, mirrored(fill('#9d9582', `M0 0H${160 + index * 34}v26H0Z`), fill('#8cc56f', `M0 -2H${150 + index * 34}l12 17H0Z`)))),
+  times(5, index => at(300, 274 + index * 26, 1, mirrored(
+    fill('#9d9582', `M0 0H${160 + index * 34}v26H0Z`),
+    fill('#8cc56f', `M0 -2H${150 + index * 34}l12 17H0Z`),
+  ))),
   times(4, index => stoneHouse(196 + index * 62, 284)),
   times(3, index => stoneHouse(280 + index * 66, 312)),
-  at(100, 392, 1.25, line('#fffaf0', 7, 'M-22 -34V0M-10 -34V0M14 -34V0M23 -34V0'), line('#fffaf0', 28, 'M-14 -42H14'), line('#fffaf0', 14, 'M22 -46V-86L34 -84'), line('#fffaf0', 4, 'M17 -90L15 -103M24 -90V-103M-26 -50L-34 -46'), fill('#d6452f', 'M-14 -57H8V-34H-14Z'), disc('#33282a', 28, -87, 1.6)),
+  at(100, 392, 1.25, layers(
+    line('#fffaf0', 7, 'M-22 -34V0M-10 -34V0M14 -34V0M23 -34V0'),
+    line('#fffaf0', 28, 'M-14 -42H14'),
+    line('#fffaf0', 14, 'M22 -46V-86L34 -84'),
+    line('#fffaf0', 4, 'M17 -90L15 -103M24 -90V-103M-26 -50L-34 -46'),
+    fill('#d6452f', 'M-14 -57H8V-34H-14Z'),
+    disc('#33282a', 28, -87, 1.6),
+  )),
 )
 
 function shell(x: number, scale: number): Shape {
-  return at(x, 300, scale, fill('#fffdf7', 'M70 0Q50 -100 -60 -130Q-20 -70 0 0Z'), fill('#c2cdd8', 'M-60 -130Q-20 -70 0 0H-36Q-34 -70 -60 -130Z'), line('#e3e2da', 1.5, 'M10 -2Q6 -60 -20 -112M24 -2Q26 -50 10 -90'))
+  return at(x, 300, scale, layers(
+    fill('#fffdf7', 'M70 0Q50 -100 -60 -130Q-20 -70 0 0Z'),
+    fill('#c2cdd8', 'M-60 -130Q-20 -70 0 0H-36Q-34 -70 -60 -130Z'),
+    line('#e3e2da', 1.5, 'M10 -2Q6 -60 -20 -112M24 -2Q26 -50 10 -90'),
+  ))
 }
 
 export const SYDNEY = poster(
