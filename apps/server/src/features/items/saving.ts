@@ -67,12 +67,17 @@ export function saveItem<Row extends ItemRow, Body extends SaveStamp>(
   const table: PgTable = kind.table
   const thisItem = eq(kind.table.id, id)
 
+  async function lock(tx: Db): Promise<Row | undefined> {
+    const [row] = await tx.select().from(table).where(thisItem).for('no key update') as Row[]
+    return row
+  }
+
   async function add(saving: Saving): Promise<Row> {
     if (!mayBeNew)
       throw new Refusal(404, NOT_FOUND)
     const columns = await kind.created(content, saving)
-    const [added] = await saving.tx.insert(table).values({ ...columns, id, lastRequestId }).returning() as Row[]
-    return added!
+    await saving.tx.insert(table).values({ ...columns, id, lastRequestId })
+    return (await lock(saving.tx))!
   }
 
   async function edit(saved: Row, saving: Saving): Promise<Row> {
@@ -97,7 +102,7 @@ export function saveItem<Row extends ItemRow, Body extends SaveStamp>(
   return db.transaction(async (tx) => {
     // Two tries at adding one item have no row to queue at.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`)
-    const [saved] = await tx.select().from(table).where(thisItem).for('no key update') as Row[]
+    const saved = await lock(tx)
     const saving = { tx, nowMs: now() }
     const item = saved ? await edit(saved, saving) : await add(saving)
     await logPrice(saved, item, saving)
