@@ -14,16 +14,30 @@ beforeAll(async () => {
 
 describe('register', () => {
   it('joins the teams whose codes were typed, each once', async () => {
-    const phone = await registeredPhone(city, { nickname: ' 𠮷田 ', sex: 'female', companyCode: 'ｃｍｐｙー2345', groupCodes: ['grpb 2345', 'GRPA-2345', 'GRPA2345'] })
+    const phone = await registeredPhone(city, {
+      nickname: ' 𠮷田 ',
+      sex: 'female',
+      companyCode: 'ｃｍｐｙー2345',
+      groupCodes: ['grpb 2345', 'GRPA-2345', 'GRPA2345'],
+    })
     expect(await phone.ok('GET', '/me')).toMatchObject({
       id: phone.id,
       nickname: '𠮷田',
       sex: 'female',
       registeredOn: city.day(),
       heightCm: null,
+      memberNumber: 100_001,
+      phonePaidThrough: null,
+      suspended: false,
       company: { name: '港製作所' },
       groups: [{ name: 'A' }, { name: 'B' }],
     })
+  })
+
+  it('records which terms were agreed to, where the app says', async () => {
+    const phones = [await registeredPhone(city, { termsVersion: '2027-01-07' }), await registeredPhone(city)]
+    const rows = await Promise.all(phones.map(({ id }) => city.db.select().from(residents).where(eq(residents.id, id))))
+    expect(rows.flat().map(row => row.termsVersion)).toEqual(['2027-01-07', null])
   })
 
   it.each([
@@ -59,6 +73,7 @@ describe('register', () => {
     const stored = JSON.stringify(await city.db.select().from(residents).where(eq(residents.id, phone.id)))
     expect(stored).not.toContain(phone.token)
     expect(stored).not.toContain(requestId)
+    expect(stored).not.toContain(phone.device.id)
   })
 
   it('stops an address that keeps guessing join codes, for a while', async () => {

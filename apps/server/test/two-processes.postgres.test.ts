@@ -36,8 +36,9 @@ it('pays exactly one of a claim and an expiry that race', async () => {
     const { linkCode, expiresAt } = await phone.ok('POST', '/redemptions', { requestId: randomUUID(), points: 100 })
     city.nowMs = Date.parse(expiresAt)
     other.nowMs = city.nowMs - 1
+    const order = { token: OPERATOR_KEY, body: { linkCode, requestId: `order-${round}` } }
     const [claim] = await Promise.all([
-      sleep(round % 8).then(() => other.call('POST', '/operator/claims', { token: OPERATOR_KEY, body: { linkCode, requestId: 'order' } })),
+      sleep(round % 8).then(() => other.call('POST', '/operator/claims', order)),
       expireCodes(city.context),
       phone.sync(),
     ])
@@ -78,7 +79,8 @@ it('lets a redemption and a downward revision that race make no debt', async () 
   await Promise.all((await phones(30)).map(async (phone) => {
     await phone.grant(95)
     await phone.walk(-1, 12_000)
-    const [{ status }] = await Promise.all([phone.call('POST', '/redemptions', { requestId: randomUUID(), points: 100 }), phone.walk(-1, 1000)])
+    const redeeming = phone.call('POST', '/redemptions', { requestId: randomUUID(), points: 100 })
+    const [{ status }] = await Promise.all([redeeming, phone.walk(-1, 1000)])
     expect([[201, 0], [422, 95]]).toContainEqual([status, await phone.balance()])
   }))
   expect((await city.db.execute(UNBALANCED)).rows).toEqual([])
@@ -96,7 +98,8 @@ it('runs a job once a period across processes, and again after it fails', async 
     },
   }
   const databases = await Promise.all([1, 2].map(() => openPostgres(postgres.url, MIGRATIONS)))
-  const schedulers = databases.map(database => createScheduler({ ...city.context, features: [{ jobs: [job] }] }, database))
+  const context = { ...city.context, features: [{ jobs: [job] }] }
+  const schedulers = databases.map(database => createScheduler(context, database))
   const runBoth = () => Promise.all(schedulers.map(scheduler => scheduler.runDue()))
   await expect(schedulers[0]!.runDue()).rejects.toThrow('the first run fails')
   await runBoth().then(runBoth)

@@ -7,7 +7,11 @@ export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
 export const JOIN_CODE_LENGTH = 8
 const MAX_TYPED_LENGTH = 100
 
-const MISREAD = problem('misread_code', 'コードに 0・O・1・I・L や記号は使われていません。もう一度お確かめください。', 'Codes have no 0, O, 1, I, L or symbols. Please check it again.')
+const MISREAD = problem(
+  'misread_code',
+  'コードに 0・O・1・I・L や記号は使われていません。もう一度お確かめください。',
+  'Codes have no 0, O, 1, I, L or symbols. Please check it again.',
+)
 
 /** Undoes lower case, full width, spaces and dashes between groups. */
 export function normaliseCode(typed: string): string {

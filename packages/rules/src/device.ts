@@ -1,5 +1,14 @@
 import { z } from 'zod'
+import { problem, refusing } from './problems'
 import { textSchema } from './text'
+
+const MIN_SECRET_ID_LENGTH = 32
+
+const GUESSABLE_ID = problem(
+  'device_id_too_short',
+  `端末のIDは${MIN_SECRET_ID_LENGTH}文字以上必要です。`,
+  `The device id must have at least ${MIN_SECRET_ID_LENGTH} characters.`,
+)
 
 const label = z.string().max(200).nullish()
 const side = z.number().min(0).nullish()
@@ -19,5 +28,17 @@ export const deviceSignalsSchema = z.object({
 })
 export type DeviceSignals = z.infer<typeof deviceSignalsSchema>
 
-export const deviceSchema = deviceSignalsSchema.extend({ id: textSchema({ max: 100 }) })
+const deviceIdSchema = textSchema({ max: 100 })
+const secretIdSchema = deviceIdSchema.refine(id => id.length >= MIN_SECRET_ID_LENGTH, refusing(GUESSABLE_ID))
+
+/** What names a phone, where that alone gives access to its account. */
+export const deviceIdsSchema = z.object({
+  /** A secret that outlives a reinstall and stays on its phone. */
+  id: secretIdSchema,
+  /** The id that this phone gave until now. What the service holds under it is carried over to `id`. */
+  formerId: secretIdSchema.optional(),
+})
+export type DeviceIds = z.infer<typeof deviceIdsSchema>
+
+export const deviceSchema = deviceSignalsSchema.extend({ ...deviceIdsSchema.shape, id: deviceIdSchema })
 export type Device = z.infer<typeof deviceSchema>

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { joinCodeSchema } from '../codes'
-import { daySchema } from '../days'
+import { daySchema, instantSchema } from '../days'
 import { deviceSchema } from '../device'
 import { problem, refusing } from '../problems'
 import { birthYearSchema, MAX_GROUPS, nicknameSchema, sexSchema } from '../profile'
@@ -43,6 +43,8 @@ export const residentSchema = z.object({
   checkupWeightKg: z.number().nullish(),
   /** Days up to this one earn nothing, because the phone was paid for them under another account. */
   phonePaidThrough: daySchema.nullish(),
+  /** When the spare code that still works was made. */
+  spareCodeIssuedAt: instantSchema.nullish(),
   /** A hidden resident does not rank. */
   hidden: z.boolean().optional(),
   /** A suspended resident neither ranks nor redeems. */
@@ -50,6 +52,6 @@ export const residentSchema = z.object({
 })
 export type Resident = z.infer<typeof residentSchema>
 
-/** The reply of register and of a transfer claim. */
+/** The reply of every call that signs a phone in. */
 export const signInReplySchema = z.object({ token: z.string(), user: residentSchema })
 export type SignInReply = z.infer<typeof signInReplySchema>

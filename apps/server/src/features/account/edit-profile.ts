@@ -8,11 +8,15 @@ import { IMPOSSIBLE_BIRTH_YEAR, isBornBy, MAX_GROUPS } from '@health-points/rule
 import { and, eq, inArray } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { describeResident } from '../residents/describe'
-import { resolveJoinCodes } from '../residents/join-codes'
 import { lockCaller } from '../residents/locks'
 import { groupMembers, residents } from '../residents/tables'
+import { resolveJoinCodes } from './join-codes'
 
-const TOO_MANY_GROUPS = problem('too_many_groups', `参加できるグループは${MAX_GROUPS}つまでです。`, `You can be in at most ${MAX_GROUPS} groups.`)
+const TOO_MANY_GROUPS = problem(
+  'too_many_groups',
+  `参加できるグループは${MAX_GROUPS}つまでです。`,
+  `You can be in at most ${MAX_GROUPS} groups.`,
+)
 
 async function changeGroups(tx: Db, residentId: string, left: string[], joined: string[]): Promise<void> {
   const own = eq(groupMembers.residentId, residentId)
@@ -24,7 +28,11 @@ async function changeGroups(tx: Db, residentId: string, left: string[], joined: 
 }
 
 /** Saves all of the change or none of it. */
-export async function editProfile(context: Context, caller: SignedInResident, change: ProfileChange): Promise<Resident> {
+export async function editProfile(
+  context: Context,
+  caller: SignedInResident,
+  change: ProfileChange,
+): Promise<Resident> {
   const { nickname, birthYear, sex, companyCode, leaveGroupIds = [] } = change
   if (birthYear !== undefined && !isBornBy(birthYear, context.now()))
     throw new Refusal(422, IMPOSSIBLE_BIRTH_YEAR, 'birthYear')

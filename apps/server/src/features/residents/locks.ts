@@ -5,9 +5,11 @@ import { eq, inArray, sql } from 'drizzle-orm'
 import { signedOut } from './guard'
 import { residents } from './tables'
 
-/** Whatever changes a resident's points, records or phone takes this lock first, and before the lock of any other row. */
+const NEXT_REVISION = { revision: sql`${residents.revision} + 1` }
+
+/** Whatever changes a resident's points, records or phone takes this lock, before the lock of any other row. */
 export async function lockResident(tx: Db, residentId: string): Promise<ResidentRow | undefined> {
-  const [resident] = await tx.update(residents).set({ revision: sql`${residents.revision} + 1` }).where(eq(residents.id, residentId)).returning()
+  const [resident] = await tx.update(residents).set(NEXT_REVISION).where(eq(residents.id, residentId)).returning()
   return resident
 }
 
@@ -15,13 +17,13 @@ export async function lockResident(tx: Db, residentId: string): Promise<Resident
 export async function lockResidents(tx: Db, residentIds: string[]): Promise<ResidentRow[]> {
   const chosen = inArray(residents.id, residentIds)
   await tx.select({ id: residents.id }).from(residents).where(chosen).orderBy(residents.id).for('no key update')
-  return tx.update(residents).set({ revision: sql`${residents.revision} + 1` }).where(chosen).returning()
+  return tx.update(residents).set(NEXT_REVISION).where(chosen).returning()
 }
 
 /** Takes the caller's lock. Answers 401 if the account has moved or been deleted since the guard let the call in. */
-export async function lockCaller(tx: Db, { id, tokenHash }: Pick<SignedInResident, 'id' | 'tokenHash'>): Promise<ResidentRow> {
-  const resident = await lockResident(tx, id)
-  if (resident?.tokenHash !== tokenHash)
-    throw await signedOut(tx, tokenHash)
+export async function lockCaller(tx: Db, caller: Pick<SignedInResident, 'id' | 'tokenHash'>): Promise<ResidentRow> {
+  const resident = await lockResident(tx, caller.id)
+  if (resident?.tokenHash !== caller.tokenHash)
+    throw await signedOut(tx, caller.tokenHash)
   return resident
 }

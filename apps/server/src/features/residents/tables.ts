@@ -1,7 +1,20 @@
 import type { SignOutReason } from '@health-points/rules/api/common'
 import type { Sex } from '@health-points/rules/profile'
 import { sql } from 'drizzle-orm'
-import { boolean, check, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
 
 export const companies = pgTable('companies', {
@@ -42,8 +55,12 @@ export const residents = pgTable('residents', {
 
   /** A hash of the registration's request id, by which a retry is recognised. */
   registration: text().unique('residents_registration'),
+  /** A hash of the id of the phone that holds the account. */
   deviceId: text(),
-  /** Goes up by one each time the account moves. */
+  /** A hash of the request that was given the token, and when. */
+  signInRequest: text(),
+  signedInAt: instant(),
+  /** Changes each time the account moves or the app is installed again. */
   phoneSerial: smallint().notNull().default(1),
   /** The last day for which this phone was paid under another account. */
   phonePaidThrough: date(),
@@ -60,6 +77,7 @@ export const residents = pgTable('residents', {
 }, table => [
   check('residents_no_debt', sql`${table.balance} >= 0`),
   uniqueIndex('residents_member_number').on(table.memberNumber),
+  index('residents_device').on(table.deviceId),
   index('residents_company').on(table.companyId).where(sql`${table.companyId} is not null`),
   index('residents_deleted').on(table.deletedAt).where(sql`${table.deletedAt} is not null`),
 ])
@@ -72,6 +90,18 @@ export const groupMembers = pgTable('group_members', {
   primaryKey({ name: 'group_members_pkey', columns: [table.residentId, table.groupId] }),
   index('group_members_group').on(table.groupId),
 ])
+
+/** What the accounts that have left a phone were paid for. It names no resident, so it outlasts a purge. */
+export const phoneMarks = pgTable('phone_marks', {
+  /** Hashed, as in `residents`. */
+  deviceId: text().primaryKey(),
+  /** The day on which the last account left. */
+  paidThrough: date().notNull(),
+  /** Checkup years, events, surveys and courses, each as `reason:refId`. */
+  paidItems: text().array().notNull(),
+  /** A hash by which an account that moved away knows the mark as its own if it comes back. Null after a deletion. */
+  seal: text(),
+})
 
 /** Lets a phone be told why it was signed out. It names no resident, so it outlasts a purge. */
 export const retiredTokens = pgTable('retired_tokens', {

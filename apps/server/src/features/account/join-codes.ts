@@ -4,20 +4,28 @@ import { problem } from '@health-points/rules/problems'
 import { eq } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { limitGuesses } from '../guesses/limit-guesses'
-import { companies, groups } from './tables'
+import { companies, groups } from '../residents/tables'
 
 /** Roomy, because at registration the guesser is an address that many residents may share. */
 const MAX_WRONG_CODES = 60
 
-const NO_SUCH_COMPANY = problem('unknown_company_code', 'この参加コードの会社は見つかりません。もう一度お確かめください。', 'No company has this code. Please check it again.')
-const NO_SUCH_GROUP = problem('unknown_group_code', 'この参加コードのグループは見つかりません。もう一度お確かめください。', 'No group has this code. Please check it again.')
+const NO_SUCH_COMPANY = problem(
+  'unknown_company_code',
+  'この参加コードの会社は見つかりません。もう一度お確かめください。',
+  'No company has this code. Please check it again.',
+)
+const NO_SUCH_GROUP = problem(
+  'unknown_group_code',
+  'この参加コードのグループは見つかりません。もう一度お確かめください。',
+  'No group has this code. Please check it again.',
+)
 
 interface JoinCodes {
   companyCode?: string | null
   groupCodes?: string[] | null
 }
 
-export interface Teams {
+interface Teams {
   companyId: string | null
   groupIds: string[]
 }
@@ -30,7 +38,8 @@ async function teamId(db: Db, table: typeof companies | typeof groups, code: str
 }
 
 /** Refuses an unknown code at its field, and counts it against `who`. Call it outside any transaction. */
-export async function resolveJoinCodes(context: Context, who: string, { companyCode, groupCodes }: JoinCodes): Promise<Teams> {
+export async function resolveJoinCodes(context: Context, who: string, codes: JoinCodes): Promise<Teams> {
+  const { companyCode, groupCodes } = codes
   if (!companyCode && !groupCodes?.length)
     return { companyId: null, groupIds: [] }
   return limitGuesses(context, { kind: 'join-code', who, max: MAX_WRONG_CODES }, async () => {
