@@ -8,7 +8,13 @@ import { OPERATOR_KEY } from './support/test-service'
 
 const city = serviceForFile()
 
-const PUBLIC = ['GET /openapi.json', 'HEAD /openapi.json', 'POST /admin/sign-in', 'POST /register', 'POST /transfer-codes/claim']
+const PUBLIC = [
+  'GET /openapi.json',
+  'HEAD /openapi.json',
+  'POST /admin/sign-in',
+  'POST /register',
+  'POST /transfer-codes/claim',
+]
 
 function routeTable() {
   return city.service.routes.map(({ method, url, caller }) => ({ method, caller, path: url.slice(API_PREFIX.length) }))
@@ -16,7 +22,8 @@ function routeTable() {
 
 describe('the route table', () => {
   it('has only the listed public routes', () => {
-    expect(routeTable().filter(route => route.caller === 'public').map(({ method, path }) => `${method} ${path}`).sort()).toEqual(PUBLIC)
+    const open = routeTable().filter(route => route.caller === 'public')
+    expect(open.map(({ method, path }) => `${method} ${path}`).sort()).toEqual(PUBLIC)
   })
 
   it('refuses every caller but its own kind on every other route', async () => {
@@ -31,8 +38,9 @@ describe('the route table', () => {
     const admitted = []
     for (const { method, path, caller } of guarded) {
       for (const [kind, token] of Object.entries(tokens).filter(([kind]) => kind !== caller)) {
-        // Sync looks the token up in its own statement, after reading the body, so the body has to be valid for it.
-        const { status } = await city.call(method, path.replace(/:\w+/g, randomUUID()), { token, body: method === 'POST' ? {} : undefined })
+        // Sync reads a small body before it looks the token up, so the body has to be valid for it.
+        const body = method === 'POST' ? {} : undefined
+        const { status } = await city.call(method, path.replace(/:\w+/g, randomUUID()), { token, body })
         if (status !== 401 && status !== 403)
           admitted.push(`${method} ${path} answered ${status} to ${kind}`)
       }
@@ -45,7 +53,8 @@ describe('the route table', () => {
     const claim = { role: 'admin', admin: true, caller: 'officer' }
     const phone = await registeredPhone(city, claim)
     const profile = { ...await phone.ok('GET', '/me'), ...claim }
-    for (const { method, path } of routeTable().filter(route => route.caller === 'resident' && route.method.startsWith('P')))
+    const writes = routeTable().filter(route => route.caller === 'resident' && route.method.startsWith('P'))
+    for (const { method, path } of writes)
       await phone.call(method, path.replace(/:\w+/g, phone.id), profile)
 
     expect(await phone.ok('GET', '/me')).not.toHaveProperty('role')

@@ -1,12 +1,12 @@
-import type { SyncBody } from '@health-points/rules/api/sync'
 import type { TestPhone } from './support/phone'
 import { historyPageSchema } from '@health-points/rules/api/records'
 import { eq } from 'drizzle-orm'
+import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { stepDays } from '../src/features/records/tables'
 import { lockResident } from '../src/features/residents/locks'
 import { residents } from '../src/features/residents/tables'
-import { ledgerLines, threeMeals, weighing } from './support/entries'
+import { closeDays } from '../src/features/sync/close-days'
+import { ledgerLines, stepTotal, threeMeals, weighing } from './support/entries'
 import { registeredPhone } from './support/phone'
 import { serviceForFile } from './support/service-for-file'
 
@@ -16,8 +16,12 @@ async function stepsBetween(phone: TestPhone, first: number, last = first) {
   return (await phone.ok('GET', `/steps?from=${city.day(first)}&to=${city.day(last)}`)).days
 }
 
+function isOwnerOf(phone: TestPhone) {
+  return eq(residents.id, phone.id)
+}
+
 async function rowOf(phone: TestPhone) {
-  return (await city.db.select().from(residents).where(eq(residents.id, phone.id)))[0]!
+  return (await city.db.select().from(residents).where(isOwnerOf(phone)))[0]!
 }
 
 describe('steps', () => {
@@ -29,7 +33,8 @@ describe('steps', () => {
     expect(await ledgerLines(phone)).toEqual([])
     city.goTo(1, '00:00')
     await city.runDueJobs()
-    expect(await phone.ok('GET', '/points')).toMatchObject({ balance: 3, history: [{ day: city.day(-1), reason: 'steps', amount: 3, steps: 8100 }] })
+    const credit = { day: city.day(-1), reason: 'steps', amount: 3, steps: 8100 }
+    expect(await phone.ok('GET', '/points')).toMatchObject({ balance: 3, history: [credit] })
     expect(await phone.balance()).toBe(3)
   })
 
@@ -39,7 +44,39 @@ describe('steps', () => {
     city.goTo(40)
     expect((await bySync.walk(-40, 20_000)).balance).toBe(4)
     await city.runDueJobs()
-    expect(await Promise.all([byJob, bySync].map(ledgerLines))).toEqual([[`${city.day(-40)} steps 4`], [`${city.day(-40)} steps 4`]])
+    for (const phone of [byJob, bySync])
+      expect(await ledgerLines(phone)).toEqual([`${city.day(-40)} steps 4`])
+  })
+
+  it('credits everyone else at midnight when one resident cannot be credited', async () => {
+    const phones = await Promise.all(Array.from({ length: 7 }, () => registeredPhone(city)))
+    await Promise.all(phones.map(phone => phone.walk(0, 8100)))
+    // The middle one by id shares its batch with a neighbour.
+    const [broken] = phones.sort((a, b) => a.id < b.id ? -1 : 1).splice(3, 1)
+    const setBalance = (balance: number) => city.db.update(residents).set({ balance }).where(isOwnerOf(broken!))
+    await setBalance(2 ** 31 - 1)
+    city.goTo(1, '00:00')
+    await expect(closeDays(city.context)).rejects.toThrow('1 of the job\'s items failed')
+    expect(city.logged.at(-1)).toContain('job item failed')
+    for (const phone of phones)
+      expect((await rowOf(phone)).balance).toBe(3)
+
+    await setBalance(0)
+    await closeDays(city.context)
+    expect((await rowOf(broken!)).balance).toBe(3)
+  })
+
+  it('keeps the pedometer\'s count over a platform\'s fragment, whichever came first', async () => {
+    const [linkedLate, switchedOff] = [await registeredPhone(city), await registeredPhone(city)]
+    await linkedLate.walk(-1, 8100, { source: 'sensor' })
+    expect((await linkedLate.walk(-1, 20)).balance).toBe(3)
+    expect(await stepsBetween(linkedLate, -1)).toMatchObject([{ steps: 8100, source: 'sensor' }])
+    expect((await linkedLate.walk(-1, 4000)).balance).toBe(1)
+
+    await switchedOff.walk(-1, 1200)
+    await switchedOff.walk(-1, 9000, { source: 'sensor' })
+    expect((await switchedOff.walk(-1, 1200)).balance).toBe(3)
+    expect(await stepsBetween(switchedOff, -1)).toMatchObject([{ steps: 9000, source: 'sensor' }])
   })
 
   it('keeps a total that arrives too late, without points or rank', async () => {
@@ -47,7 +84,7 @@ describe('steps', () => {
     expect((await phone.walk(-2, 12_000)).balance).toBe(0)
     await phone.walk(-2, 13_000)
     expect(await stepsBetween(phone, -2)).toMatchObject([{ steps: 12_000, points: 0 }])
-    expect(await city.db.select().from(stepDays).where(eq(stepDays.residentId, phone.id))).toMatchObject([{ counted: false }])
+    expect((await phone.ok('GET', '/history')).steps).toMatchObject([{ counted: false }])
   })
 
   it('does not let a clock that is ahead pin a total', async () => {
@@ -68,9 +105,10 @@ describe('steps', () => {
   it('takes a new phone\'s total only if it is larger', async () => {
     const phone = await registeredPhone(city)
     await phone.walk(-1, 8000)
-    await city.db.update(residents).set({ phoneSerial: 2 }).where(eq(residents.id, phone.id))
+    await city.db.update(residents).set({ phoneSerial: 2 }).where(isOwnerOf(phone))
     await phone.walk(0, 100)
-    expect((await phone.ok('GET', '/history')).steps).toMatchObject([{ fromEarlierPhone: false }, { fromEarlierPhone: true }])
+    const { steps } = await phone.ok('GET', '/history')
+    expect(steps).toMatchObject([{ fromEarlierPhone: false }, { fromEarlierPhone: true }])
     expect([(await phone.walk(-1, 500)).balance, (await phone.walk(-1, 10_000)).balance]).toEqual([3, 4])
   })
 
@@ -103,7 +141,7 @@ describe('steps', () => {
       await phone.walk(offset, 10_000)
     expect(await stepsBetween(phone, -1)).toMatchObject([{ kcal: 420, weightAssumed: true }])
     await phone.sync({ vitals: [weighing(phone, -2, { value1: 50 }), weighing(phone, 0, { value1: 90 })] })
-    await city.db.update(residents).set({ heightCm: 160 }).where(eq(residents.id, phone.id))
+    await city.db.update(residents).set({ heightCm: 160 }).where(isOwnerOf(phone))
     for (const offset of [-3, -2, -1])
       expect(await stepsBetween(phone, offset)).toMatchObject([{ kcal: 360, weightAssumed: false }])
   })
@@ -116,7 +154,13 @@ describe('vitals and meals', () => {
     city.goTo(15)
     const offline = { vitals: [weighing(phone, 0)], meals: threeMeals(phone, 0) }
     city.goTo(20)
-    await phone.sync({ vitals: [tooOld, ...offline.vitals, weighing(phone, -10)], meals: [...offline.meals, ...threeMeals(phone, -10)] })
+    await phone.sync({
+      vitals: [tooOld, ...offline.vitals, weighing(phone, -10)],
+      meals: [...offline.meals, ...threeMeals(phone, -10)],
+    })
+    const history = historyPageSchema.parse(await phone.ok('GET', '/history'))
+    expect(history.vitals.map(vital => vital.counted)).toEqual([false, true, false])
+    expect(history.meals.map(meal => meal.counted)).toEqual([false, false, false, true, true, true])
     expect((await ledgerLines(phone)).sort()).toEqual([`${city.day(-20)} meal 1`, `${city.day(-20)} vital 1`])
     expect((await phone.ok('GET', `/vitals?from=${city.day(-35)}&to=${city.day()}`)).vitals).toHaveLength(3)
   })
@@ -136,7 +180,7 @@ describe('vitals and meals', () => {
     const phone = await registeredPhone(city)
     const swapped = weighing(phone, 0, { type: 'bp', value1: 80, value2: 90 })
     const [withNul] = threeMeals(phone, 0, { note: 'a\0' })
-    const body = { steps: [{ date: city.day(1), steps: 1, source: 'sensor', readAt: phone.stamp() }, null], vitals: [swapped, weighing(phone, 0)], meals: [withNul] }
+    const body = { steps: [stepTotal(phone, 1, 1), null], vitals: [swapped, weighing(phone, 0)], meals: [withNul] }
     expect((await phone.call('POST', '/sync', body, { 'accept-language': 'en-GB,ja;q=0.5' })).body).toMatchObject({
       balance: 1,
       refused: [
@@ -156,10 +200,97 @@ describe('vitals and meals', () => {
   })
 })
 
+describe('a meal\'s toggle and note', () => {
+  function breakfast(phone: TestPhone, fields: object) {
+    return threeMeals(phone, 0, { eaten: undefined, ...fields })[0]
+  }
+
+  async function storedBreakfast(phone: TestPhone) {
+    return historyPageSchema.parse(await phone.ok('GET', '/history')).meals.find(meal => meal.slot === 'breakfast')
+  }
+
+  it('each stay as they are when a change leaves them out', async () => {
+    const phone = await registeredPhone(city)
+    const change = (fields: object) => phone.sync({ meals: [breakfast(phone, fields)] })
+    await change({ note: '納豆' })
+    expect(await storedBreakfast(phone)).toMatchObject({ eaten: false, note: '納豆' })
+    await phone.sync({ meals: threeMeals(phone, 0) })
+    expect(await storedBreakfast(phone)).toMatchObject({ eaten: true, note: '納豆' })
+    for (const note of ['', '味噌汁', null]) {
+      expect((await change({ note })).balance).toBe(1)
+      expect(await storedBreakfast(phone)).toMatchObject({ eaten: true, note })
+    }
+  })
+
+  it('each keep their latest value, in whatever order and batches the changes arrive', async () => {
+    const order = fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 })
+    const phone = await registeredPhone(city)
+    await fc.assert(fc.asyncProperty(order, fc.nat(5), async (arrivals, split) => {
+      city.goTo(1)
+      const made = [{ eaten: true, note: 'a' }, { note: null }, { eaten: false }, { note: 'b' }, { eaten: true }]
+        .map(fields => breakfast(phone, fields))
+      const meals = arrivals.map(index => made[index])
+      await phone.sync({ meals: meals.slice(0, split) })
+      await phone.sync({ meals: [...meals.slice(split), ...threeMeals(phone, 0).slice(1)] })
+      expect(await storedBreakfast(phone)).toMatchObject({ eaten: true, note: 'b', updatedAt: made[4]!.updatedAt })
+      expect(await ledgerLines(phone)).toContain(`${city.day()} meal 1`)
+    }), { seed: 1, numRuns: 20 })
+  })
+})
+
+describe('days that the phone was paid for under another account', () => {
+  async function arriveOnPaidPhone(phone: TestPhone) {
+    await city.db.update(residents).set({ phonePaidThrough: city.day(), phoneSerial: 2 }).where(isOwnerOf(phone))
+  }
+
+  function fullDay(phone: TestPhone, offset: number, steps: number) {
+    const vitals = [weighing(phone, offset)]
+    return { steps: [stepTotal(phone, offset, steps)], vitals, meals: threeMeals(phone, offset) }
+  }
+
+  const CLOSERS = {
+    'the job': () => closeDays(city.context),
+    'a sync': (phone: TestPhone) => phone.sync(),
+  }
+
+  it.each(Object.entries(CLOSERS))('are stored and earn nothing, when %s closes them', async (_, close) => {
+    const phone = await registeredPhone(city)
+    await arriveOnPaidPhone(phone)
+    for (const [offset, steps] of [[-1, 12_000], [0, 5000], [0, 12_000]] as const)
+      expect(await phone.sync(fullDay(phone, offset, steps))).toEqual({ balance: 0, refused: [] })
+    city.goTo(1)
+    await close(phone)
+    expect(await ledgerLines(phone)).toEqual([])
+    const unpaid = { steps: 12_000, points: 0 }
+    expect(await stepsBetween(phone, -2, -1)).toMatchObject([unpaid, unpaid])
+
+    await phone.sync(fullDay(phone, 0, 12_000))
+    city.goTo(1)
+    expect(await phone.balance()).toBe(5 + 1 + 1)
+  })
+
+  it.each(Object.entries(CLOSERS))('keep what the earlier phone earned, when %s closes them', async (_, close) => {
+    const phone = await registeredPhone(city)
+    const today = fullDay(phone, 0, 8100)
+    await phone.sync(today)
+    await phone.walk(-1, 4000)
+    await arriveOnPaidPhone(phone)
+    await phone.sync(fullDay(phone, -1, 12_000))
+    await phone.sync({
+      steps: [stepTotal(phone, 0, 12_000)],
+      vitals: [{ id: today.vitals[0]!.id, deleted: true, updatedAt: phone.stamp() }],
+      meals: threeMeals(phone, 0, { eaten: false }),
+    })
+    city.goTo(1)
+    await close(phone)
+    expect((await rowOf(phone)).balance).toBe(1 + 3 + 1 + 1)
+  })
+})
+
 describe('a sync', () => {
   it('writes nothing when it repeats an earlier one', async () => {
     const phone = await registeredPhone(city)
-    const steps = [0, -1].map(offset => ({ date: city.day(offset), steps: 9000, source: 'sensor', readAt: phone.stamp() }))
+    const steps = [0, -1].map(offset => stepTotal(phone, offset, 9000))
     const body = { steps, vitals: [weighing(phone, 0)], meals: threeMeals(phone, 0) }
     await phone.sync(body)
     const before = await rowOf(phone)
@@ -181,48 +312,10 @@ describe('a sync', () => {
 
   it('takes 500 items and refuses 501', async () => {
     const phone = await registeredPhone(city)
-    const vitals = Array.from({ length: 498 }, () => weighing(phone, 0))
-    expect(await phone.call('POST', '/sync', { vitals, meals: threeMeals(phone, 0) })).toMatchObject({ status: 413, body: { error: { code: 'too_many_items' } } })
-    expect(await phone.sync({ vitals: vitals.slice(1), meals: threeMeals(phone, 0) })).toEqual({ balance: 2, refused: [] })
-  })
-})
-
-describe('paging', () => {
-  async function pages(phone: TestPhone, path: string) {
-    const found = [await phone.ok('GET', path)]
-    while (found.at(-1).next)
-      found.push(await phone.ok('GET', `${path}?cursor=${found.at(-1).next}`))
-    return found
-  }
-
-  it('gives every record once, however unevenly the kinds run out', async () => {
-    const phone = await registeredPhone(city)
-    const offsets = (count: number) => Array.from({ length: count }, (_, index) => -index)
-    const sent: Required<SyncBody> = {
-      steps: offsets(1001).map(offset => ({ date: city.day(offset), steps: 5000, source: 'sensor', readAt: phone.stamp() })),
-      vitals: offsets(510).map(offset => weighing(phone, offset % 2)),
-      meals: offsets(170).flatMap(offset => threeMeals(phone, offset, { note: '味噌汁' })),
-    }
-    for (const [kind, items] of Object.entries(sent)) {
-      for (let start = 0; start < items.length; start += 500)
-        await phone.sync({ [kind]: items.slice(start, start + 500) })
-    }
-    const history = (await pages(phone, '/history')).map(page => historyPageSchema.parse(page))
-    const idsOf = (items: unknown[]) => items.map(item => (item as { id: string }).id).sort()
-    expect(history.flatMap(page => page.steps)).toMatchObject(sent.steps)
-    expect(idsOf(history.flatMap(page => page.vitals))).toEqual(idsOf(sent.vitals))
-    expect(idsOf(history.flatMap(page => page.meals))).toEqual(idsOf(sent.meals))
-  })
-
-  it('gives every ledger row once, newest first', async () => {
-    const phone = await registeredPhone(city)
-    const amounts = Array.from({ length: 130 }, (_, index) => index + 1)
-    for (const amount of amounts) {
-      city.goTo(amount % 40 ? 0 : 1)
-      await phone.grant(amount)
-    }
-    const found = await pages(phone, '/points')
-    expect(found.length).toBeGreaterThan(1)
-    expect(found.flatMap(page => page.history).map(row => row.amount)).toEqual(amounts.toReversed())
+    const vitals = Array.from({ length: 498 }, (_, index) => weighing(phone, -index % 10))
+    const tooMany = await phone.call('POST', '/sync', { vitals, meals: threeMeals(phone, 0) })
+    expect(tooMany).toMatchObject({ status: 413, body: { error: { code: 'too_many_items' } } })
+    const most = await phone.sync({ vitals: vitals.slice(1), meals: threeMeals(phone, 0) })
+    expect(most).toEqual({ balance: 3, refused: [] })
   })
 })

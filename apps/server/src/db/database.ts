@@ -1,4 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import pg from 'pg'
 
 interface Rows extends PgQueryResultHKT {
   type: Record<'rows', this['row'][]>
@@ -10,30 +12,25 @@ interface Rows extends PgQueryResultHKT {
  */
 export type Db = PgDatabase<Rows>
 
-export interface Database {
-  db: Db
-  /** Runs `work` unless another process is doing work of that name, and says whether it ran. */
-  unlessBusy: (name: string, work: () => Promise<void>) => Promise<boolean>
-  close: () => Promise<void>
-}
-
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const
 
-/** By type id. Both drivers give `count()`, `sum()` and `numeric` as numbers; Drizzle already keeps dates as text. */
-export const TYPE_PARSERS = { 20: Number, 1700: Number }
+const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins
+
+/** By type id, so that both drivers give `count()` and `sum()` as numbers, and days and times as text. */
+export const TYPE_PARSERS = { [INT8]: Number, [NUMERIC]: Number, [DATE]: String, [TIMESTAMPTZ]: String }
 
 export type Statement<Row> = (db: Db, ...values: unknown[]) => Promise<Row[]>
 
-/** SQL with `$1` parameters that PostgreSQL plans once per connection, for the busiest paths. */
+/**
+ * Plain SQL with `$1` parameters, for the busiest paths. Outside a transaction PostgreSQL plans it only once for each
+ * connection. Drizzle can name only what its query builders made, so that call goes to the driver itself.
+ */
 export function prepared<Row>(name: string, text: string): Statement<Row> {
-  return async (db, ...params) => {
-    const result = await db._.session.prepareQuery({ sql: text, params }, undefined, name, false).execute()
-    return (result as { rows: Row[] }).rows
+  return async (db, ...values) => {
+    if ('$client' in db && db.$client instanceof pg.Pool)
+      return (await db.$client.query({ name, text, values })).rows
+    // Drizzle writes each value as $1, $2 and so on. Listing them in a comment binds them to the text's own.
+    const listed = sql.join(values.map(value => sql.param(value)))
+    return (await db.execute(sql`/* ${listed} */ ${sql.raw(text)}`)).rows as Row[]
   }
-}
-
-/** As `prepared`, for a SELECT. Its rows travel as one JSON value, which the driver unpacks far faster than many columns. */
-export function preparedJson<Row>(name: string, select: string): Statement<Row> {
-  const statement = prepared<{ found: Row[] | null }>(name, `select json_agg(selected) as found from (${select}) selected`)
-  return async (db, ...params) => (await statement(db, ...params))[0]!.found ?? []
 }

@@ -1,4 +1,4 @@
-/** A route's `serializerCompiler`, for a busy or long reply that its handler builds field by field and that needs no second check. */
+/** A route's `serializerCompiler`, for a busy or long reply that is built field by field and needs no second check. */
 export function asBuilt(): (reply: unknown) => string {
   return JSON.stringify
 }

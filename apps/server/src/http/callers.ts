@@ -4,7 +4,7 @@ import type { SignedInResident } from '../features/residents/guard'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { admitOfficer } from '../features/officers/guard'
 import { admitOperator } from '../features/redemptions/operator-guard'
-import { residentGuard, residentToken } from '../features/residents/guard'
+import { hasSmallBody, residentFinder, residentToken, tokenHashOf } from '../features/residents/guard'
 
 export type Caller = 'public' | 'resident' | 'officer' | 'operator'
 
@@ -18,7 +18,10 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. The service does not start if a route leaves it out. */
     caller?: Caller
-    /** The handler looks the token up in its own statement, to save a round trip, and `request.resident` is not set. */
+    /**
+     * The handler's own statement finds the resident by their token, which saves a round trip. The guard then runs,
+     * and sets `request.resident`, only ahead of a large body.
+     */
     findsResident?: true
   }
   interface FastifyRequest {
@@ -31,14 +34,15 @@ declare module 'fastify' {
 
 /** Puts each route behind its caller's guard, which runs before the body is read, and lists it in `table`. */
 export function guardRoutes(api: Api, context: Context, table: RouteEntry[]): void {
-  const admitResident = residentGuard(context.db)
+  const findResident = residentFinder(context.db)
   const guards: Record<Caller, (request: FastifyRequest) => Promise<unknown>> = {
     public: async () => {},
-    resident: async request => request.resident = await admitResident(request),
+    resident: async request => request.resident = await findResident(tokenHashOf(request)),
     officer: async request => request.officer = await admitOfficer(request, context),
     operator: async request => admitOperator(request, context),
   }
-  const hasToken = async (request: FastifyRequest): Promise<string> => residentToken(request)
+  const guardLargeBody = async (request: FastifyRequest): Promise<unknown> =>
+    hasSmallBody(request) ? residentToken(request) : guards.resident(request)
 
   api.decorateRequest('resident').decorateRequest('officer')
   api.addHook('onRoute', (route) => {
@@ -49,7 +53,7 @@ export function guardRoutes(api: Api, context: Context, table: RouteEntry[]): vo
     if (caller !== 'public' && route.url.startsWith(`${API_PREFIX}/admin/`) !== (caller === 'officer'))
       throw new Error(`${method} ${route.url}: officers' routes, and no others, belong under /admin/`)
     table.push({ method, url: route.url, caller })
-    route.onRequest = [findsResident ? hasToken : guards[caller], ...[route.onRequest ?? []].flat()]
+    route.onRequest = [findsResident ? guardLargeBody : guards[caller], ...[route.onRequest ?? []].flat()]
     route.schema = { ...route.schema, tags: [caller], security: caller === 'public' ? [] : [{ [caller]: [] }] }
   })
 }

@@ -1,3 +1,4 @@
+import type { VitalReading } from '../vitals'
 import { z } from 'zod'
 import { mealSchema } from '../meals'
 import { stepDaySchema } from '../steps'
@@ -17,14 +18,20 @@ export type StepsReply = z.infer<typeof stepsReplySchema>
 export const vitalsReplySchema = z.object({ vitals: z.array(vitalReadingSchema) })
 export type VitalsReply = z.infer<typeof vitalsReplySchema>
 
+/** False when the item does not count towards its day's points, for whatever reason. */
+const counted = z.boolean().optional()
+const countedKinds = vitalReadingSchema.options.map((kind: z.ZodObject): z.ZodType => kind.safeExtend({ counted }))
+const countedReadingSchema = z.union(countedKinds) as z.ZodType<VitalReading & { counted?: boolean }>
+
 /** A page of `GET /history`, which fills an empty phone with everything the resident has recorded. */
 export const historyPageSchema = z.object({
   steps: z.array(stepDaySchema.extend({
     /** Read by a phone that the account has since left, so only a larger total replaces it. */
     fromEarlierPhone: z.boolean(),
+    counted,
   })),
-  vitals: z.array(vitalReadingSchema),
-  meals: z.array(mealSchema),
+  vitals: z.array(countedReadingSchema),
+  meals: z.array(mealSchema.extend({ counted })),
   next: nextCursorSchema,
 })
 export type HistoryPage = z.infer<typeof historyPageSchema>

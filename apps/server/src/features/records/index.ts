@@ -14,17 +14,29 @@ export const recordsFeature: Feature = {
   routes(api, { db }) {
     api.get('/steps', {
       ...RESIDENT_READ,
-      schema: { summary: 'Day totals with their points and calories, oldest first', querystring: pagedPeriodSchema, response: { 200: stepsReplySchema.extend(paged) } },
+      schema: {
+        summary: 'Day totals with their points and calories, oldest first',
+        querystring: pagedPeriodSchema,
+        response: { 200: stepsReplySchema.extend(paged) },
+      },
     }, request => stepsPage(db, request.resident, request.query))
 
     api.get('/vitals', {
       ...RESIDENT_READ,
-      schema: { summary: 'Readings, oldest first', querystring: pagedPeriodSchema, response: { 200: vitalsReplySchema.extend(paged) } },
+      schema: {
+        summary: 'Readings, oldest first',
+        querystring: pagedPeriodSchema,
+        response: { 200: vitalsReplySchema.extend(paged) },
+      },
     }, request => vitalsPage(db, request.resident.id, request.query))
 
     api.get('/history', {
       ...RESIDENT_READ,
-      schema: { summary: 'Everything the resident has recorded, to fill a new phone', querystring: pageQuerySchema, response: { 200: historyPageSchema } },
+      schema: {
+        summary: 'Everything the resident has recorded, to fill a new phone',
+        querystring: pageQuerySchema,
+        response: { 200: historyPageSchema },
+      },
     }, request => historyPage(db, request.resident.id, request.query.cursor))
   },
 }

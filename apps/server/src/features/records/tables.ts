@@ -1,7 +1,19 @@
 import type { MealSlot } from '@health-points/rules/meals'
 import type { StepSource } from '@health-points/rules/steps'
 import type { VitalType } from '@health-points/rules/vitals'
-import { boolean, date, doublePrecision, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { instant } from '../../db/columns'
 import { residents } from '../residents/tables'
 
@@ -32,12 +44,12 @@ export const vitals = pgTable('vitals', {
   measuredAt: instant(),
   createdAt: instant(),
   updatedAt: instant().notNull(),
-  /** The day whose point this reading supports, if it was entered in time. */
+  /** The day it was measured on, if it was entered in time to support that day's point. */
   countedOn: date(),
 }, table => [
   primaryKey({ name: 'vitals_pkey', columns: [table.residentId, table.id] }),
   index('vitals_measured').on(table.residentId, table.measuredAt),
-  index('vitals_counted').on(table.residentId, table.countedOn),
+  index('vitals_weights').on(table.residentId, table.measuredAt).where(sql`${table.type} = 'weight'`),
 ])
 
 export const meals = pgTable('meals', {
@@ -48,7 +60,11 @@ export const meals = pgTable('meals', {
   eaten: boolean().notNull(),
   note: text(),
   createdAt: instant().notNull(),
+  /** The later of the two times below. */
   updatedAt: instant().notNull(),
+  /** When the toggle and the note were last set, if ever. Each changes without the other. */
+  eatenSetAt: instant(),
+  noteSetAt: instant(),
   /** Whether it stood as eaten while its day was open. */
   counted: boolean().notNull().default(false),
 }, table => [primaryKey({ name: 'meals_pkey', columns: [table.residentId, table.date, table.slot] })])

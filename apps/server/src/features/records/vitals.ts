@@ -23,7 +23,8 @@ export function vitalsBeyond(direction: '<' | '>', [measuredAt, id]: VitalKey): 
 }
 
 /** For a row that is not a deletion's marker. */
-export function readingOf({ id, type, value1, value2, value3, measuredAt, createdAt, updatedAt }: typeof vitals.$inferSelect): VitalReading {
+export function readingOf(row: typeof vitals.$inferSelect): VitalReading {
+  const { id, type, value1, value2, value3, measuredAt, createdAt, updatedAt } = row
   return {
     id,
     type,
@@ -35,7 +36,11 @@ export function readingOf({ id, type, value1, value2, value3, measuredAt, create
   } as VitalReading
 }
 
-export async function vitalsPage(db: Db, residentId: string, { from, to, cursor }: Period & { cursor?: string }): Promise<VitalsReply & { next: string | null }> {
+export async function vitalsPage(
+  db: Db,
+  residentId: string,
+  { from, to, cursor }: Period & { cursor?: string },
+): Promise<VitalsReply & { next: string | null }> {
   const after = readCursor(vitalKeySchema, cursor)
   const found = await db.select().from(vitals).where(and(
     eq(vitals.residentId, residentId),

@@ -12,12 +12,27 @@ import { Refusal } from '../../http/refusal'
 import { hashSecret } from '../../secrets'
 import { residents, retiredTokens } from './tables'
 
-export type SignedInResident = Pick<ResidentRow, 'id' | 'nickname' | 'birthYear' | 'companyId' | 'heightCm' | 'registeredOn'> & { tokenHash: string }
+type Profile = Pick<ResidentRow, 'nickname' | 'birthYear' | 'companyId' | 'heightCm' | 'checkupWeightKg'>
+
+export interface SignedInResident extends Profile, Pick<ResidentRow, 'id' | 'registeredOn'> {
+  tokenHash: string
+}
+
+/** No more than Node allows a request's headers, which are read before any guard can run. */
+const SMALL_BODY_BYTES = 16 * 1024
 
 const SIGN_OUTS: Record<SignOutReason, Problem> = {
   signed_out: problem('signed_out', 'このスマートフォンは登録されていません。', 'This phone is not signed in.'),
-  moved_to_new_phone: problem('moved_to_new_phone', 'アカウントは新しいスマートフォンに引き継がれました。', 'Your account has moved to a new phone.'),
+  moved_to_new_phone: problem(
+    'moved_to_new_phone',
+    'アカウントは新しいスマートフォンに引き継がれました。',
+    'Your account has moved to a new phone.',
+  ),
   account_deleted: problem('account_deleted', 'このアカウントは削除されました。', 'This account has been deleted.'),
+}
+
+export function hasSmallBody({ headers }: FastifyRequest): boolean {
+  return !headers['transfer-encoding'] && Number(headers['content-length'] ?? 0) <= SMALL_BODY_BYTES
 }
 
 export function residentToken(request: FastifyRequest): string {
@@ -42,18 +57,21 @@ export async function markTokenUsed(db: Db, tokenHash: string): Promise<void> {
   await db.update(residents).set({ tokenSalt: null }).where(eq(residents.tokenHash, tokenHash))
 }
 
-const findByTokens = prepared<SignedInResident & { firstUse: boolean }>('residents-by-token', `
-  select id, nickname, birth_year as "birthYear", company_id as "companyId", height_cm as "heightCm",
-    registered_on as "registeredOn", token_hash as "tokenHash", token_salt is not null as "firstUse"
-  from json_array_elements_text($1::text::json) as hash, lateral (select * from residents where token_hash = hash limit 1) resident`)
+// `lateral (… limit 1)` keeps the planner to an index look-up, however small the table was when it made the plan.
+const selectByTokens = prepared<SignedInResident & { firstUse: boolean }>('residents-by-token', `
+  select id, nickname, birth_year as "birthYear", company_id as "companyId", registered_on as "registeredOn",
+    height_cm as "heightCm", checkup_weight_kg as "checkupWeightKg",
+    token_hash as "tokenHash", token_salt is not null as "firstUse"
+  from json_array_elements_text($1::text::json) as hash,
+    lateral (select * from residents where token_hash = hash limit 1) resident`)
 
-export function residentGuard(db: Db): (request: FastifyRequest) => Promise<SignedInResident> {
+/** Gives the function that finds who holds a token, and answers 401 if nobody does. */
+export function residentFinder(db: Db): (tokenHash: string) => Promise<SignedInResident> {
   const findByToken = coalesce(async (hashes: string[]) => {
-    const found = await findByTokens(db, JSON.stringify(hashes))
+    const found = await selectByTokens(db, JSON.stringify(hashes))
     return hashes.map(hash => found.find(resident => resident.tokenHash === hash))
   })
-  return async (request) => {
-    const tokenHash = tokenHashOf(request)
+  return async (tokenHash) => {
     const resident = await findByToken(tokenHash)
     if (!resident)
       throw await signedOut(db, tokenHash)

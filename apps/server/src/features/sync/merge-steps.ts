@@ -1,56 +1,63 @@
 import type { Day } from '@health-points/rules/days'
-import type { StepDay, StepTotal } from '@health-points/rules/steps'
 import type { Purse, Rescore } from '../ledger/daily-points'
-import { dayOf, isFuture, isOpenForPoints } from '@health-points/rules/days'
+import type { StepRow } from '../ledger/save-days'
+import type { Held, SyncCall } from './held'
+import type { Room } from './room'
+import { dayOf, earningBar, isFuture } from '@health-points/rules/days'
 import { replacesTotal, stepPoints } from '@health-points/rules/steps'
+import { isTotalSettled } from '@health-points/rules/stored-steps'
 import { creditedFor } from '../ledger/daily-points'
 
-export interface StepRow extends StepTotal {
-  date: Day
-  counted: boolean
+type Total = Pick<StepRow, 'steps' | 'counted'>
+type SyncedRow = StepRow & { syncedAtMs: number }
+
+interface MergedSteps {
+  rows: SyncedRow[]
+  rescores: Rescore[]
+  pendingDay: Day | null
 }
 
-export interface HeldSteps extends Purse {
-  registeredOn: Day
-  phoneSerial: number
-  /** At least the totals of the days sent and of the pending day. */
-  steps: StepRow[]
+function scoreOf(total: Total | undefined): number {
+  return total?.counted ? stepPoints(total.steps) : 0
 }
 
 /** The crediting of a day that has closed, the same for a sync and for the midnight job. */
-export function closingOf(purse: Purse, day: Day, steps: number): Rescore {
-  return { day, reason: 'steps', before: creditedFor(purse, day, 'steps'), after: stepPoints(steps) }
+export function closingOf(purse: Purse, day: Day, total: Total | undefined): Rescore {
+  return { day, reason: 'steps', before: creditedFor(purse, day, 'steps'), after: scoreOf(total) }
 }
 
-function scoreOf(row: StepRow | undefined): number {
-  return row?.counted ? stepPoints(row.steps) : 0
-}
-
-function changedTotals(held: HeldSteps, before: Map<Day, StepRow>, sent: StepDay[], nowMs: number): Map<Day, StepRow> {
-  const changed = new Map<Day, StepRow>()
-  for (const { date, steps, source, readAt } of sent) {
-    const read = { date, steps, source, readAtMs: Math.min(Date.parse(readAt), nowMs), phone: held.phoneSerial, counted: false }
-    if (!replacesTotal(changed.get(date) ?? before.get(date), read))
+function changedTotals(held: Held, stored: Map<Day, StepRow>, call: SyncCall, room: Room): Map<Day, SyncedRow> {
+  const { items, nowMs } = call
+  const changed = new Map<Day, SyncedRow>()
+  for (const { date, steps, source, readAt } of items.steps) {
+    const readAtMs = Math.min(Date.parse(readAt), nowMs)
+    const read = { date, steps, source, readAtMs, syncedAtMs: nowMs, phone: held.phoneSerial, counted: false }
+    const before = stored.get(date)
+    if (!replacesTotal(changed.get(date) ?? before, read))
       continue
-    read.counted = isOpenForPoints(date, held.registeredOn, nowMs)
-    // A day that is not open takes a total only where it has none.
-    if (read.counted || !before.has(date))
+    read.counted = !earningBar(date, held, nowMs)
+    const isTaken = before ? read.counted || !isTotalSettled(before, held, nowMs) : room.admits(date, 'stepDays', date)
+    if (isTaken)
       changed.set(date, read)
   }
   return changed
 }
 
-export function mergeSteps(held: HeldSteps, sent: StepDay[], nowMs: number): { rows: StepRow[], rescores: Rescore[], pendingDay: Day | null } {
-  const before = new Map(held.steps.map(row => [row.date, row]))
-  const changed = changedTotals(held, before, sent, nowMs)
+export function mergeSteps(held: Held, call: SyncCall, room: Room): MergedSteps {
+  const stored = new Map(held.steps.map(row => [row.date, row]))
+  const changed = changedTotals(held, stored, call, room)
   const { pendingDay } = held
   // Another process, whose clock is a moment ahead, may already have begun the next day.
-  const today = pendingDay && isFuture(pendingDay, nowMs) ? pendingDay : dayOf(nowMs)
-  const rows = [...changed.values()]
-  const rescores = rows
-    .filter(({ date }) => date < today && date !== pendingDay)
-    .map((row): Rescore => ({ day: row.date, reason: 'steps', before: scoreOf(before.get(row.date)), after: scoreOf(row) }))
+  const today = pendingDay && isFuture(pendingDay, call.nowMs) ? pendingDay : dayOf(call.nowMs)
+
+  const rescores: Rescore[] = []
+  for (const [day, row] of changed) {
+    if (day < today && day !== pendingDay)
+      rescores.push({ day, reason: 'steps', before: scoreOf(stored.get(day)), after: scoreOf(row) })
+  }
   if (pendingDay && pendingDay < today)
-    rescores.push(closingOf(held, pendingDay, (changed.get(pendingDay) ?? before.get(pendingDay))?.steps ?? 0))
-  return { rows, rescores, pendingDay: changed.has(today) || pendingDay === today ? today : null }
+    rescores.push(closingOf(held, pendingDay, changed.get(pendingDay) ?? stored.get(pendingDay)))
+
+  const isTodayPending = changed.has(today) || pendingDay === today
+  return { rows: [...changed.values()], rescores, pendingDay: isTodayPending ? today : null }
 }

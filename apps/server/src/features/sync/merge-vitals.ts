@@ -1,55 +1,93 @@
 import type { Day } from '@health-points/rules/days'
-import type { VitalChange, VitalReading } from '@health-points/rules/vitals'
+import type { VitalChange } from '@health-points/rules/vitals'
 import type { Rescore } from '../ledger/daily-points'
-import { dayOf, isOpenForPoints } from '@health-points/rules/days'
+import type { VitalRow } from '../ledger/save-days'
+import type { DayTally, Held, SyncCall } from './held'
+import type { Room } from './room'
+import { DAY_READINGS } from '@health-points/rules/ceilings'
+import { dayOf, earningBar } from '@health-points/rules/days'
 import { VITAL_POINTS } from '@health-points/rules/vitals'
-import { enteredAt } from './entry-time'
+import { enteredAt, isLater, storable } from './held'
 
-interface VitalState {
-  id: string
-  updatedAt: string
-  countedOn: Day | null
+type Tallies = Map<Day, DayTally>
+
+interface MergedVitals {
+  rows: VitalRow[]
+  rescores: Rescore[]
+  /** The ids of deleted readings whose markers found no room. A resident can always delete what they stored. */
+  unmarked: string[]
 }
 
-export interface HeldVitals {
-  registeredOn: Day
-  /** The readings sent, and every reading that counts on a day that those touch. */
-  vitals: VitalState[]
+/** Undefined for a deletion's marker. */
+function measuredOn(row: VitalRow | undefined): Day | undefined {
+  return row?.measuredAt ? dayOf(Date.parse(row.measuredAt)) : undefined
 }
 
-export function measuredOn({ measuredAt }: VitalReading): Day {
-  return dayOf(Date.parse(measuredAt))
+function rowOf(change: VitalChange, earlier: VitalRow | undefined, earns: (day: Day) => boolean): VitalRow {
+  const updatedAt = storable(change.updatedAt)
+  if (change.deleted)
+    return { id: change.id, updatedAt, countedOn: null }
+  const day = dayOf(Date.parse(change.measuredAt))
+  // A change that comes too late to re-score its day leaves the reading counting there.
+  const countedOn = earns(day) || day === earlier?.countedOn ? day : null
+  const createdAt = change.createdAt ? storable(change.createdAt) : updatedAt
+  return { ...change, measuredAt: storable(change.measuredAt), createdAt, updatedAt, countedOn }
 }
 
-function scoreOf(day: Day, vitals: Iterable<VitalState>): number {
-  return [...vitals].some(vital => vital.countedOn === day) ? VITAL_POINTS : 0
+/** Only a marker for an unknown id, or a reading that is new to its day, needs room. */
+function findsRoom(row: VitalRow, earlier: VitalRow | undefined, tallies: Tallies, room: Room): boolean {
+  const day = measuredOn(row)
+  if (!day)
+    return Boolean(earlier) || room.admits(row.id, 'markers')
+  if (day === measuredOn(earlier))
+    return true
+  if (tallies.get(day)!.readings >= DAY_READINGS.most)
+    return room.refuse(row.id, DAY_READINGS.problem)
+  return room.admits(row.id, 'readings', day)
 }
 
-/** A change that comes too late to re-score its day leaves the reading counting there. */
-function countedDay(change: VitalChange, earlier: VitalState | undefined, isOpen: (day: Day) => boolean): Day | null {
-  const day = change.deleted ? null : measuredOn(change)
-  return day && (isOpen(day) || day === earlier?.countedOn) ? day : null
+function addToTally(tallies: Tallies, row: VitalRow | undefined, change: 1 | -1): void {
+  const day = measuredOn(row)
+  const tally = day && tallies.get(day)
+  if (!tally)
+    return
+  tally.readings += change
+  tally.counted += row?.countedOn ? change : 0
 }
 
-export function mergeVitals(held: HeldVitals, sent: VitalChange[], nowMs: number): { rows: (VitalChange & VitalState)[], rescores: Rescore[] } {
-  const current = new Map(held.vitals.map(vital => [vital.id, vital]))
-  const changed = new Map<string, VitalChange & VitalState>()
-  const touched = new Set<Day>()
-  for (const change of sent) {
-    const earlier = current.get(change.id)
-    if (earlier && Date.parse(change.updatedAt) <= Date.parse(earlier.updatedAt))
+function scoreOf({ counted }: DayTally): number {
+  return counted > 0 ? VITAL_POINTS : 0
+}
+
+function rescoreOf(before: DayTally, after: DayTally): Rescore {
+  return { day: before.day, reason: 'vital', before: scoreOf(before), after: scoreOf(after) }
+}
+
+export function mergeVitals(held: Held, { items, nowMs }: SyncCall, room: Room): MergedVitals {
+  const stored = new Map(held.vitals.map(vital => [vital.id, vital]))
+  const tallies: Tallies = new Map(held.tallies.map(tally => [tally.day, { ...tally }]))
+  const changed = new Map<string, VitalRow>()
+  const daysToRescore = new Set<Day>()
+  for (const change of items.vitals) {
+    const earlier = changed.get(change.id) ?? stored.get(change.id)
+    const earns = (day: Day): boolean => !earningBar(day, held, enteredAt(change, !earlier, nowMs))
+    const row = rowOf(change, earlier, earns)
+    if (!isLater(row.updatedAt, earlier?.updatedAt) || !findsRoom(row, earlier, tallies, room))
       continue
-    const isOpen = (day: Day): boolean => isOpenForPoints(day, held.registeredOn, enteredAt(change, !earlier, nowMs))
-    const row = { ...change, countedOn: countedDay(change, earlier, isOpen) }
-    for (const day of [earlier?.countedOn, row.countedOn]) {
-      if (day && isOpen(day))
-        touched.add(day)
-    }
-    current.set(row.id, row)
     changed.set(row.id, row)
+    addToTally(tallies, earlier, -1)
+    addToTally(tallies, row, 1)
+    for (const day of [earlier?.countedOn, row.countedOn]) {
+      if (day && earns(day))
+        daysToRescore.add(day)
+    }
   }
-  return {
-    rows: [...changed.values()],
-    rescores: [...touched].map(day => ({ day, reason: 'vital', before: scoreOf(day, held.vitals), after: scoreOf(day, current.values()) })),
-  }
+
+  const rows = [...changed.values()]
+  const rescores = [...daysToRescore].map(day => (
+    rescoreOf(held.tallies.find(tally => tally.day === day)!, tallies.get(day)!)
+  ))
+  const isMarker = (row: VitalRow | undefined): boolean => row !== undefined && !row.measuredAt
+  const newMarkers = rows.filter(row => isMarker(row) && !isMarker(stored.get(row.id)))
+  return { rows, rescores, unmarked: newMarkers.slice(room.markersLeft).map(row => row.id) }
 }
