@@ -1,14 +1,24 @@
+import type * as TestingLibrary from '@testing-library/react-native'
 import type { Hardware } from './hardware'
 import type { Surroundings } from './native-modules'
 import { afterEach, jest } from '@jest/globals'
 import { openSqlite } from '../../lib/support/sql-js'
 import { mockNativeModules } from './native-modules'
 
-type Setting = Partial<Pick<Surroundings, 'disk' | 'language' | 'link' | 'bugsnagKey'>>
+type Setting = Partial<Omit<Surroundings, 'hardware' | 'loaded' | 'requests' | 'tasks'>>
 
 const SOON = { timeout: 10_000 }
 
-export const RESIDENT = { id: 'resident-1', nickname: 'Hana', birthYear: 1954, sex: null, registeredOn: '2026-04-01', heightCm: null, company: null, groups: [] }
+export const RESIDENT = {
+  id: 'resident-1',
+  nickname: 'Hana',
+  birthYear: 1954,
+  sex: null,
+  registeredOn: '2026-04-01',
+  heightCm: null,
+  company: null,
+  groups: [],
+}
 
 let stop = async () => {}
 
@@ -19,7 +29,19 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   await stop()
   jest.clearAllTimers()
   jest.resetModules()
-  const around: Surroundings = { hardware, disk: await openSqlite(), language: 'en-GB', link: null, loaded: new Set(), requests: [], tasks: new Map(), ...setting }
+  const around: Surroundings = {
+    hardware,
+    disk: await openSqlite(),
+    keychain: new Map(),
+    androidId: '0123456789abcdef',
+    language: 'en-GB',
+    link: null,
+    replies: {},
+    ...setting,
+    loaded: new Set(),
+    requests: [],
+    tasks: new Map(),
+  }
   mockNativeModules(around)
 
   const native = require('react-native') as typeof import('react-native')
@@ -36,10 +58,10 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   // Set after the entry file, because Expo installs a fetch of its own when it loads.
   Object.defineProperty(globalThis, 'fetch', {
     configurable: true,
-    value: async (url: string, { body }: { body: string }) => {
+    value: jest.fn(async (url: string, { body }: { body: string }) => {
       around.requests.push({ url, body: JSON.parse(body) })
       return { ok: true, text: async () => '' }
-    },
+    }),
   })
   return { around, become, Root: register.mock.lastCall![1]() }
 }
@@ -48,16 +70,23 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
 export async function launch(hardware: Hardware, setting: Setting = {}) {
   const { around, become, Root } = await startProcess(hardware, setting)
   // Loaded afresh, like the React that the app now runs on.
-  const library = require('@testing-library/react-native/pure') as typeof import('@testing-library/react-native')
+  const library = require('@testing-library/react-native/pure') as typeof TestingLibrary
   const { createElement } = require('react') as typeof import('react')
   const screen = await library.renderAsync(createElement(Root))
   stop = () => library.cleanupAsync()
   return {
     around,
     screen,
-    press: async (role: string, name: string) => library.fireEventAsync.press(await screen.findByRole(role, { name }, SOON)),
-    type: async (label: string, text: string) => library.fireEventAsync.changeText(await screen.findByLabelText(label, {}, SOON), text),
+    /** The copy of Testing Library that belongs to this launch. */
+    library,
+    press: async (role: string, name: string) => {
+      await library.fireEventAsync.press(await screen.findByRole(role, { name }, SOON))
+    },
+    type: async (label: string, text: string) => {
+      await library.fireEventAsync.changeText(await screen.findByLabelText(label, {}, SOON), text)
+    },
     see: (text: string | RegExp) => screen.findByText(text, {}, SOON),
+    wait: (ms: number) => library.act(() => jest.advanceTimersByTimeAsync(ms)),
     /** Signs a resident in, as registering and going through the permissions would. */
     signIn: () => library.act(async () => {
       const { session, signIn } = require('@/stores/session-store') as typeof import('@/stores/session-store')

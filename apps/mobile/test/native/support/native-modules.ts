@@ -1,17 +1,24 @@
 import type { Hardware } from './hardware'
 import type { Sqlite } from '@/lib/storage/connection'
-import { randomUUID } from 'node:crypto'
+import { createHash, randomBytes, randomUUID } from 'node:crypto'
 import path from 'node:path'
 import { jest } from '@jest/globals'
 import { AxiosError } from 'axios'
+
+type StandIns = Record<string, () => unknown>
 
 /** What lies outside the app's process, and a record of what the app did to it. */
 export interface Surroundings {
   hardware: Hardware
   disk: Sqlite | 'broken' | 'hanging'
+  /** The secure store. Like the Android id, it outlives a reinstall and stays on its phone. */
+  keychain: Map<string, string>
+  androidId: string
   language: string
   link: string | null
   bugsnagKey?: string
+  /** The service's replies by address, such as `/sync`. Any other call finds no network. */
+  replies: Record<string, { status: number, data: unknown }>
   /** Each library that can route, prompt, sense or report, once it has been loaded. */
   loaded: Set<string>
   requests: { url?: string, body: unknown }[]
@@ -28,61 +35,119 @@ function openDatabase({ disk }: Surroundings) {
 
 function expoDevice(around: Surroundings) {
   const { DeviceType } = jest.requireActual<typeof import('expo-device')>('expo-device')
+  const valueOf = (signal: unknown) => typeof signal === 'function' ? signal() : signal
   return {
     __esModule: true,
     DeviceType,
     get deviceType() { return DeviceType[around.hardware.type] },
     get brand() { return around.hardware.brand },
     get modelId() { return around.hardware.modelId },
-    get modelName() { return typeof around.hardware.modelName === 'function' ? around.hardware.modelName() : around.hardware.modelName },
-    getPlatformFeaturesAsync: async () => typeof around.hardware.features === 'function' ? around.hardware.features() : around.hardware.features,
+    get modelName() { return valueOf(around.hardware.modelName) },
+    getPlatformFeaturesAsync: async () => valueOf(around.hardware.features),
   }
 }
 
-function unreachableAxios({ requests }: Surroundings) {
+function expoConstants({ bugsnagKey }: Surroundings) {
+  const expoConfig = {
+    scheme: 'healthpoints',
+    version: '1.2.3',
+    ios: { appStoreUrl: 'https://store.example/ios' },
+    android: { playStoreUrl: 'https://store.example/android' },
+    extra: { bugsnag: { apiKey: bugsnagKey } },
+  }
+  return { __esModule: true, ExecutionEnvironment: {}, default: { expoConfig } }
+}
+
+function scriptedAxios({ requests, replies }: Surroundings) {
   const axios = jest.requireActual<typeof import('axios').default>('axios')
-  axios.defaults.adapter = async ({ url, data }) => {
+  axios.defaults.adapter = async (config) => {
+    const { url = '', data } = config
     requests.push({ url, body: data && JSON.parse(data) })
-    throw new AxiosError('Network Error')
+    if (!replies[url])
+      throw new AxiosError('Network Error')
+    return { ...replies[url], statusText: '', headers: {}, config }
   }
   return axios
 }
 
-/** Stands in for the native side of every library. All of the app's own code, and the router, are real. */
-export function mockNativeModules(around: Surroundings) {
+function quietLibraries(around: Surroundings): StandIns {
   const locales = [{ languageTag: around.language }]
-  const plain: Record<string, () => unknown> = {
-    'axios': () => unreachableAxios(around),
+  return {
+    'axios': () => scriptedAxios(around),
+    'expo-application': () => ({ getAndroidId: () => around.androidId }),
+    'expo-background-task': () => ({
+      BackgroundTaskResult: { Success: 1, Failed: 2 },
+      registerTaskAsync: jest.fn(async () => {}),
+      unregisterTaskAsync: async () => {},
+    }),
+    'expo-clipboard': () => ({ setStringAsync: jest.fn(async () => true) }),
+    'expo-constants': () => expoConstants(around),
+    'expo-crypto': () => ({
+      CryptoDigestAlgorithm: { SHA1: 'sha1', SHA256: 'sha256' },
+      digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
+      getRandomBytes: randomBytes,
+      randomUUID,
+    }),
     'expo-device': () => expoDevice(around),
-    'expo-sqlite': () => ({ openDatabaseAsync: () => openDatabase(around) }),
-    'expo-crypto': () => ({ randomUUID, digestStringAsync: async () => 'digest', CryptoDigestAlgorithm: {} }),
-    'expo-constants': () => ({ __esModule: true, ExecutionEnvironment: {}, default: { expoConfig: { scheme: 'healthpoints', version: '1.2.3', extra: { bugsnag: { apiKey: around.bugsnagKey } } } } }),
-    'expo-secure-store': () => ({ getItem: () => null, setItem() {} }),
+    'expo-font': () => ({
+      useFonts: jest.fn(() => [true, null]),
+      isLoaded: () => true,
+      loadAsync: async () => {},
+      renderToImageAsync: async () => ({ uri: 'icon.png' }),
+    }),
+    'expo-linking': () => ({
+      getLinkingURL: () => around.link,
+      createURL: (to: string) => `healthpoints://${to}`,
+      addEventListener: () => ({ remove() {} }),
+    }),
     'expo-localization': () => ({ getLocales: () => locales, useLocales: jest.fn(() => locales) }),
-    'expo-font': () => ({ useFonts: jest.fn(() => [true, null]), isLoaded: () => true, loadAsync: async () => {}, renderToImageAsync: async () => ({ uri: 'icon.png' }) }),
-    'expo-linking': () => ({ getLinkingURL: () => around.link, createURL: (to: string) => `healthpoints://${to}`, addEventListener: () => ({ remove() {} }) }),
+    'expo-router/_ctx': () => {
+      const requireContext = require('expo-router/build/testing-library/require-context-ponyfill').default
+      return { ctx: requireContext(path.join(__dirname, '../../../src/app')) }
+    },
+    'expo-secure-store': () => ({
+      getItem: (key: string) => around.keychain.get(key) ?? null,
+      getItemAsync: async (key: string) => around.keychain.get(key) ?? null,
+      setItem: (key: string, value: string) => void around.keychain.set(key, value),
+      setItemAsync: async (key: string, value: string) => void around.keychain.set(key, value),
+    }),
+    'expo-sharing': () => ({ isAvailableAsync: async () => true, shareAsync: jest.fn(async () => {}) }),
     'expo-splash-screen': () => ({ preventAutoHideAsync: async () => {}, hide: jest.fn() }),
-    'expo-task-manager': () => ({ defineTask: (name: string, task: () => Promise<unknown>) => around.tasks.set(name, task) }),
-    'expo-background-task': () => ({ BackgroundTaskResult: { Success: 1 }, registerTaskAsync: jest.fn(async () => {}), unregisterTaskAsync: async () => {} }),
-    'expo-router/_ctx': () => ({ ctx: require('expo-router/build/testing-library/require-context-ponyfill').default(path.join(__dirname, '../../../src/app')) }),
+    'expo-sqlite': () => ({ openDatabaseAsync: () => openDatabase(around) }),
+    'expo-task-manager': () => ({
+      defineTask: (name: string, task: () => Promise<unknown>) => around.tasks.set(name, task),
+    }),
+    'react-native-reanimated': () => ({
+      ...require('react-native-reanimated/mock'),
+      useReducedMotion: jest.fn(() => true),
+    }),
     'react-native-safe-area-context': () => require('react-native-safe-area-context/jest/mock').default,
     'react-native-worklets': () => require('react-native-worklets/src/mock'),
-    'react-native-reanimated': () => ({ ...require('react-native-reanimated/mock'), useReducedMotion: jest.fn(() => true) }),
   }
-  const watched: Record<string, () => unknown> = {
+}
+
+function watchedLibraries(): StandIns {
+  return {
     '@bugsnag/expo': () => jest.requireActual('@bugsnag/expo'),
+    '@kingstinct/react-native-healthkit': () => ({ isHealthDataAvailable: () => false }),
     '@react-native-community/netinfo': () => require('@react-native-community/netinfo/jest/netinfo-mock'),
-    'expo-router': () => jest.requireActual('expo-router'),
     'expo-camera': () => ({ Camera: { getCameraPermissionsAsync: granted } }),
     'expo-location': () => ({ getForegroundPermissionsAsync: granted }),
-    'expo-notifications': () => ({ getPermissionsAsync: async () => ({ granted: false }), cancelAllScheduledNotificationsAsync: async () => {} }),
+    'expo-notifications': () => ({
+      getPermissionsAsync: async () => ({ granted: false }),
+      cancelAllScheduledNotificationsAsync: async () => {},
+    }),
+    'expo-router': () => jest.requireActual('expo-router'),
     'expo-sensors': () => ({ Pedometer: { isAvailableAsync: async () => false } }),
     'react-native-health-connect': () => ({ getSdkStatus: async () => 1 }),
-    '@kingstinct/react-native-healthkit': () => ({ isHealthDataAvailable: () => false, isHealthDataAvailableAsync: async () => false }),
   }
-  for (const [name, standIn] of Object.entries(plain))
+}
+
+/** Stands in for the native side of every library. All of the app's own code, and the router, are real. */
+export function mockNativeModules(around: Surroundings) {
+  for (const [name, standIn] of Object.entries(quietLibraries(around)))
     jest.doMock(name, standIn)
-  for (const [name, standIn] of Object.entries(watched)) {
+  for (const [name, standIn] of Object.entries(watchedLibraries())) {
     jest.doMock(name, () => {
       around.loaded.add(name)
       return standIn()
