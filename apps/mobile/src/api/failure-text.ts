@@ -6,6 +6,10 @@ const CONNECTION_NEEDED: Wording = {
   ja: 'インターネット接続が必要です。電波のよい場所で、もう一度お試しください。',
   en: 'Connection needed. Please try again where you have a signal.',
 }
+const SERVICE_TROUBLE: Wording = {
+  ja: '市のシステムが不調です。しばらくしてから、もう一度お試しください。',
+  en: 'The city’s service is having trouble. Please try again in a while.',
+}
 const UNEXPECTED: Wording = {
   ja: 'うまくいきませんでした。もう一度お試しください。',
   en: 'That did not work. Please try again.',
@@ -15,5 +19,7 @@ const UNEXPECTED: Wording = {
 export function failureText(error: unknown): string {
   if (!(error instanceof ApiFailure))
     return UNEXPECTED[currentLanguage()]
-  return error.kind === 'unreachable' ? CONNECTION_NEEDED[currentLanguage()] : error.message
+  if (error.kind === 'unreachable')
+    return CONNECTION_NEEDED[currentLanguage()]
+  return error.kind === 'broken' ? SERVICE_TROUBLE[currentLanguage()] : error.message
 }

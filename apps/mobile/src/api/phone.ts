@@ -15,11 +15,11 @@ export const phone = createPhone({
   database,
   session,
   api,
+  clock,
   notifier,
   extraSenders: [passBook.send],
   counters: stepCounters,
   newId: randomUUID,
-  now: clock.now,
   after(delayMs, work) {
     const timer = setTimeout(work, delayMs)
     return () => clearTimeout(timer)

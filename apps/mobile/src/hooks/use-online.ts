@@ -1,3 +1,4 @@
+import type { Trouble } from '@/lib/http'
 import { onlineManager } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 import { useStore } from 'zustand'
@@ -5,8 +6,13 @@ import { phone } from '@/api/phone'
 
 const subscribe = (onChange: () => void): (() => void) => onlineManager.subscribe(onChange)
 
-/** False when the phone has no network, or the last sync did not reach the service. A hint to show, never a reason not to try. */
+/** What keeps the phone from syncing, if anything. A hint to show, never a reason not to try. */
+export function useTrouble(): Trouble | null {
+  const trouble = useStore(phone.sync.status, status => status.trouble)
+  const hasNetwork = useSyncExternalStore(subscribe, () => onlineManager.isOnline())
+  return hasNetwork ? trouble : 'connection'
+}
+
 export function useOnline(): boolean {
-  const reachable = useStore(phone.sync.status, status => status.reachable)
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline()) && reachable
+  return useTrouble() !== 'connection'
 }

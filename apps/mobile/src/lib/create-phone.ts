@@ -1,3 +1,4 @@
+import type { Clock } from './clock'
 import type { RecordReads } from './records/record-reads'
 import type { RecordStore } from './records/record-store'
 import type { RecordWrites } from './records/record-writes'
@@ -17,13 +18,14 @@ const SEND_AFTER_SAVE_MS = 1000
 /** While the resident walks with the app open, the total is sent no more often than this. */
 const SEND_AFTER_STEPS_MS = 60_000
 
-export interface PhoneOptions extends Omit<SyncOptions, 'store'>, ReminderOptions {
+export interface PhoneOptions extends Omit<SyncOptions & ReminderOptions, 'store' | 'now'> {
+  clock: Clock
   counters: StepCounters
   newId: () => string
 }
 
 export interface Phone {
-  records: RecordReads & RecordWrites & Pick<RecordStore, 'subscribe'>
+  records: RecordReads & RecordWrites & Pick<RecordStore, 'subscribe' | 'hasArrived'>
   sync: SyncEngine
   steps: StepReader
   reminders: Reminders
@@ -38,11 +40,13 @@ export interface Phone {
 }
 
 /** Everything under the screens, with the outside world passed in. Nothing runs until it is called. */
-export function createPhone(options: PhoneOptions): Phone {
+export function createPhone({ clock, ...outside }: PhoneOptions): Phone {
+  const options = { ...outside, now: clock.now }
   const { database, session } = options
   const store = createRecordStore(database, session)
   const sync = createSyncEngine({ ...options, store })
   const steps = createStepReader({ ...options, store, onQueued: () => sync.runEventually(SEND_AFTER_STEPS_MS) })
+  const reads = createRecordReads(store, clock.now)
   const writes = createRecordWrites({ ...options, store, onQueued: () => sync.runSoon(SEND_AFTER_SAVE_MS) })
   const reminders = createReminders(options, () => sync.status.getState().lastSyncedAt)
   // A reminder that cannot be scheduled is tried again at the next refresh, and must not fail a sync.
@@ -56,9 +60,12 @@ export function createPhone(options: PhoneOptions): Phone {
   }
 
   async function open(): Promise<void> {
+    await clock.keepIn(database)
     await session.restore()
     await followAccount()
-    session.store.subscribe((state, before) => void (state.account === before.account ? updateReminders() : followAccount()))
+    session.store.subscribe((state, before) => {
+      void (state.account === before.account ? updateReminders() : followAccount())
+    })
     sync.status.subscribe((status, before) => status.lastSyncedAt !== before.lastSyncedAt && void updateReminders())
   }
 
@@ -68,7 +75,7 @@ export function createPhone(options: PhoneOptions): Phone {
   }
 
   return {
-    records: { ...createRecordReads(store), ...writes, subscribe: store.subscribe },
+    records: { ...reads, ...writes, subscribe: store.subscribe, hasArrived: store.hasArrived },
     sync,
     steps,
     reminders,

@@ -4,7 +4,10 @@ import { QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
 import { accountSetting } from './storage'
 
-/** Raise it when a cached reply changes shape, so that an updated app does not read the old one. */
+/**
+ * Raising it would throw away what residents need offline, such as open link codes. The cache is restored unparsed, so
+ * a field added to a cached reply is optional, and a reply of another shape takes another key.
+ */
 const CACHE_VERSION = '1'
 
 // With `always`, a call made offline fails at once and the screen can say so, instead of waiting for a connection.
@@ -16,7 +19,9 @@ export const queryClient = new QueryClient({
 })
 
 /** For reads of the phone's own records. They are in SQLite already, so this one is not persisted. */
-export const recordsClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } } })
+export const recordsClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+})
 
 const savedCache = accountSetting('query-cache', z.string())
 
@@ -31,7 +36,11 @@ function serialize(client: PersistedClient): string {
 
 export const cachePersistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
-    storage: { getItem: () => savedCache.read(), setItem: (_key, value) => savedCache.write(value), removeItem: () => savedCache.clear() },
+    storage: {
+      getItem: () => savedCache.read(),
+      setItem: (_key, value) => savedCache.write(value),
+      removeItem: () => savedCache.clear(),
+    },
     throttleTime: 250,
     serialize,
   }),

@@ -5,7 +5,10 @@ import { clock } from './clock'
 /** Timers stand still while a phone sleeps and know nothing of a changed clock, so none is trusted for long. */
 const LONGEST_WAIT_MS = 30_000
 
-/** Calls back when the JST day has changed: at midnight, or on waking after it. Returns the call that stops it. */
+/**
+ * Calls back when the JST day has changed: at midnight, on waking after it, or when the service corrects the clock.
+ * Returns the call that stops it.
+ */
 export function watchDay(onNewDay: () => void): () => void {
   let day = dayOf(clock.now())
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -21,8 +24,10 @@ export function watchDay(onNewDay: () => void): () => void {
 
   check()
   const stopFocus = focusManager.subscribe(check)
+  const stopCorrections = clock.subscribe(check)
   return () => {
     clearTimeout(timer)
     stopFocus()
+    stopCorrections()
   }
 }

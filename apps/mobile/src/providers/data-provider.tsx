@@ -8,9 +8,11 @@ import { watchConnectivity } from '@/lib/connectivity'
 import { keepInSync } from '@/lib/keep-in-sync'
 import { cachePersistence, queryClient, recordsClient } from '@/lib/query-client'
 import { stepCounters } from '@/lib/steps/step-counters'
+import { watchDay } from '@/lib/watch-day'
 import { useSession } from '@/stores/session-store'
 
 const persistence = { queryClient, ...cachePersistence }
+const rereadRecords = (): void => void recordsClient.invalidateQueries()
 
 async function restore(): Promise<void> {
   await phone.open()
@@ -33,7 +35,9 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
     const stops = [
       watchConnectivity(),
       persistQueryClientSubscribe(persistence),
-      phone.records.subscribe(() => void recordsClient.invalidateQueries()),
+      phone.records.subscribe(rereadRecords),
+      // Each midnight ends one day's time for points.
+      watchDay(rereadRecords),
     ]
     return () => stops.forEach(stop => stop())
   }, [opened])

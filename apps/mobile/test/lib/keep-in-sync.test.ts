@@ -34,8 +34,9 @@ it('syncs at the start, on foreground, on reconnect and at midnight, until stopp
   setClock(endOfDay(TODAY) - 5000)
   const stop = keepInSync(handset.phone, undefined)
   const reconnect = () => [false, true].forEach(online => onlineManager.setOnline(online))
+  const wait = (ms: number) => () => vi.advanceTimersByTime(ms)
   const syncs = []
-  for (const event of [() => {}, resume, reconnect, () => vi.advanceTimersByTime(5000), stop, resume, () => vi.advanceTimersByTime(DAY_MS)]) {
+  for (const event of [wait(0), resume, reconnect, wait(5000), stop, resume, wait(DAY_MS)]) {
     event()
     await vi.advanceTimersByTimeAsync(0)
     syncs.push(handset.syncs)

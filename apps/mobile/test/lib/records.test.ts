@@ -4,6 +4,7 @@ import { expect, it } from 'vitest'
 import { scriptedPhone, TODAY, weight } from './support/scripted-phone'
 
 const day = (offset: number) => addDays(TODAY, offset)
+const WHOLE_DAY = { complete: true }
 
 it('shows a saved entry as unsent without calling the service, also after a restart', async () => {
   const { handset, script } = await scriptedPhone()
@@ -56,10 +57,42 @@ it('keeps toggles and the note apart, however quickly they come', async () => {
   const { handset, sent } = await scriptedPhone()
   const { records } = handset.phone
   const note = '𠮷野家で "朝定食"\n\'); DROP TABLE entries; --'
-  await Promise.all([records.setMealNote(TODAY, '𠮷'), records.setMeal(TODAY, 'breakfast', true), records.setMealNote(TODAY, note), records.setMeal(TODAY, 'dinner', true)])
   await handset.phone.flushQueue()
-  expect((await records.dayLog(TODAY)).meals).toEqual({ eaten: { breakfast: true, lunch: false, dinner: true }, note, unsent: false })
-  expect(sent('meals')).toHaveLength(2)
+  await Promise.all([
+    records.setMealNote(TODAY, '𠮷', WHOLE_DAY),
+    records.setMeal(TODAY, 'breakfast', true),
+    records.setMealNote(TODAY, note, WHOLE_DAY),
+    records.setMeal(TODAY, 'dinner', true),
+  ])
+  await handset.phone.flushQueue()
+  const eaten = { breakfast: true, lunch: false, dinner: true }
+  expect((await records.dayLog(TODAY)).meals).toEqual({ eaten, note, unsent: false })
+  expect(await records.mealDays({ from: day(-1), to: TODAY })).toEqual([{ date: TODAY, eaten, note }])
+  const changes = sent('meals').map(meal => `${meal.slot} ${meal.eaten} ${meal.note}`)
+  expect(changes.sort()).toEqual(['breakfast true undefined', `breakfast undefined ${note}`, 'dinner true undefined'])
+})
+
+it('keeps a note that is too long through a restart, and sends it once it is shortened', async () => {
+  const { handset, sent } = await scriptedPhone()
+  await handset.phone.flushQueue()
+  await handset.phone.records.setMealNote(TODAY, '長'.repeat(620), WHOLE_DAY)
+  const { records, flushQueue } = (await handset.launch()).phone
+  await flushQueue()
+  expect((await records.dayLog(TODAY)).meals).toMatchObject({ note: '長'.repeat(620), unsent: true })
+  expect(sent('meals')).toEqual([])
+  await records.setMealNote(TODAY, '長'.repeat(500), WHOLE_DAY)
+  await flushQueue()
+  expect(sent('meals')).toMatchObject([{ note: '長'.repeat(500) }])
+})
+
+it('lists a deletion until it is sent', async () => {
+  const { records, flushQueue } = (await scriptedPhone()).handset.phone
+  const id = await records.saveVital(weight(65))
+  await flushQueue()
+  await records.deleteVital(id)
+  expect(await records.dayLog(TODAY)).toMatchObject({ vitals: [], deletions: [{ id }], points: { vitals: 0 } })
+  await flushQueue()
+  expect((await records.dayLog(TODAY)).deletions).toEqual([])
 })
 
 it('gives the weighings that a period\'s calories need', async () => {
@@ -70,5 +103,6 @@ it('gives the weighings that a period\'s calories need', async () => {
   await records.saveVital({ ...weight(36.5, day(-9)), type: 'temp' })
   expect((await records.weighings({ from: day(-20), to: day(-10) })).map(({ kg }) => kg)).toEqual([62, 63, 64])
   expect(weightOn(day(-50), await records.weighings({ from: day(-50), to: day(-50) }))).toBe(61)
-  expect((await records.vitals('weight', { from: day(-30), to: day(-5) })).map(({ value1 }) => value1)).toEqual([62, 63, 64])
+  const weights = await records.vitals('weight', { from: day(-30), to: day(-5) })
+  expect(weights.map(({ value1 }) => value1)).toEqual([62, 63, 64])
 })

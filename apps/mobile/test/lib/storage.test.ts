@@ -15,7 +15,8 @@ describe('the database', () => {
     const open = (...migrations: string[]) => createDatabase(async () => disk, migrations)
     await open(NOTES).query(`INSERT INTO notes VALUES ('kept')`)
     await expect(open(NOTES, 'ALTER TABLE notes ADD day TEXT; nonsense').query('SELECT 1')).rejects.toThrow('syntax')
-    expect(await open(NOTES, 'ALTER TABLE notes ADD day TEXT').query('SELECT * FROM notes')).toEqual([{ text: 'kept', day: null }])
+    const migrated = open(NOTES, 'ALTER TABLE notes ADD day TEXT')
+    expect(await migrated.query('SELECT * FROM notes')).toEqual([{ text: 'kept', day: null }])
   })
 
   it('does not roll back a statement that came during a failing transaction', async () => {
@@ -25,7 +26,8 @@ describe('the database', () => {
       await new Promise(resolve => setTimeout(resolve))
       throw new Error('disk full')
     })
-    await Promise.all([expect(failing).rejects.toThrow('disk full'), database.query(`INSERT INTO notes VALUES ('kept')`)])
+    const meanwhile = database.query(`INSERT INTO notes VALUES ('kept')`)
+    await Promise.all([expect(failing).rejects.toThrow('disk full'), meanwhile])
     expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'kept' }])
   })
 
@@ -40,7 +42,7 @@ describe('the database', () => {
     expect(prepare).not.toHaveBeenCalled()
     await add('third')
     expect(prepare).toHaveBeenCalledOnce()
-    expect(await database.query('SELECT text FROM notes')).toEqual([{ text: 'first' }, { text: 'second' }, { text: 'third' }])
+    expect(await database.query('SELECT text FROM notes')).toEqual(['first', 'second', 'third'].map(text => ({ text })))
   })
 
   it('connects at the first use, and again after failing to', async () => {
@@ -76,6 +78,8 @@ describe('a request id', () => {
   })
 
   it('is new after a success, after a refusal, and for other content', async () => {
-    expect([await isRepeated(undefined, 200), await isRepeated(new ApiFailure('refused'), 200), await isRepeated(new ApiFailure('unreachable'), 300)]).toEqual([false, false, false])
+    expect(await isRepeated(undefined, 200)).toBe(false)
+    expect(await isRepeated(new ApiFailure('refused'), 200)).toBe(false)
+    expect(await isRepeated(new ApiFailure('unreachable'), 300)).toBe(false)
   })
 })

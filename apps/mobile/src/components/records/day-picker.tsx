@@ -27,18 +27,24 @@ export function DayPicker({ day, today, onChange }: DayPickerProps): ReactNode {
   const format = useFormat()
   const [choosing, setChoosing] = useState(false)
   const name = yearOf(day) === yearOf(today) ? format.day(day) : format.fullDay(day)
+  const step = (days: number): void => onChange(addDays(day, days))
   return (
     <Column gap="sm">
       <Row>
-        <IconButton icon="chevron-back" label={t('day.previous')} onPress={() => onChange(addDays(day, -1))} />
-        <Touch aria-label={t('day.choose', { day: name })} aria-expanded={choosing} onPress={() => setChoosing(!choosing)} style={styles.day}>
+        <IconButton icon="chevron-back" label={t('day.previous')} onPress={() => step(-1)} />
+        <Touch
+          aria-label={t('day.choose', { day: name })}
+          aria-expanded={choosing}
+          onPress={() => setChoosing(!choosing)}
+          style={styles.day}
+        >
           <Text bold centered>{name}</Text>
           <Row gap="xs">
             <Icon name="calendar-outline" color="accent" size={18} />
             <Text variant="note" color="accent">{t(day === today ? 'day.today' : 'day.other')}</Text>
           </Row>
         </Touch>
-        <IconButton icon="chevron-forward" label={t('day.next')} disabled={day >= today} onPress={() => onChange(addDays(day, 1))} />
+        <IconButton icon="chevron-forward" label={t('day.next')} disabled={day >= today} onPress={() => step(1)} />
       </Row>
       {choosing && <DayField label={t('day.label')} value={day} max={today} onChange={onChange} />}
       {day !== today && <Button variant="outlined" label={t('day.backToToday')} onPress={() => onChange(today)} />}

@@ -2,8 +2,7 @@ import type { Day } from '@health-points/rules/days'
 import type { MealSlot } from '@health-points/rules/meals'
 import type { ReactNode } from 'react'
 import type { NoteDrafts } from './use-note-drafts'
-import type { DayLog } from '@/lib/records/record-reads'
-import { isOpenForPoints } from '@health-points/rules/days'
+import type { DayLog } from '@/lib/records/day-log'
 import { MEAL_SLOTS, mealNoteSchema } from '@health-points/rules/meals'
 import { judge } from '@health-points/rules/problems'
 import { useState } from 'react'
@@ -19,26 +18,40 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
 import { Toggle } from '@/components/ui/toggle'
-import { useNow } from '@/hooks/use-now'
 import { useLanguage } from '@/i18n/language'
-import { mealPointsOf } from '@/lib/home/day-points'
-import { useSession } from '@/stores/session-store'
 import { UnsentMark } from './unsent-mark'
 
 interface MealsCardProps {
   day: Day
-  meals: DayLog['meals']
+  log: DayLog
   drafts: NoteDrafts
 }
 
-function MealNote({ day, meals, drafts }: MealsCardProps): ReactNode {
+function NoteProblem({ day, log, drafts }: MealsCardProps): ReactNode {
   const { t } = useTranslation(['records', 'common'])
   const language = useLanguage()
   const unsaved = drafts.unsaved[day]
+  if (unsaved !== undefined) {
+    return (
+      <>
+        <FieldError message={t('saveFailed')} />
+        <Button variant="outlined" label={t('common:retry')} onPress={() => void drafts.keep(day, unsaved, log)} />
+      </>
+    )
+  }
+  const judged = judge(mealNoteSchema, log.meals.note)
+  if (judged.ok || !log.meals.unsent)
+    return null
+  return <FieldError message={t('meals.noteHeld', { problem: judged.problem.text[language] })} />
+}
+
+function MealNote({ day, log, drafts }: MealsCardProps): ReactNode {
+  const { t } = useTranslation('records')
   // Once typing starts the box stops following the saved note, which is trimmed and a keystroke behind.
-  const [typing, setTyping] = useState(false)
-  const { control } = useForm({ values: typing ? undefined : { note: unsaved ?? meals.note } })
-  const judged = judge(mealNoteSchema, unsaved ?? '')
+  // It follows again when the day's download arrives, and puts the stored note above what was typed.
+  const [typedOver, setTypedOver] = useState<Pick<DayLog, 'complete'>>()
+  const follows = typedOver?.complete !== log.complete
+  const { control } = useForm({ values: follows ? { note: drafts.unsaved[day] ?? log.meals.note } : undefined })
   return (
     <Column gap="xs">
       <TextField
@@ -47,34 +60,41 @@ function MealNote({ day, meals, drafts }: MealsCardProps): ReactNode {
         control={control}
         name="note"
         label={t('meals.note')}
-        hint={t('meals.noteHint')}
+        hint={t(log.complete ? 'meals.noteHint' : 'meals.earlyNoteHint')}
         onChange={({ nativeEvent }) => {
-          setTyping(true)
-          void drafts.keep(day, nativeEvent.text)
+          setTypedOver(log)
+          void drafts.keep(day, nativeEvent.text, log)
         }}
       />
-      {unsaved !== undefined && <FieldError message={judged.ok ? t('saveFailed') : judged.problem.text[language]} />}
-      {unsaved !== undefined && judged.ok && <Button variant="outlined" label={t('common:retry')} onPress={() => void drafts.keep(day, unsaved)} />}
+      <NoteProblem day={day} log={log} drafts={drafts} />
     </Column>
   )
 }
 
-export function MealsCard({ day, meals, drafts }: MealsCardProps): ReactNode {
+export function MealsCard({ day, log, drafts }: MealsCardProps): ReactNode {
   const { t } = useTranslation('records')
-  const now = useNow()
-  const earns = useSession(({ account }) => account !== null && isOpenForPoints(day, account.registeredOn, now))
   const [failed, setFailed] = useState(false)
-  const save = (slot: MealSlot, eaten: boolean): void => void records.setMeal(day, slot, eaten).then(() => setFailed(false), () => setFailed(true))
+  const { eaten, unsent } = log.meals
+  const advice = log.bar ? 'meals.adviceNoPoint' : 'meals.advice'
+
+  function save(slot: MealSlot, isEaten: boolean): void {
+    records.setMeal(day, slot, isEaten).then(() => setFailed(false), () => setFailed(true))
+  }
+
   return (
     <Card title={t('meals.title')}>
-      <Text variant="note" color="secondary">{t(earns ? 'meals.advice' : 'meals.adviceNoPoint')}</Text>
+      <Text variant="note" color="secondary">{t(log.complete ? advice : 'meals.downloading')}</Text>
       <Column gap="xs">
-        {MEAL_SLOTS.map(slot => <Toggle key={slot} label={t(`meals.${slot}`)} value={meals.eaten[slot]} onChange={eaten => save(slot, eaten)} />)}
+        {MEAL_SLOTS.map(slot => (
+          <Toggle key={slot} label={t(`meals.${slot}`)} value={eaten[slot]} onChange={isOn => save(slot, isOn)} />
+        ))}
       </Column>
       {failed && <Notice tone="danger" message={t('saveFailed')} />}
-      {mealPointsOf(meals.eaten) > 0 && <Badge tone="success" icon="checkmark-circle" label={t('meals.complete')} />}
-      <MealNote day={day} meals={meals} drafts={drafts} />
-      <UnsentMark unsent={meals.unsent} />
+      {MEAL_SLOTS.every(slot => eaten[slot]) && (
+        <Badge tone="success" icon="checkmark-circle" label={t('meals.complete')} />
+      )}
+      <MealNote day={day} log={log} drafts={drafts} />
+      <UnsentMark unsent={unsent} />
     </Card>
   )
 }

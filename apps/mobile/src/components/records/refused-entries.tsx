@@ -11,7 +11,13 @@ export function RefusedEntries(): ReactNode {
   const { t } = useTranslation('entries')
   const dismiss = useMutation({ mutationFn: records.dismissRefusal })
   return useRefusals().data?.map(({ key, entry, message }) => (
-    <Notice key={key} tone="danger" title={t('refused.title')} message={message} action={{ label: t('refused.dismiss'), onPress: () => dismiss.mutate(key) }}>
+    <Notice
+      key={key}
+      tone="danger"
+      title={t('refused.title')}
+      message={message}
+      action={{ label: t('refused.dismiss'), onPress: () => dismiss.mutate(key) }}
+    >
       <EntrySummary entry={entry} />
     </Notice>
   ))

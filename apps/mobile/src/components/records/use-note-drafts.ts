@@ -1,12 +1,11 @@
 import type { Day } from '@health-points/rules/days'
-import { mealNoteSchema } from '@health-points/rules/meals'
 import { useState } from 'react'
 import { records } from '@/api/phone'
 
 export interface NoteDrafts {
-  /** The text of a note that could not be saved. */
+  /** The text of a note that the disk could not take. */
   unsaved: Partial<Record<Day, string>>
-  keep: (day: Day, typed: string) => Promise<void>
+  keep: typeof records.setMealNote
 }
 
 /**
@@ -15,15 +14,13 @@ export interface NoteDrafts {
  */
 export function useNoteDrafts(): NoteDrafts {
   const [unsaved, setUnsaved] = useState<NoteDrafts['unsaved']>({})
-  const hold = (day: Day, typed: string | undefined): void => setUnsaved(held => held[day] === typed ? held : { ...held, [day]: typed })
-  const keep = async (day: Day, typed: string): Promise<void> => {
-    try {
-      await records.setMealNote(day, mealNoteSchema.parse(typed))
-      hold(day, undefined)
-    }
-    catch {
-      hold(day, typed)
-    }
+
+  function hold(day: Day, typed: string | undefined): void {
+    setUnsaved(held => held[day] === typed ? held : { ...held, [day]: typed })
+  }
+
+  const keep: NoteDrafts['keep'] = (day, typed, seen) => {
+    return records.setMealNote(day, typed, seen).then(() => hold(day, undefined), () => hold(day, typed))
   }
   return { unsaved, keep }
 }

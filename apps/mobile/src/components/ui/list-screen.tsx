@@ -14,7 +14,9 @@ import { QueryView } from './query-view'
 import { ScreenFrame, ScreenTitle } from './screen-parts'
 import { useRefresh } from './use-refresh'
 
-type Paging = Partial<Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching' | 'isFetchingNextPage'> & { fetchNextPage: () => Promise<unknown> }>
+interface Paging extends Partial<Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching' | 'isFetchingNextPage'>> {
+  fetchNextPage?: () => Promise<unknown>
+}
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   /** A plain or an infinite query. It gives the list its states, its refresh and its next page. */
@@ -38,7 +40,8 @@ const styles = StyleSheet.create({
 })
 
 /** A screen whose body is a long list that loads its next page as the end comes near. */
-export function ListScreen<Item>({ title, back, action, onRefresh, footer, query, items, keyOf, renderItem, empty, timed, children }: ListScreenProps<Item>): ReactNode {
+export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
+  const { title, back, action, onRefresh, footer, query, items, keyOf, renderItem, empty, timed, children } = props
   const { t } = useTranslation()
   const colors = useColors()
   const refresh = useRefresh(onRefresh ?? query.refetch)
@@ -56,7 +59,9 @@ export function ListScreen<Item>({ title, back, action, onRefresh, footer, query
         onEndReached={query.hasNextPage && !query.isFetching && !query.isError ? loadMore : undefined}
         renderItem={({ item, index }) => (
           <Gutter>
-            <View style={[styles.row, paint, index === 0 && styles.first, index === items.length - 1 && styles.last]}>{renderItem(item)}</View>
+            <View style={[styles.row, paint, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+              {renderItem(item)}
+            </View>
           </Gutter>
         )}
         ListHeaderComponent={(
@@ -68,7 +73,9 @@ export function ListScreen<Item>({ title, back, action, onRefresh, footer, query
         )}
         ListFooterComponent={(
           <Gutter style={styles.end}>
-            {query.hasNextPage && <Button variant="outlined" label={t('showMore')} busy={query.isFetchingNextPage} onPress={loadMore} />}
+            {query.hasNextPage && (
+              <Button variant="outlined" label={t('showMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+            )}
           </Gutter>
         )}
       />

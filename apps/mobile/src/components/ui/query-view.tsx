@@ -1,11 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { failureText } from '@/api/failure-text'
+import { refreshNow } from '@/api/phone'
 import { useFormat } from '@/i18n/use-format'
+import { troubleOf } from '@/lib/http'
 import { FailureView, LoadingView } from './states'
 import { Text } from './text'
 
-export type QueryProgress<Data> = Pick<UseQueryResult<Data>, 'data' | 'dataUpdatedAt' | 'isError' | 'isPaused'> & { refetch: () => Promise<unknown> }
+type Progress = 'data' | 'dataUpdatedAt' | 'error' | 'isError' | 'isPaused'
+export type QueryProgress<Data> = Pick<UseQueryResult<Data>, Progress> & { refetch: () => Promise<unknown> }
 
 /** When the cached answer was fetched, and whether a newer one could not be. */
 export function CachedTime({ query }: { query: QueryProgress<unknown> }): ReactNode {
@@ -14,7 +18,13 @@ export function CachedTime({ query }: { query: QueryProgress<unknown> }): ReactN
   if (!query.dataUpdatedAt)
     return null
   const stale = query.isError || query.isPaused
-  return <Text variant="note" color={stale ? 'warning' : 'secondary'}>{t(stale ? 'staleSince' : 'updatedAt', { when: format.dayAndTime(query.dataUpdatedAt) })}</Text>
+  const words = t(stale ? 'staleSince' : 'updatedAt', { when: format.dayAndTime(query.dataUpdatedAt) })
+  return <Text variant="note" color={stale ? 'warning' : 'secondary'}>{words}</Text>
+}
+
+function QueryFailure({ query }: { query: QueryProgress<unknown> }): ReactNode {
+  const advice = troubleOf(query.error) === 'service' ? failureText(query.error) : undefined
+  return <FailureView message={advice} onRetry={() => void Promise.all([query.refetch(), refreshNow()])} />
 }
 
 interface QueryViewProps<Data> {
@@ -28,7 +38,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, timed, children }: QueryViewProps<Data>): ReactNode {
   const failed = query.isError || query.isPaused
   if (query.data === undefined)
-    return failed ? <FailureView onRetry={() => void query.refetch()} /> : <LoadingView />
+    return failed ? <QueryFailure query={query} /> : <LoadingView />
   return (
     <>
       {(timed || failed) && <CachedTime query={query} />}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import type { Refresh } from './use-refresh'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
@@ -18,14 +19,23 @@ export interface ScreenFrameProps {
   back?: boolean
   /** A control at the end of the title's line. */
   action?: ReactNode
-  /** Pull to refresh; a button in the browser. */
+  /** Pull to refresh; a button in the browser. Each refresh also sends the queue. */
   onRefresh?: () => Promise<unknown>
   /** Stays at the bottom while the rest scrolls, so keep it to one short row. */
   footer?: ReactNode
 }
 
+type FrameProps = Pick<ScreenFrameProps, 'back' | 'footer'> & { children: ReactNode }
+type TitleProps = Pick<ScreenFrameProps, 'title' | 'action'> & { refresh?: Refresh }
+
 const styles = StyleSheet.create({
-  back: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', marginLeft: -space.sm, paddingRight: space.lg },
+  back: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    marginLeft: -space.sm,
+    paddingRight: space.lg,
+  },
   title: { flexGrow: 1 },
   footer: { borderTopWidth: 1, paddingVertical: space.sm },
 })
@@ -38,7 +48,7 @@ function goBack(): void {
     router.replace('/')
 }
 
-export function ScreenFrame({ back, footer, children }: Pick<ScreenFrameProps, 'back' | 'footer'> & { children: ReactNode }): ReactNode {
+export function ScreenFrame({ back, footer, children }: FrameProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   return (
@@ -53,19 +63,25 @@ export function ScreenFrame({ back, footer, children }: Pick<ScreenFrameProps, '
         </Gutter>
       )}
       {children}
-      {Boolean(footer) && <View style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.hairline }]}><Gutter>{footer}</Gutter></View>}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.hairline }]}>
+          <Gutter>{footer}</Gutter>
+        </View>
+      )}
     </Page>
   )
 }
 
 /** The title scrolls with the content, so that at large text it can wrap without using up the screen. */
-export function ScreenTitle({ title, action, refresh }: Pick<ScreenFrameProps, 'title' | 'action'> & { refresh?: { refreshing: boolean, onRefresh: () => void } }): ReactNode {
+export function ScreenTitle({ title, action, refresh }: TitleProps): ReactNode {
   const { t } = useTranslation()
   return (
     <Row>
       <Text variant="title" style={styles.title}>{title}</Text>
       {action}
-      {refresh && Platform.OS === 'web' && <IconButton icon="refresh" label={t('refresh')} disabled={refresh.refreshing} onPress={refresh.onRefresh} />}
+      {refresh && Platform.OS === 'web' && (
+        <IconButton icon="refresh" label={t('refresh')} disabled={refresh.refreshing} onPress={refresh.onRefresh} />
+      )}
     </Row>
   )
 }

@@ -47,5 +47,13 @@ export function EmptyView({ icon, tone, title, message, action }: EmptyViewProps
 
 export function FailureView({ message, onRetry }: { message?: string, onRetry: () => void }): ReactNode {
   const { t } = useTranslation()
-  return <EmptyView icon="cloud-offline-outline" tone="warning" title={t('loadFailed')} message={message ?? t('loadFailedAdvice')} action={{ label: t('retry'), onPress: onRetry }} />
+  return (
+    <EmptyView
+      icon="cloud-offline-outline"
+      tone="warning"
+      title={t('loadFailed')}
+      message={message ?? t('loadFailedAdvice')}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  )
 }

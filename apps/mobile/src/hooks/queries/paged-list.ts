@@ -9,8 +9,13 @@ interface Page<Item> {
 
 export type PagedList<Item> = UseInfiniteQueryResult<Item[]>
 
-/** A list that others change, so it is fetched again whenever a screen opens on it. An item's own screen reads it from here too. */
-export function usePagedList<Item>(queryKey: QueryKey, fetchPage: (cursor: string | null) => Promise<Page<Item>>): PagedList<Item> {
+type FetchPage<Item> = (cursor: string | null) => Promise<Page<Item>>
+
+/**
+ * A list that others change, so it is fetched again whenever a screen opens on it. An item's own screen reads it from
+ * here too.
+ */
+export function usePagedList<Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>): PagedList<Item> {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -22,10 +27,14 @@ export function usePagedList<Item>(queryKey: QueryKey, fetchPage: (cursor: strin
 }
 
 /** Shows a saved change at once, even if the signal is gone before the list can be fetched again. */
-export function amendItem<Item extends { id: string }>(queryKey: QueryKey, changes: Partial<Item> & { id: string }): void {
+export function amendItem<Item extends { id: string }>(
+  queryKey: QueryKey,
+  changes: Partial<Item> & { id: string },
+): void {
+  const amended = (item: Item): Item => item.id === changes.id ? { ...item, ...changes } : item
   queryClient.setQueryData<InfiniteData<Page<Item>>>(queryKey, list => list && {
     ...list,
-    pages: list.pages.map(page => ({ ...page, items: page.items.map(item => item.id === changes.id ? { ...item, ...changes } : item) })),
+    pages: list.pages.map(page => ({ ...page, items: page.items.map(amended) })),
   })
 }
 

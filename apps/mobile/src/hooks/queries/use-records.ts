@@ -27,6 +27,11 @@ export function useDayLog(day: Day): UseQueryResult<DayLog> {
   return useRecords(['day', day], () => records.dayLog(day), useIsFocused())
 }
 
+/** Whether every record from that day on is on the phone; with no day, all of them. Undefined until that is known. */
+export function useHasArrived(from?: Day): boolean | undefined {
+  return useRecords(['arrived', from], () => records.hasArrived(from)).data
+}
+
 export function useStepDays(period: Period): UseQueryResult<StepDay[]> {
   return useRecords(['steps', period], () => records.stepDays(period))
 }

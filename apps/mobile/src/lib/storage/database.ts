@@ -27,7 +27,8 @@ async function atomically<Result>(connection: Connection, work: () => Promise<Re
 }
 
 async function migrate(connection: Connection, migrations: readonly string[]): Promise<Connection> {
-  // Deleted health records are overwritten, not left in free pages. Emptying the journal is as safe as deleting it, and quicker.
+  // Deleted health records are overwritten, not left in free pages.
+  // Emptying the journal is as safe as deleting it, and quicker.
   await connection.exec('PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE')
   const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version')
   for (let version = row?.user_version ?? 0; version < migrations.length; version++)

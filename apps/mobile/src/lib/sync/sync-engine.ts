@@ -1,10 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla'
+import type { Trouble } from '../http'
 import type { Account } from '../session'
 import type { SendOptions } from './send-queue'
 import { MINUTE_MS } from '@health-points/rules/days'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
-import { ApiFailure } from '../http'
+import { troubleOf } from '../http'
 import { oneAtATime } from '../one-at-a-time'
 import { defineSetting } from '../storage/settings'
 import { downloadHistory } from './history'
@@ -16,10 +17,8 @@ const LONGEST_RETRY_MS = 5 * MINUTE_MS
 export interface SyncStatus {
   /** When the queue was last emptied. */
   lastSyncedAt: number | null
-  /** True until the account's earlier records have all arrived. */
-  downloadingHistory: boolean
-  /** False when the last try got no answer from the service. */
-  reachable: boolean
+  /** What stopped the last try. */
+  trouble: Trouble | null
 }
 
 export interface SyncEngine {
@@ -44,7 +43,7 @@ export interface SyncOptions extends SendOptions {
   onSynced: () => void
 }
 
-const IDLE: SyncStatus = { lastSyncedAt: null, downloadingHistory: false, reachable: true }
+const IDLE: SyncStatus = { lastSyncedAt: null, trouble: null }
 
 /** Doubles each time. The random part keeps a whole city from coming back in the same second after an outage. */
 function retryDelay(failures: number): number {
@@ -67,11 +66,11 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
     await sendQueue(options, account)
     const lastSyncedAt = now()
     await store.write(account, sql => savedSyncTime.write(lastSyncedAt, sql).then(() => false))
-    status.setState({ lastSyncedAt, reachable: true })
+    status.setState({ lastSyncedAt, trouble: null })
     const extras = await Promise.allSettled(extraSenders.map(send => send()))
     onSynced()
-    await downloadHistory(api, store, account, () => status.setState({ downloadingHistory: true }))
-    status.setState({ downloadingHistory: false })
+    if (await downloadHistory(api, store, account))
+      await sendQueue(options, account)
     const failed = extras.find(extra => extra.status === 'rejected')
     if (failed)
       throw failed.reason
@@ -86,7 +85,7 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
     }
     catch (error) {
       if (session.store.getState().account === account) {
-        status.setState({ reachable: !(error instanceof ApiFailure && error.kind === 'unreachable') })
+        status.setState({ trouble: troubleOf(error) })
         plan(retryDelay(++failures))
       }
       throw error

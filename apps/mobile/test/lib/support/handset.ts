@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios'
+import type { Clock } from '../../../src/lib/clock'
 import type { Phone } from '../../../src/lib/create-phone'
 import type { Api } from '../../../src/lib/http'
 import type { Session } from '../../../src/lib/session'
@@ -6,6 +7,8 @@ import type { StepCounters } from '../../../src/lib/steps/step-counter'
 import type { Sqlite, SqlValue } from '../../../src/lib/storage/connection'
 import type { Database } from '../../../src/lib/storage/database'
 import { randomUUID } from 'node:crypto'
+import axios from 'axios'
+import { createClock } from '../../../src/lib/clock'
 import { createPhone } from '../../../src/lib/create-phone'
 import { createApi } from '../../../src/lib/http'
 import { createSession } from '../../../src/lib/session'
@@ -21,30 +24,38 @@ export interface Call {
   token?: string
 }
 
+export interface Reply {
+  status: number
+  body: unknown
+  headers?: object
+}
+
 /** Rejects when no reply comes. */
-export type Network = (call: Call) => Promise<{ status: number, body: unknown }>
+export type Network = (call: Call) => Promise<Reply>
 
 interface HandsetOptions {
   network: Network
+  /** The phone's own clock. */
   now: () => number
   counters?: (database: Database) => StepCounters
   extraSenders?: Array<() => Promise<void>>
+  /** An empty one by default. */
+  disk?: Sqlite
 }
 
 function adapterOver(network: Network): AxiosAdapter {
   return async (config) => {
-    const query = new URLSearchParams(Object.entries<string | undefined>(config.params ?? {}).flatMap(([name, value]) => value ? [[name, value]] : []))
-    const { status, body } = await network({
+    const { status, body, headers = {} } = await network({
       method: config.method!.toUpperCase(),
-      path: config.url + (query.size ? `?${query}` : ''),
+      path: axios.getUri({ url: config.url, params: config.params }),
       body: config.data && JSON.parse(config.data),
       token: config.headers.get('Authorization')?.toString().replace('Bearer ', ''),
     })
-    return { status, data: typeof body === 'string' ? body : JSON.stringify(body), statusText: '', headers: {}, config }
+    return { status, data: typeof body === 'string' ? body : JSON.stringify(body), statusText: '', headers, config }
   }
 }
 
-/** The app's real storage, session and sync on a real SQLite, with the network, the clock and the timers in the test's hands. */
+/** The app's real storage, session and sync on a real SQLite, with network, clock and timers in the test's hands. */
 export class Handset {
   readonly notifier = new RecordingNotifier()
   /** What is planned; a test runs it by calling `work`. */
@@ -52,11 +63,11 @@ export class Handset {
   syncs = 0
   /** Called before every statement. Throwing fails the statement; `kill` ends the process there. */
   beforeStatement?: (statement: string) => void
+  clock!: Clock
   database!: Database
   session!: Session
   api!: Api
   phone!: Phone
-  private disk?: Sqlite
   private process = { alive: false }
 
   constructor(private readonly options: HandsetOptions) {}
@@ -71,10 +82,14 @@ export class Handset {
     this.kill()
     const process = this.process = { alive: true }
     const timers = this.timers = new Set()
-    const disk = this.disk ??= await openSqlite()
+    const disk = this.options.disk ??= await openSqlite()
     // What the dead process had not committed is lost.
     await disk.execAsync('ROLLBACK').catch(() => {})
-    const whileAlive = async <Result>(work: () => Promise<Result>) => process.alive ? work() : Promise.reject(new Error('killed'))
+    const whileAlive = async <Result>(work: () => Promise<Result>) => {
+      if (!process.alive)
+        throw new Error('killed')
+      return work()
+    }
     const run = async <Result>(statement: string, work: () => Promise<Result>) => {
       this.beforeStatement?.(statement)
       return whileAlive(work)
@@ -84,12 +99,16 @@ export class Handset {
       execAsync: script => run(script, () => disk.execAsync(script)),
       async prepareAsync(statement) {
         const prepared = await disk.prepareAsync(statement)
-        return { ...prepared, executeAsync: <Row>(values: SqlValue[]) => run(statement, () => prepared.executeAsync<Row>(values)) }
+        const executeAsync = <Row>(values: SqlValue[]) => run(statement, () => prepared.executeAsync<Row>(values))
+        return { ...prepared, executeAsync }
       },
     }))
+    const clock = this.clock = createClock({ wall: now, ticks: () => 0 })
     const session = this.session = createSession(database)
     const api = this.api = createApi({
       origin: '',
+      version: '1.2.3',
+      clock,
       token: () => session.store.getState().account?.token,
       language: () => 'en',
       onSignedOut: session.signOut,
@@ -99,7 +118,7 @@ export class Handset {
       database,
       session,
       api,
-      now,
+      clock,
       extraSenders,
       notifier: this.notifier,
       counters: counters?.(database) ?? {},

@@ -1,6 +1,9 @@
-import type { StepCounters } from '../../../src/lib/steps/step-counter'
+import type { Day } from '@health-points/rules/days'
+import type { StepCounter, StepCounters } from '../../../src/lib/steps/step-counter'
 import type { Database } from '../../../src/lib/storage/database'
-import type { Call, Network } from './handset'
+import type { Call, Network, Reply } from './handset'
+import { randomUUID } from 'node:crypto'
+import { SERVICE_TIME_HEADER } from '@health-points/rules/api/common'
 import { instantAt } from '@health-points/rules/days'
 import { Handset } from './handset'
 
@@ -9,12 +12,41 @@ export const NO_HISTORY = { steps: [], vitals: [], meals: [], next: null }
 export const HOTEL_PAGE = '<html><title>Welcome to the hotel</title></html>'
 
 export const ok = (body: unknown) => ({ status: 200, body })
-export const refusal = (status: number, code: string, message = code) => ({ status, body: { error: { code, message } } })
 export const noReply = () => Promise.reject(new Error('timeout'))
-export const weight = (value1: number, day = TODAY, time = '07:00') => ({ type: 'weight' as const, value1, measuredAt: new Date(instantAt(day, time)).toISOString() })
+export const accept = async () => ok({ balance: 0, refused: [] })
+
+export function refusal(status: number, code: string, message = code) {
+  return { status, body: { error: { code, message } } }
+}
+
+/** The reply with the mark that only the API's own have. */
+export function sentAt(serviceMs: number, reply: Reply): Reply {
+  return { ...reply, headers: { [SERVICE_TIME_HEADER]: new Date(serviceMs).toISOString() } }
+}
+
+export function weight(value1: number, day = TODAY, time = '07:00') {
+  return { type: 'weight' as const, value1, measuredAt: new Date(instantAt(day, time)).toISOString() }
+}
+
+export function downloadedWeight(value1: number, day = TODAY) {
+  const reading = weight(value1, day)
+  return { ...reading, id: randomUUID(), updatedAt: reading.measuredAt }
+}
+
+/** A health platform that holds these totals. */
+export function platformWith(walked: Record<Day, number>): () => StepCounters {
+  const platform: StepCounter = {
+    access: async () => 'granted',
+    request: async () => {},
+    openSettings: async () => {},
+    read: async (days, report) => days.forEach(day => report(day, walked[day] ?? 0)),
+  }
+  return () => ({ platform })
+}
 
 export function signInReply(id: string) {
-  return { token: `token-of-${id}`, user: { id, nickname: id, birthYear: 1954, sex: null, registeredOn: '2027-01-01', heightCm: null, company: null, groups: [] } }
+  const profile = { nickname: id, birthYear: 1954, sex: null, heightCm: null, company: null, groups: [] }
+  return { token: `token-of-${id}`, user: { ...profile, id, registeredOn: '2027-01-01' } }
 }
 
 interface Script {
@@ -25,10 +57,13 @@ interface Script {
 }
 
 /** A signed-in phone whose service accepts everything, until the test scripts other replies. */
-export async function scriptedPhone(counters?: (database: Database, now: () => number) => StepCounters, extraSenders?: Array<() => Promise<void>>) {
+export async function scriptedPhone(
+  counters?: (database: Database, now: () => number) => StepCounters,
+  extraSenders?: Array<() => Promise<void>>,
+) {
   const script: Script = {
     nowMs: instantAt(TODAY, '11:47'),
-    sync: async () => ok({ balance: 0, refused: [] }),
+    sync: accept,
     history: async () => ok(NO_HISTORY),
     calls: [],
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import type { ReadingDraft } from '@/lib/readings/reading-form'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { refreshNow } from '@/api/phone'
 import { Graphs } from '@/components/graphs/graphs'
 import { DailyLog } from '@/components/records/daily-log'
 import { DayPicker } from '@/components/records/day-picker'
@@ -10,18 +11,11 @@ import { ReadingSheet } from '@/components/records/reading-sheet'
 import { RefusedEntries } from '@/components/records/refused-entries'
 import { useNoteDrafts } from '@/components/records/use-note-drafts'
 import { MovingNotice } from '@/components/transfer/moving-notice'
-import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { Segments } from '@/components/ui/segments'
-import { useSyncStatus } from '@/hooks/use-sync-status'
 import { useToday } from '@/hooks/use-today'
 
 const VIEWS = ['log', 'graphs'] as const
-
-function DownloadNotice(): ReactNode {
-  const { t } = useTranslation('records')
-  return useSyncStatus().downloadingHistory && <Notice message={t('downloading')} />
-}
 
 export default function RecordsRoute(): ReactNode {
   const { t } = useTranslation(['records', 'common'])
@@ -32,15 +26,16 @@ export default function RecordsRoute(): ReactNode {
   // A day picked yesterday is forgotten, so that this morning's reading cannot land on it.
   const [picked, setPicked] = useState<{ day: Day, on: Day }>()
   const day = picked?.on === today && picked.day < today ? picked.day : today
+  const pick = (chosen: Day): void => setPicked({ day: chosen, on: today })
+  const views = VIEWS.map(value => ({ value, label: t(`views.${value}`) }))
 
   return (
-    <Screen title={t('common:tabs.records')}>
+    <Screen title={t('common:tabs.records')} onRefresh={refreshNow}>
       <MovingNotice />
       <RefusedEntries />
-      <Segments label={t('views.label')} options={VIEWS.map(value => ({ value, label: t(`views.${value}`) }))} value={view} onChange={setView} />
-      {view === 'log' && <DayPicker day={day} today={today} onChange={chosen => setPicked({ day: chosen, on: today })} />}
+      <Segments label={t('views.label')} options={views} value={view} onChange={setView} />
+      {view === 'log' && <DayPicker day={day} today={today} onChange={pick} />}
       {view === 'log' ? <DailyLog day={day} drafts={drafts} onOpen={setReading} /> : <Graphs today={today} />}
-      <DownloadNotice />
       {reading && <ReadingSheet draft={reading} onClose={() => setReading(null)} />}
     </Screen>
   )
