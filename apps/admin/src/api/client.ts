@@ -10,7 +10,7 @@ const TIMEOUT_MS = 30_000
 
 /** The service's own refusal, worded in the officer's language. */
 export class Refusal extends Error {
-  constructor(message: string, readonly field?: string) {
+  constructor(message: string, readonly field?: string, readonly code?: string) {
     super(message)
   }
 }
@@ -23,7 +23,7 @@ const http = axios.create({ baseURL: ADMIN_PREFIX, timeout: TIMEOUT_MS, validate
 
 async function refusalIn({ data }: AxiosResponse<unknown>): Promise<Refusal> {
   const { error } = errorReplySchema.parse(data instanceof Blob ? JSON.parse(await data.text()) : data)
-  return new Refusal(error.message, error.field)
+  return new Refusal(error.message, error.field, error.code)
 }
 
 /** A call whose reply is not needed. */

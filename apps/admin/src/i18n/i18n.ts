@@ -2,28 +2,19 @@ import type { Language } from '@health-points/rules/problems'
 import { pickLanguage } from '@health-points/rules/problems'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import { checkups } from './texts/checkups'
-import { common } from './texts/common'
-import { courses } from './texts/courses'
-import { events } from './texts/events'
-import { redemptions } from './texts/redemptions'
-import { reports } from './texts/reports'
-import { signIn } from './texts/sign-in'
-import { surveys } from './texts/surveys'
-import { teams } from './texts/teams'
+import * as features from './features'
 
-const FEATURES = { common, signIn, checkups, events, surveys, courses, teams, redemptions, reports }
 const CHOICE_KEY = 'language'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: { [Feature in keyof typeof FEATURES]: typeof FEATURES[Feature]['ja'] } }
+    resources: { translation: { [Feature in keyof typeof features]: typeof features[Feature]['ja'] } }
   }
 }
 
 function textsIn(language: Language): { translation: object } {
   return {
-    translation: Object.fromEntries(Object.entries(FEATURES).map(([feature, texts]) => [feature, texts[language]])),
+    translation: Object.fromEntries(Object.entries(features).map(([feature, texts]) => [feature, texts[language]])),
   }
 }
 

@@ -9,4 +9,5 @@ export const cacheKeys = {
   events: ['events'],
   surveys: ['surveys'],
   courses: ['courses'],
+  notices: ['notices'],
 } as const

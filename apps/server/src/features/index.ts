@@ -5,6 +5,9 @@ import { coursesFeature } from './courses'
 import { eventsFeature } from './events'
 import { guessesFeature } from './guesses'
 import { ledgerFeature } from './ledger'
+import { legalPagesFeature } from './legal-pages'
+import { membersFeature } from './members'
+import { noticesFeature } from './notices'
 import { officerLogFeature } from './officer-log'
 import { officersFeature } from './officers'
 import { rankingsFeature } from './rankings'
@@ -28,12 +31,15 @@ export const FEATURES: readonly Feature[] = [
   accountFeature,
   officersFeature,
   officerLogFeature,
+  membersFeature,
   teamsFeature,
   reportsFeature,
   checkupsFeature,
   eventsFeature,
   surveysFeature,
   coursesFeature,
+  noticesFeature,
   rankingsFeature,
   guessesFeature,
+  legalPagesFeature,
 ]
