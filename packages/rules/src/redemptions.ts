@@ -42,7 +42,27 @@ export const ceilingPointsSchema = z.number().refine(
   refusing(CEILING_OUT_OF_RANGE),
 )
 
+/** Whether the city can issue even the smallest code today. */
+export function ceilingState(ceiling: number, issuedToday: number): 'open' | 'paused' | 'reached' {
+  if (ceiling < REDEMPTION_UNIT)
+    return 'paused'
+  return ceiling - issuedToday < REDEMPTION_UNIT ? 'reached' : 'open'
+}
+
+/** The largest code that these points could make. */
+export function mostRedeemable(points: number): number {
+  return points - points % REDEMPTION_UNIT
+}
+
 export const linkCodeSchema = codeSchema(LINK_CODE_LENGTH)
 
 export const redemptionStatusSchema = z.enum(['issued', 'claimed', 'expired'])
 export type RedemptionStatus = z.infer<typeof redemptionStatusSchema>
+
+export type CodeState = RedemptionStatus | 'unknown'
+
+/** Once a code's time has passed, only the service can say whether it was claimed or returned. */
+export function codeStateAt(code: { status?: CodeState, expiresAt: string }, nowMs: number): CodeState {
+  const { status = 'issued', expiresAt } = code
+  return status === 'issued' && Date.parse(expiresAt) <= nowMs ? 'unknown' : status
+}

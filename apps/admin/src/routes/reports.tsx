@@ -1,4 +1,8 @@
 import type { RouteObject } from 'react-router'
-import { ExportsPage } from '@/components/reports/exports-page'
+import { FiguresPage } from '@/components/reports/figures-page'
+import { LogPage } from '@/components/reports/log-page'
 
-export const reportRoutes: RouteObject[] = [{ path: 'exports', Component: ExportsPage }]
+export const reportRoutes: RouteObject[] = [
+  { path: 'figures', Component: FiguresPage },
+  { path: 'log', Component: LogPage },
+]

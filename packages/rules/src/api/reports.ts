@@ -54,6 +54,7 @@ export type RedemptionList = z.infer<typeof redemptionListSchema>
 export const exportSubjectSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('redemptions'), filter: filterFieldsSchema }),
   z.object({ kind: z.literal('balances') }),
+  z.object({ kind: z.literal('figures'), month: z.string() }),
   z.object({ kind: z.literal('survey-answers'), title: z.string() }),
 ])
 export type ExportSubject = z.infer<typeof exportSubjectSchema>

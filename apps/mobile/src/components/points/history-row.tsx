@@ -1,4 +1,5 @@
-import type { PointReason, PointRow } from '@health-points/rules/api/points'
+import type { PointRow } from '@health-points/rules/api/points'
+import type { Redemption } from '@health-points/rules/api/redemptions'
 import type { ReactNode } from 'react'
 import type { IconName } from '@/components/ui/icon'
 import { yearOf } from '@health-points/rules/days'
@@ -6,8 +7,9 @@ import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
 import { useFormat } from '@/i18n/use-format'
+import { useOutcome } from './transfer-words'
 
-const ICONS: Record<PointReason, IconName> = {
+const ICONS: Record<PointRow['reason'], IconName> = {
   steps: 'footsteps',
   vital: 'heart',
   meal: 'restaurant',
@@ -17,10 +19,16 @@ const ICONS: Record<PointReason, IconName> = {
   course: 'map',
   adjustment: 'business',
   transfer: 'swap-horizontal',
+  unknown: 'ellipsis-horizontal',
+}
+
+function Outcome({ code }: { code: Redemption }): ReactNode {
+  const { label, tone } = useOutcome(code)
+  return <Text variant="note" color={tone}>{label}</Text>
 }
 
 export function HistoryRow({ row, thisYear }: { row: PointRow, thisYear: number }): ReactNode {
-  const { day, reason, amount, steps, title } = row
+  const { day, reason, amount, steps, title, code } = row
   const { t } = useTranslation('points', { keyPrefix: 'reasons' })
   const format = useFormat()
   const date = yearOf(day) === thisYear ? format.day(day) : format.fullDay(day)
@@ -35,6 +43,9 @@ export function HistoryRow({ row, thisYear }: { row: PointRow, thisYear: number 
           {format.signed(amount)}
         </Text>
       )}
-    />
+    >
+      {reason === 'adjustment' && <Text variant="note" color="secondary">{kind}</Text>}
+      {code && amount < 0 && <Outcome code={code} />}
+    </ListRow>
   )
 }

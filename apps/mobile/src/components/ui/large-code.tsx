@@ -9,5 +9,10 @@ const SHRINK = 0.85
 /** A code to read out, copy or type into another device. Screen readers are given it letter by letter. */
 export function LargeCode({ code }: { code: string }): ReactNode {
   const fontSize = useTypeStyle('figureLarge').fontSize * SHRINK
-  return <Text selectable centered variant="figureLarge" accessibilityLabel={[...code].join(' ')} style={{ fontSize }} testID="large-code">{groupCode(code)}</Text>
+  const spelt = [...code].join(' ')
+  return (
+    <Text selectable centered variant="figureLarge" accessibilityLabel={spelt} style={{ fontSize }} testID="large-code">
+      {groupCode(code)}
+    </Text>
+  )
 }

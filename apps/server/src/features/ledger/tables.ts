@@ -1,5 +1,5 @@
 import type { PointReason } from '@health-points/rules/api/points'
-import { bigint, date, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { bigint, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { residents } from '../residents/tables'
 
 export const ledger = pgTable('ledger', {
@@ -14,3 +14,12 @@ export const ledger = pgTable('ledger', {
   /** The name of the event, survey or course, or the officer's reason for an adjustment. */
   title: text(),
 }, table => [uniqueIndex('ledger_key').on(table.residentId, table.day, table.reason, table.refId)])
+
+/** Points that the city stopped owing because their account was deleted. No row names a resident. */
+export const forfeits = pgTable('forfeits', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  day: date().notNull(),
+  /** The balance at the deletion, or a link code that expired afterwards. */
+  kind: text().$type<'balance' | 'code'>().notNull(),
+  points: integer().notNull(),
+}, table => [index('forfeits_day').on(table.day)])

@@ -4,7 +4,7 @@ import type { Db } from '../../db/database'
 import type { Actor } from '../officer-log/log'
 import { dayOf, endOfDay, startOfDay } from '@health-points/rules/days'
 import { problem } from '@health-points/rules/problems'
-import { REDEMPTION_UNIT } from '@health-points/rules/redemptions'
+import { ceilingState, mostRedeemable } from '@health-points/rules/redemptions'
 import { and, gte, lt, sql } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { logAct } from '../officer-log/log'
@@ -62,12 +62,11 @@ export async function describeCeiling(db: Db, nowMs: number): Promise<Ceiling> {
 /** Refuses an amount that would take today's codes past the ceiling. The room is held until the transaction ends. */
 export async function reserveUnderCeiling(tx: Db, points: number, nowMs: number): Promise<void> {
   const ceiling = await lockCeiling(tx)
-  if (ceiling < REDEMPTION_UNIT)
-    throw new Refusal(422, PAUSED)
-  const room = ceiling - await issuedOnDayOf(tx, nowMs)
-  if (room < REDEMPTION_UNIT)
-    throw new Refusal(422, USED_UP)
-  const most = room - room % REDEMPTION_UNIT
+  const issued = await issuedOnDayOf(tx, nowMs)
+  const state = ceilingState(ceiling, issued)
+  if (state !== 'open')
+    throw new Refusal(422, state === 'paused' ? PAUSED : USED_UP)
+  const most = mostRedeemable(ceiling - issued)
   if (points > most)
     throw new Refusal(422, onlyLeft(most.toLocaleString('en')))
 }

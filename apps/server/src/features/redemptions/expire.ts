@@ -6,7 +6,9 @@ import type { ResidentRow } from '../residents/tables'
 import type { RedemptionRow } from './tables'
 import { dayOf } from '@health-points/rules/days'
 import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { forEachBatch } from '../../jobs/carry-on'
 import { addEntries } from '../ledger/ledger'
+import { forfeits } from '../ledger/tables'
 import { lockResidents } from '../residents/locks'
 import { redemptions } from './tables'
 
@@ -25,16 +27,24 @@ function returnEntry({ id, residentId, points, expiresAt }: RedemptionRow): Entr
   return { residentId: residentId!, reason: 'transfer', refId, day: dayOf(expiresAt.getTime()), amount: points }
 }
 
-/** Ends the chosen codes that are still open, and returns the points given back. A deleted owner gets none. */
+function forfeitOf({ points, expiresAt }: RedemptionRow): typeof forfeits.$inferInsert {
+  return { kind: 'code', day: dayOf(expiresAt.getTime()), points }
+}
+
+/** Ends the chosen codes that are still open, and returns the points given back. A deleted owner's are lost. */
 async function expire(tx: Db, chosen: SQL[], lockedOwners: Owner[], nowMs: number): Promise<number> {
   const expired = await tx.update(redemptions)
     .set({ status: 'expired', expiresAt: sql`least(${redemptions.expiresAt}, ${new Date(nowMs).toISOString()})` })
     .where(and(IS_OPEN, ...chosen))
     .returning()
   const living = new Set(lockedOwners.filter(owner => !owner.deletedAt).map(owner => owner.id))
-  const returns = expired.filter(code => code.residentId && living.has(code.residentId)).map(returnEntry)
+  const hasOwner = (code: RedemptionRow): boolean => living.has(code.residentId ?? '')
+  const returns = expired.filter(hasOwner).map(returnEntry)
+  const lost = expired.filter(code => !hasOwner(code)).map(forfeitOf)
   if (returns.length)
     await addEntries(tx, returns)
+  if (lost.length)
+    await tx.insert(forfeits).values(lost)
   return returns.reduce((sum, entry) => sum + entry.amount, 0)
 }
 
@@ -48,18 +58,15 @@ export function returnOpenCodesOf(tx: Db, resident: Owner, nowMs: number): Promi
   return expire(tx, [eq(redemptions.residentId, resident.id)], [resident], nowMs)
 }
 
-export async function expireCodes({ db, now }: Context): Promise<void> {
+export async function expireCodes(context: Context): Promise<void> {
+  const { db, now } = context
   const nowMs = now()
-  for (;;) {
-    const due = await db.select({ id: redemptions.id, residentId: redemptions.residentId })
-      .from(redemptions)
-      .where(and(IS_OPEN, isDue(nowMs)))
-      .limit(BATCH_SIZE)
-    if (!due.length)
-      return
-    await db.transaction(async (tx) => {
-      const owners = await lockResidents(tx, due.flatMap(code => code.residentId ?? []))
-      await expire(tx, [inArray(redemptions.id, due.map(code => code.id))], owners, nowMs)
-    })
-  }
+  const due = await db.select({ id: redemptions.id, residentId: redemptions.residentId })
+    .from(redemptions)
+    .where(and(IS_OPEN, isDue(nowMs)))
+  const batches = Array.from({ length: Math.ceil(due.length / BATCH_SIZE) }, () => due.splice(0, BATCH_SIZE))
+  await forEachBatch(context, batches, batch => db.transaction(async (tx) => {
+    const owners = await lockResidents(tx, batch.flatMap(code => code.residentId ?? []))
+    await expire(tx, [inArray(redemptions.id, batch.map(code => code.id))], owners, nowMs)
+  }))
 }

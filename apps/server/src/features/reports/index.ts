@@ -18,7 +18,7 @@ async function listExports(db: Db, cursor?: string): Promise<ExportLog> {
 }
 
 function routes(api: Api, context: Context): void {
-  const { db } = context
+  const { db, patientDb } = context
   const config = { caller: 'officer' } as const
 
   api.get('/admin/redemptions', {
@@ -33,12 +33,12 @@ function routes(api: Api, context: Context): void {
   api.get('/admin/exports/redemptions.csv', {
     config,
     schema: { summary: 'Redemptions as CSV', querystring: redemptionFilterSchema },
-  }, (request, reply) => sendCsv(context, reply, redemptionsCsv(db, request.query, languageOf(request))))
+  }, (request, reply) => sendCsv(context, reply, redemptionsCsv(patientDb, request.query, languageOf(request))))
 
   api.get('/admin/exports/balances.csv', {
     config,
     schema: { summary: 'Every resident\'s balance as CSV' },
-  }, (_request, reply) => sendCsv(context, reply, balancesCsv(db)))
+  }, (_request, reply) => sendCsv(context, reply, balancesCsv(patientDb)))
 
   api.get('/admin/exports', {
     config,

@@ -5,25 +5,19 @@ import { LinkCodeCard } from '@/components/points/link-code-card'
 import { QueryView } from '@/components/ui/query-view'
 import { Screen } from '@/components/ui/screen'
 import { EmptyView } from '@/components/ui/states'
-import { Text } from '@/components/ui/text'
-import { useOpenCodes } from '@/hooks/queries/use-redemptions'
+import { useLinkCodes } from '@/hooks/queries/use-redemptions'
 
 export default function LinkCodeRoute(): ReactNode {
   const { t } = useTranslation('points', { keyPrefix: 'code' })
   const { linkCode } = useLocalSearchParams<{ linkCode: string }>()
-  const openCodes = useOpenCodes()
-  const code = openCodes.data?.find(open => open.linkCode === linkCode)
+  const codes = useLinkCodes()
+  const code = codes.data?.find(recent => recent.linkCode === linkCode)
   return (
     <Screen back title={t('title')}>
-      <QueryView query={openCodes}>
+      <QueryView query={codes}>
         {() => code
-          ? (
-              <>
-                <LinkCodeCard {...code} />
-                <Text>{t('howTo')}</Text>
-              </>
-            )
-          : <EmptyView icon="time-outline" title={t('closed')} message={t('closedAdvice')} />}
+          ? <LinkCodeCard {...code} />
+          : <EmptyView icon="time-outline" title={t('missing')} message={t('missingAdvice')} />}
       </QueryView>
     </Screen>
   )
