@@ -4,6 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { startCrashReports } from '@/api/crash-reports'
 import { ScreenStack } from '@/components/navigation/screen-stack'
+import { VersionGate } from '@/components/update/version-gate'
 import { useStage } from '@/hooks/use-stage'
 import { DataProvider } from '@/providers/data-provider'
 
@@ -32,5 +33,5 @@ function Stages(): ReactNode {
 }
 
 export default function RootLayout(): ReactNode {
-  return <DataProvider><Stages /></DataProvider>
+  return <DataProvider><VersionGate><Stages /></VersionGate></DataProvider>
 }
