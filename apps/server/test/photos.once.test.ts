@@ -32,12 +32,18 @@ it.each<[string, (image: Sharp) => Sharp]>([
   ['a PNG with a palette', image => image.png({ palette: true })],
 ])('%s becomes an sRGB JPEG that looks the same', async (_, save) => {
   const stored = await prepared(save(await halfRed()))
-  expect(await stored.metadata()).toMatchObject({ format: 'jpeg', space: 'srgb', depth: 'uchar', width: 80, height: 40 })
+  const metadata = await stored.metadata()
+  expect(metadata).toMatchObject({ format: 'jpeg', space: 'srgb', depth: 'uchar', width: 80, height: 40 })
   expect([await colourAt(stored, 10, 20), await colourAt(stored, 70, 20)]).toEqual(['f00', 'fff'])
 })
 
 it('turns a photo upright and drops its location, also from data appended to the file', async () => {
-  const taken = await (await halfRed()).flatten({ background: 'white' }).withMetadata({ orientation: 6 }).withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 40/1 48/1', GPSMapDatum: 'TOKYO' } }).jpeg().toBuffer()
+  const taken = await (await halfRed())
+    .flatten({ background: 'white' })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '35/1 40/1 48/1', GPSMapDatum: 'TOKYO' } })
+    .jpeg()
+    .toBuffer()
   expect(taken.includes('TOKYO')).toBe(true)
   const jpeg = await preparePhoto(Buffer.concat([taken, Buffer.from('a motion clip from TOKYO')]).toString('base64'))
   const stored = sharp(jpeg)
@@ -58,7 +64,7 @@ it.each<[string, string, () => Promise<Buffer>]>([
   ['a cut-off JPEG', 'photo_broken', async () => (await plain(800, 800).jpeg().toBuffer()).subarray(0, 1500)],
   ['a cut-off PNG', 'photo_broken', async () => (await plain(800, 800).png().toBuffer()).subarray(0, 1500)],
   ['a very wide PNG', 'photo_too_many_pixels', () => plain(10_001, 2).png().toBuffer()],
-  ['a very large progressive JPEG', 'photo_too_many_pixels', () => plain(3700, 3700).jpeg({ progressive: true }).toBuffer()],
+  ['a huge progressive JPEG', 'photo_too_many_pixels', () => plain(3700, 3700).jpeg({ progressive: true }).toBuffer()],
 ])('refuses %s as %s', async (_, code, file) => {
   await expect(prepared(await file())).rejects.toMatchObject({ statusCode: 422, field: 'photo', problem: { code } })
 })

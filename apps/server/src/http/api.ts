@@ -7,6 +7,7 @@ import { errorReplySchema, SERVICE_TIME_HEADER } from '@health-points/rules/api/
 import { judge } from '@health-points/rules/problems'
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod'
 import { refuseOldApps } from './app-version'
+import { limitBodies } from './body-room'
 import { guardRoutes } from './callers'
 import { limitRates } from './limits'
 import { NOT_FOUND, Refusal } from './refusal'
@@ -64,6 +65,7 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
   if (context.minAppVersion)
     refuseOldApps(api, context.minAppVersion)
   await limitRates(api, context)
+  limitBodies(api, context)
   guardRoutes(api, context, table)
   await describeRoutes(api)
   // Each in a scope of its own, so that one feature's body parsers and hooks reach no other.

@@ -2,9 +2,8 @@ import type { ErrorReply } from '@health-points/rules/api/common'
 import type { FastifyReply, FastifyRequest } from 'fastify'
 import { MALFORMED, problem } from '@health-points/rules/problems'
 import { isPassingFault, isUnstorableValue, loggable } from '../db/errors'
-import { languageOf, NOT_FOUND, Refusal, TooSoon } from './refusal'
+import { languageOf, NOT_FOUND, Refusal, TOO_LARGE, TooSoon } from './refusal'
 
-const TOO_LARGE = problem('too_large', '送信するデータが大きすぎます。', 'This is too large to send.')
 const UNAVAILABLE = problem(
   'unavailable',
   'ただいまご利用いただけません。しばらくしてからお試しください。',

@@ -10,6 +10,9 @@ export const CALLS_PER_TOKEN = 600
 /** A mobile carrier puts many residents behind one address. */
 const CALLS_PER_ADDRESS = 30_000
 
+type KeyOf = (request: FastifyRequest) => string
+type Counter = (request: FastifyRequest) => Promise<void>
+
 /** The caller's address; for IPv6, its /64 network. */
 export function addressOf(request: FastifyRequest): string {
   return normalizeIP(request.ip)
@@ -33,30 +36,43 @@ function warnOfUntrustedProxy(api: Api): void {
   })
 }
 
+function inMinute(nowMs: number, key: string): string {
+  return `${Math.floor(nowMs / MINUTE_MS)} ${key}`
+}
+
+function untilNextMinute(nowMs: number): TooSoon {
+  return new TooSoon(TOO_FAST, Math.ceil((MINUTE_MS - nowMs % MINUTE_MS) / 1000))
+}
+
+/** Makes a function that counts a call under its key, and refuses it past `max` in a minute. */
+export function perMinute(api: Api, { now }: Context, max: number, keyOf: KeyOf): Counter {
+  const limit = api.createRateLimit({ max, keyGenerator: request => inMinute(now(), keyOf(request)) })
+  return async (request) => {
+    const count = await limit(request)
+    if (!count.isAllowed && count.isExceeded)
+      throw untilNextMinute(now())
+  }
+}
+
 /**
  * Limits the calls in each minute. The counts are per process, since they only shed load;
  * wrong guesses, which guard accounts and points, are counted in the database.
  */
-export async function limitRates(api: Api, { now }: Context): Promise<void> {
-  const inThisMinute = (key: string): string => `${Math.floor(now() / MINUTE_MS)} ${key}`
-  const tooFast = (): TooSoon => new TooSoon(TOO_FAST, Math.ceil((MINUTE_MS - now() % MINUTE_MS) / 1000))
+export async function limitRates(api: Api, context: Context): Promise<void> {
   await api.register(rateLimit, {
     global: false,
     timeWindow: MINUTE_MS,
-    keyGenerator: request => inThisMinute(addressOf(request)),
-    errorResponseBuilder: tooFast,
+    keyGenerator: request => inMinute(context.now(), addressOf(request)),
+    errorResponseBuilder: () => untilNextMinute(context.now()),
   })
-  const keyGenerator = (request: FastifyRequest): string => inThisMinute(senderOf(request))
-  const byAddress = api.createRateLimit({ max: CALLS_PER_ADDRESS })
-  const byToken = api.createRateLimit({ max: CALLS_PER_TOKEN, keyGenerator })
+  const countByAddress = perMinute(api, context, CALLS_PER_ADDRESS, addressOf)
+  const countByToken = perMinute(api, context, CALLS_PER_TOKEN, senderOf)
 
   warnOfUntrustedProxy(api)
   api.addHook('onRequest', async (request) => {
-    const limits = request.routeOptions.config.caller === 'resident' ? [byAddress, byToken] : [byAddress]
-    for (const limit of limits) {
-      const count = await limit(request)
-      if (!count.isAllowed && count.isExceeded)
-        throw tooFast()
-    }
+    // The resident's own limit comes first, so that their refused calls use up none of their neighbours' share.
+    if (request.routeOptions.config.caller === 'resident')
+      await countByToken(request)
+    await countByAddress(request)
   })
 }

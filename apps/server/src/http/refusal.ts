@@ -17,11 +17,21 @@ export class TooSoon extends Refusal {
 }
 
 export const NOT_FOUND = problem('not_found', '見つかりませんでした。', 'This could not be found.')
+export const TOO_LARGE = problem('too_large', '送信するデータが大きすぎます。', 'This is too large to send.')
 export const TOO_FAST = problem(
   'too_fast',
   '操作が続いたため、受け付けを一時的に止めています。しばらくしてからお試しください。',
   'There have been too many tries. Please wait a while and try again.',
 )
+const UPLOADS_BUSY = problem(
+  'photos_busy',
+  'ただいま送信が混み合っています。少し待ってから、もう一度お試しください。',
+  'Many uploads are arriving just now. Please try again in a moment.',
+)
+
+export function uploadsBusy(): TooSoon {
+  return new TooSoon(UPLOADS_BUSY, 5)
+}
 
 export function languageOf(request: FastifyRequest): Language {
   return pickLanguage(request.headers['accept-language']?.split(',') ?? [])

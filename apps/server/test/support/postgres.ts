@@ -15,6 +15,10 @@ const DEBIAN_FOLDER = '/usr/lib/postgresql'
 export interface ThrowAwayPostgres {
   /** Of the `postgres` database; `createDatabase` makes an empty one beside it. */
   url: string
+  /** Holds its `data` folder, its log and its socket. */
+  folder: string
+  /** Runs a program as the user that owns the server. */
+  runAsOwner: (program: string, args: string[]) => Promise<void>
   /** `immediate` is a crash: the next start recovers from the log. */
   stop: (mode?: 'fast' | 'immediate') => Promise<void>
   start: () => Promise<void>
@@ -46,8 +50,17 @@ function unprivilegedUser(): { uid: number, gid: number } | undefined {
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined
 }
 
-/** A new server on a free loopback port. `settings` are those of postgresql.conf. */
-export async function startPostgres({ fsync = false, settings = {} }: { fsync?: boolean, settings?: Record<string, string> } = {}): Promise<ThrowAwayPostgres> {
+interface PostgresOptions {
+  fsync?: boolean
+  /** Those of postgresql.conf. */
+  settings?: Record<string, string>
+  /** Added to the environment of the server, and of whatever is run as its owner. */
+  env?: Record<string, string>
+}
+
+/** A new server on a free loopback port. */
+export async function startPostgres(given: PostgresOptions = {}): Promise<ThrowAwayPostgres> {
+  const { fsync = false, settings, env } = given
   const programs = postgresPrograms()
   if (!programs)
     throw new Error('PostgreSQL is not installed. On Debian or Ubuntu: apt-get install postgresql')
@@ -55,12 +68,14 @@ export async function startPostgres({ fsync = false, settings = {} }: { fsync?: 
   const user = unprivilegedUser()
   if (user)
     chownSync(folder, user.uid, user.gid)
-  const run = async (program: string, ...args: string[]) => {
-    await promisify(execFile)(join(programs, program), ['-D', join(folder, 'data'), ...args], { ...user, cwd: folder })
+  const runAsOwner = async (program: string, args: string[]) => {
+    await promisify(execFile)(program, args, { ...user, cwd: folder, env: { ...process.env, ...env } })
   }
+  const run = (program: string, ...args: string[]) =>
+    runAsOwner(join(programs, program), ['-D', join(folder, 'data'), ...args])
   const port = await freePort()
-  const options = Object.entries({ port, listen_addresses: '127.0.0.1', unix_socket_directories: folder, fsync, ...settings })
-    .map(([name, value]) => `-c ${name}=${value}`)
+  const allSettings = { port, listen_addresses: '127.0.0.1', unix_socket_directories: folder, fsync, ...settings }
+  const options = Object.entries(allSettings).map(([name, value]) => `-c ${name}=${value}`)
   const start = () => run('pg_ctl', 'start', '--wait', '--log', join(folder, 'log'), '-o', options.join(' '))
   const stop = (mode = 'fast') => run('pg_ctl', 'stop', '--wait', '--mode', mode)
 
@@ -68,6 +83,8 @@ export async function startPostgres({ fsync = false, settings = {} }: { fsync?: 
   await start()
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    folder,
+    runAsOwner,
     start,
     stop,
     restart: mode => stop(mode).then(start),

@@ -89,6 +89,11 @@ export class TestService {
     if (reply.statusCode === 500)
       throw new Error(`${method} ${path} answered 500: ${this.logged.at(-1)}`)
     const isJson = reply.body !== '' && String(reply.headers['content-type']).includes('json')
-    return { status: reply.statusCode, body: isJson ? reply.json() : reply.body, headers: reply.headers, bytes: reply.rawPayload }
+    return {
+      status: reply.statusCode,
+      body: isJson ? reply.json() : reply.body,
+      headers: reply.headers,
+      bytes: reply.rawPayload,
+    }
   }
 }

@@ -1,16 +1,14 @@
 import { Buffer } from 'node:buffer'
+import { execFile } from 'node:child_process'
+import process from 'node:process'
+import { fileURLToPath } from 'node:url'
+import { promisify } from 'node:util'
 import { problem } from '@health-points/rules/problems'
 import pLimit from 'p-limit'
-import sharp from 'sharp'
-import { Refusal } from '../../http/refusal'
-import { PHOTOS_BUSY } from './upload-room'
+import { Refusal, uploadsBusy } from '../../http/refusal'
 
-/** Keeps the small print of an A4 result sheet readable. */
-const STORED_SIDE = 2000
-const MAX_SIDE = 10_000
-const MAX_PIXELS = 65_000_000
-/** A progressive JPEG or an interlaced PNG is unpacked whole, where others are streamed. */
-const MAX_PROGRESSIVE_PIXELS = 13_000_000
+const CONVERTER = fileURLToPath(new URL('./convert.mjs', import.meta.url))
+const CONVERTER_LIMITS = { encoding: 'buffer', timeout: 60_000, maxBuffer: 16 * 1024 * 1024 } as const
 const MAX_WAITING = 16
 
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'].map(hex => Buffer.from(hex, 'hex'))
@@ -31,35 +29,35 @@ const TOO_MANY_PIXELS = problem(
   'The photo has too many pixels. Reduce its longer side to 3,600 pixels or less.',
 )
 
-// One photo at a time, on one thread and with nothing kept, bounds the memory that uploads can take.
-sharp.cache(false)
-sharp.concurrency(1)
+/** By the name that the converter prints. */
+const FLAWS = new Map([['broken', BROKEN], ['too many pixels', TOO_MANY_PIXELS]])
+
 const inTurn = pLimit(1)
 
-async function reencode(file: Buffer, field: string): Promise<Buffer> {
-  const refuseAsBroken = (): never => {
-    throw new Refusal(422, BROKEN, field)
-  }
-  // Some cameras write harmless oddities, which sharp's default of failing on a warning would refuse.
-  const image = sharp(file, { autoOrient: true, failOn: 'error', limitInputPixels: false })
-  const { width, height, isProgressive } = await image.metadata().catch(refuseAsBroken)
-  if (Math.max(width, height) > MAX_SIDE || width * height > (isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PIXELS))
-    throw new Refusal(422, TOO_MANY_PIXELS, field)
-  return image
-    .resize(STORED_SIDE, STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer()
-    .catch(refuseAsBroken)
+function isJpegOrPng(file: Buffer): boolean {
+  return SIGNATURES.some(signature => signature.equals(file.subarray(0, signature.length)))
+}
+
+/**
+ * In a process of its own, which gives back its memory by ending: the C library's allocator would keep hundreds of
+ * megabytes in this one. A file that crashes the decoder then also takes nothing else with it.
+ */
+async function convert(base64: string): Promise<Buffer> {
+  const converting = promisify(execFile)(process.execPath, [CONVERTER], CONVERTER_LIMITS)
+  // A converter that ends early fails `converting`, which says more than the broken pipe.
+  converting.child.stdin?.on('error', () => {}).end(base64, 'latin1')
+  return (await converting).stdout
 }
 
 /** Makes an upright sRGB JPEG with no metadata, and so no location. It is slow: call it outside transactions. */
 export async function preparePhoto(base64: string, field = 'photo'): Promise<Buffer> {
-  const file = Buffer.from(base64, 'base64')
   // Checked here so that sharp's other decoders never see an upload.
-  if (!SIGNATURES.some(signature => signature.equals(file.subarray(0, signature.length))))
+  if (!isJpegOrPng(Buffer.from(base64.slice(0, 12), 'base64')))
     throw new Refusal(422, WRONG_FORMAT, field)
   if (inTurn.pendingCount >= MAX_WAITING)
-    throw new Refusal(429, PHOTOS_BUSY)
-  return inTurn(reencode, file, field)
+    throw uploadsBusy()
+  const output = await inTurn(convert, base64)
+  if (!isJpegOrPng(output))
+    throw new Refusal(422, FLAWS.get(output.toString()) ?? BROKEN, field)
+  return output
 }
