@@ -23,13 +23,17 @@ const counted = z.boolean().optional()
 const countedKinds = vitalReadingSchema.options.map((kind: z.ZodObject): z.ZodType => kind.safeExtend({ counted }))
 const countedReadingSchema = z.union(countedKinds) as z.ZodType<VitalReading & { counted?: boolean }>
 
+/** The total that the service holds for a day. */
+export const storedTotalSchema = stepDaySchema.extend({
+  /** Read by a phone that the account has since left, so only a larger total replaces it. */
+  fromEarlierPhone: z.boolean(),
+  counted,
+})
+export type StoredTotal = z.infer<typeof storedTotalSchema>
+
 /** A page of `GET /history`, which fills an empty phone with everything the resident has recorded. */
 export const historyPageSchema = z.object({
-  steps: z.array(stepDaySchema.extend({
-    /** Read by a phone that the account has since left, so only a larger total replaces it. */
-    fromEarlierPhone: z.boolean(),
-    counted,
-  })),
+  steps: z.array(storedTotalSchema),
   vitals: z.array(countedReadingSchema),
   meals: z.array(mealSchema.extend({ counted })),
   next: nextCursorSchema,

@@ -71,7 +71,8 @@ export const syncFeature: Feature = {
       const refused = [...invalid, ...outcome.refused].map(({ key, problem }) => (
         { key, code: problem.code, message: problem.text[languageOf(request)] }
       ))
-      return { balance: outcome.balance, refused }
+      const totals = outcome.corrections.length ? outcome.corrections : undefined
+      return { balance: outcome.balance, refused, totals }
     })
   },
   // The run at 00:00 does the work. The others catch a sync that was received before midnight and saved after it.

@@ -1,4 +1,6 @@
+import type { StoredTotal } from '@health-points/rules/api/records'
 import type { Day } from '@health-points/rules/days'
+import type { StepDay } from '@health-points/rules/steps'
 import type { Purse, Rescore } from '../ledger/daily-points'
 import type { StepRow } from '../ledger/save-days'
 import type { Held, SyncCall } from './held'
@@ -15,6 +17,7 @@ interface MergedSteps {
   rows: SyncedRow[]
   rescores: Rescore[]
   pendingDay: Day | null
+  corrections: StoredTotal[]
 }
 
 function scoreOf(total: Total | undefined): number {
@@ -43,9 +46,27 @@ function changedTotals(held: Held, stored: Map<Day, StepRow>, call: SyncCall, ro
   return changed
 }
 
+/** The totals that the phone would get wrong if it took what it sent to stand and count. */
+function correctionsOf(held: Held, sent: StepDay[], standing: (day: Day) => StepRow | undefined): StoredTotal[] {
+  const corrections = new Map<Day, StoredTotal>()
+  for (const read of sent) {
+    const row = standing(read.date)
+    if (!row)
+      continue
+    const { date, steps, source, counted } = row
+    const fromEarlierPhone = row.phone !== held.phoneSerial
+    if (steps !== read.steps || source !== read.source || fromEarlierPhone || !counted) {
+      const readAt = new Date(row.readAtMs).toISOString()
+      corrections.set(date, { date, steps, source, readAt, fromEarlierPhone, counted })
+    }
+  }
+  return [...corrections.values()]
+}
+
 export function mergeSteps(held: Held, call: SyncCall, room: Room): MergedSteps {
   const stored = new Map(held.steps.map(row => [row.date, row]))
   const changed = changedTotals(held, stored, call, room)
+  const standing = (day: Day): StepRow | undefined => changed.get(day) ?? stored.get(day)
   const { pendingDay } = held
   // Another process, whose clock is a moment ahead, may already have begun the next day.
   const today = pendingDay && isFuture(pendingDay, call.nowMs) ? pendingDay : dayOf(call.nowMs)
@@ -56,8 +77,13 @@ export function mergeSteps(held: Held, call: SyncCall, room: Room): MergedSteps 
       rescores.push({ day, reason: 'steps', before: scoreOf(stored.get(day)), after: scoreOf(row) })
   }
   if (pendingDay && pendingDay < today)
-    rescores.push(closingOf(held, pendingDay, changed.get(pendingDay) ?? stored.get(pendingDay)))
+    rescores.push(closingOf(held, pendingDay, standing(pendingDay)))
 
   const isTodayPending = changed.has(today) || pendingDay === today
-  return { rows: [...changed.values()], rescores, pendingDay: isTodayPending ? today : null }
+  return {
+    rows: [...changed.values()],
+    rescores,
+    pendingDay: isTodayPending ? today : null,
+    corrections: correctionsOf(held, call.items.steps, standing),
+  }
 }

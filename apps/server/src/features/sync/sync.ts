@@ -1,3 +1,4 @@
+import type { StoredTotal } from '@health-points/rules/api/records'
 import type { Db } from '../../db/database'
 import type { DayChanges } from '../ledger/save-days'
 import type { SignedInResident } from '../residents/guard'
@@ -24,6 +25,7 @@ const MAX_SHARING_ITEMS = 50
 export interface Outcome {
   balance: number
   refused: RefusedItem[]
+  corrections: StoredTotal[]
 }
 
 interface Plan extends Outcome {
@@ -43,6 +45,7 @@ function planSync(held: Held, call: SyncCall, room: Room): Plan {
   return {
     balance: purse.balance,
     refused: room.refused,
+    corrections: steps.corrections,
     changes: isChanged ? changes : undefined,
     unmarked: readings.unmarked,
   }
