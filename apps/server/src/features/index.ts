@@ -3,6 +3,7 @@ import { accountFeature } from './account'
 import { checkupsFeature } from './checkups'
 import { coursesFeature } from './courses'
 import { eventsFeature } from './events'
+import { figuresFeature } from './figures'
 import { guessesFeature } from './guesses'
 import { ledgerFeature } from './ledger'
 import { legalPagesFeature } from './legal-pages'
@@ -40,6 +41,7 @@ export const FEATURES: readonly Feature[] = [
   coursesFeature,
   noticesFeature,
   rankingsFeature,
+  figuresFeature,
   guessesFeature,
   legalPagesFeature,
 ]
