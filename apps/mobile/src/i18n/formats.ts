@@ -8,6 +8,8 @@ type Instant = number | string
 export interface Formats {
   /** `8,100`, or `36.0` with one decimal. */
   number: (value: number, decimals?: number) => string
+  /** `128/82`. */
+  numbers: (values: readonly number[], decimals: number) => string
   /** `+3`, `−200` or `0`. */
   signed: (value: number) => string
   /** `10月9日(金)` or `9 Oct`. */
@@ -16,6 +18,8 @@ export interface Formats {
   fullDay: (day: Day) => string
   /** `10/9` or `9 Oct`. */
   shortDay: (day: Day) => string
+  /** `10/9(金)` or `9 Oct`. */
+  tableDay: (day: Day) => string
   /** `2026年10月` or `Oct 2026`. */
   month: (day: Day) => string
   /** `10月` or `Oct`. */
@@ -31,11 +35,15 @@ const WEEKDAYS = { ja: [...'日月火水木金土'], en: ['Sun', 'Mon', 'Tue', '
 const ENGLISH_MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec']
 
 const LAYOUTS = {
-  ja: { day: '{m}月{d}日({w})', fullDay: '{y}年{m}月{d}日({w})', shortDay: '{m}/{d}', month: '{y}年{m}月', shortMonth: '{m}月' },
-  en: { day: '{d} {m}', fullDay: '{w} {d} {m} {y}', shortDay: '{d} {m}', month: '{m} {y}', shortMonth: '{m}' },
+  day: { ja: '{m}月{d}日({w})', en: '{d} {m}' },
+  fullDay: { ja: '{y}年{m}月{d}日({w})', en: '{w} {d} {m} {y}' },
+  shortDay: { ja: '{m}/{d}', en: '{d} {m}' },
+  tableDay: { ja: '{m}/{d}({w})', en: '{d} {m}' },
+  month: { ja: '{y}年{m}月', en: '{m} {y}' },
+  shortMonth: { ja: '{m}月', en: '{m}' },
 }
 
-function spell(day: Day, language: Language, layout: keyof typeof LAYOUTS.ja): string {
+function spell(day: Day, language: Language, layout: keyof typeof LAYOUTS): string {
   const date = new Date(day)
   const parts: Record<string, string | number | undefined> = {
     y: date.getUTCFullYear(),
@@ -43,7 +51,7 @@ function spell(day: Day, language: Language, layout: keyof typeof LAYOUTS.ja): s
     d: date.getUTCDate(),
     w: WEEKDAYS[language][date.getUTCDay()],
   }
-  return LAYOUTS[language][layout].replace(/\{(\w)\}/g, (_, part: string) => String(parts[part]))
+  return LAYOUTS[layout][language].replace(/\{(\w)\}/g, (_, part: string) => String(parts[part]))
 }
 
 function number(value: number, decimals = 0): string {
@@ -61,11 +69,13 @@ function time(at: Instant): string {
 function formatsIn(language: Language): Formats {
   return {
     number,
+    numbers: (values, decimals) => values.map(value => number(value, decimals)).join('/'),
     signed,
     time,
     day: day => spell(day, language, 'day'),
     fullDay: day => spell(day, language, 'fullDay'),
     shortDay: day => spell(day, language, 'shortDay'),
+    tableDay: day => spell(day, language, 'tableDay'),
     month: day => spell(day, language, 'month'),
     shortMonth: day => spell(day, language, 'shortMonth'),
     dayAndTime: at => `${spell(dayOf(new Date(at).getTime()), language, 'day')} ${time(at)}`,

@@ -1,10 +1,11 @@
 import type { Period } from '@health-points/rules/api/common'
 import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
-import type { GraphChoice } from './graph'
+import type { GraphPeriod } from './graph'
 import type { Metric, VitalMetric } from '@/lib/graphs/metrics'
 import type { Span } from '@/lib/graphs/series'
 import { ASSUMED_WEIGHT_KG } from '@health-points/rules/calories'
+import { VITALS } from '@health-points/rules/vitals'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Stored } from '@/components/records/stored'
@@ -13,31 +14,45 @@ import { Segments } from '@/components/ui/segments'
 import { Text } from '@/components/ui/text'
 import { useMe } from '@/hooks/queries/use-me'
 import { useStepDays, useVitals, useWeighings } from '@/hooks/queries/use-records'
-import { calorieSamples, stepSamples, vitalSamples } from '@/lib/graphs/metrics'
+import { useLanguage } from '@/i18n/language'
+import { CALORIES, calorieSamples, STEPS, stepSamples, vitalSamples } from '@/lib/graphs/metrics'
 import { firstDayOf, SPANS } from '@/lib/graphs/series'
 import { Graph } from './graph'
 import { MetricPicker } from './metric-picker'
 
-function periodOf({ span, today }: GraphChoice): Period {
+function daysOf({ span, today }: GraphPeriod): Period {
   return { from: firstDayOf(span, today), to: today }
 }
 
-function StepGraph(choice: GraphChoice): ReactNode {
-  return <Stored query={useStepDays(periodOf(choice))}>{days => <Graph {...choice} samples={stepSamples(days)} />}</Stored>
+function StepGraph(period: GraphPeriod): ReactNode {
+  const { t } = useTranslation('graphs')
+  return (
+    <Stored query={useStepDays(daysOf(period))}>
+      {days => <Graph {...period} metric={STEPS} samples={stepSamples(days)} emptyAdvice={t('emptySteps')} />}
+    </Stored>
+  )
 }
 
-function CalorieGraph(choice: GraphChoice): ReactNode {
-  const { t } = useTranslation('records')
-  const heightCm = useMe().data?.heightCm ?? null
-  const stepDays = useStepDays(periodOf(choice))
+function CalorieGraph(period: GraphPeriod): ReactNode {
+  const { t } = useTranslation('graphs')
+  const { heightCm = null, checkupWeightKg = null } = useMe().data ?? {}
+  const stepDays = useStepDays(daysOf(period))
+  const withoutWeighings = checkupWeightKg === null
+    ? t('assumedWeight', { kg: ASSUMED_WEIGHT_KG })
+    : t('checkupWeight', { kg: checkupWeightKg })
   return (
-    <Stored query={useWeighings(periodOf(choice))}>
+    <Stored query={useWeighings(daysOf(period))}>
       {weighings => (
         <Stored query={stepDays}>
           {days => (
-            <Graph {...choice} samples={calorieSamples(days, heightCm, weighings)}>
-              <Text variant="note" color="secondary">{t('graph.notes.calories')}</Text>
-              {weighings.length === 0 && <Notice message={t('graph.assumedWeight', { kg: ASSUMED_WEIGHT_KG })} />}
+            <Graph
+              {...period}
+              metric={CALORIES}
+              samples={calorieSamples(days, { heightCm, checkupWeightKg, weighings })}
+              emptyAdvice={t('emptySteps')}
+            >
+              <Text variant="note" color="secondary">{t('notes.calories')}</Text>
+              {weighings.length === 0 && <Notice message={withoutWeighings} />}
             </Graph>
           )}
         </Stored>
@@ -46,24 +61,38 @@ function CalorieGraph(choice: GraphChoice): ReactNode {
   )
 }
 
-function VitalGraph(choice: GraphChoice & { metric: VitalMetric }): ReactNode {
-  const { metric } = choice
-  const query = useVitals(metric === 'pulse' ? 'bp' : metric, periodOf(choice))
-  return <Stored query={query}>{readings => <Graph {...choice} samples={vitalSamples(readings, metric)} />}</Stored>
+function VitalGraph({ metric, ...period }: GraphPeriod & { metric: VitalMetric }): ReactNode {
+  const { t } = useTranslation('graphs')
+  const language = useLanguage()
+  const kind = VITALS[metric.type].name[language].toLowerCase()
+  const name = metric.name[language].toLowerCase()
+  return (
+    <Stored query={useVitals(metric.type, daysOf(period))}>
+      {readings => (
+        <Graph
+          {...period}
+          metric={metric}
+          samples={vitalSamples(readings, metric)}
+          extras={metric.extras?.map(extra => ({ metric: extra, samples: vitalSamples(readings, extra) }))}
+          emptyAdvice={metric.extras ? t('emptyReadings') : t('emptyExtra', { kind, name })}
+        />
+      )}
+    </Stored>
+  )
 }
 
 export function Graphs({ today }: { today: Day }): ReactNode {
-  const { t } = useTranslation('records')
-  const [metric, setMetric] = useState<Metric>('steps')
+  const { t } = useTranslation('graphs')
+  const [metric, setMetric] = useState<Metric | VitalMetric>(STEPS)
   const [span, setSpan] = useState<Span>('week')
-  const choice = { metric, span, today }
+  const spans = SPANS.map(value => ({ value, label: t(`spans.${value}`) }))
   return (
     <>
       <MetricPicker value={metric} onChange={setMetric} />
-      <Segments label={t('graph.span')} options={SPANS.map(value => ({ value, label: t(`graph.spans.${value}`) }))} value={span} onChange={setSpan} />
-      {metric === 'steps' && <StepGraph {...choice} />}
-      {metric === 'calories' && <CalorieGraph {...choice} />}
-      {metric !== 'steps' && metric !== 'calories' && <VitalGraph {...choice} metric={metric} />}
+      <Segments label={t('span')} options={spans} value={span} onChange={setSpan} />
+      {metric === STEPS && <StepGraph span={span} today={today} />}
+      {metric === CALORIES && <CalorieGraph span={span} today={today} />}
+      {'type' in metric && <VitalGraph metric={metric} span={span} today={today} />}
     </>
   )
 }

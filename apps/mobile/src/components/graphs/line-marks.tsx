@@ -16,27 +16,31 @@ interface Look {
   hollow?: boolean
 }
 
-// Each differs in stroke and mark as well as in colour.
+const PLAIN: Look = { color: 'accent', width: 3, shape: symbolCircle }
+
+// Those of one graph differ in stroke and mark as well as in colour.
 const LOOKS = {
-  first: { color: 'accent', width: 3, shape: symbolCircle },
-  second: { color: 'text', width: 2, dashes: '5 5', shape: symbolSquare, hollow: true },
+  plain: PLAIN,
+  morning: PLAIN,
+  evening: { color: 'text', width: 2, dashes: '5 5', shape: symbolSquare, hollow: true },
   goal: { color: 'success', width: 2, dashes: '8 5' },
 } satisfies Record<string, Look>
 
 interface LineMarksProps extends PlottedLine {
-  look: keyof typeof LOOKS
+  look?: keyof typeof LOOKS
   /** Smaller marks, for when there are many. */
   dense?: boolean
 }
 
-export function LineMarks({ look, path, marks, dense }: LineMarksProps): ReactNode {
+export function LineMarks({ look = 'plain', path, marks, dense }: LineMarksProps): ReactNode {
   const colors = useColors()
   const { color, width, dashes, shape, hollow }: Look = LOOKS[look]
-  const mark = symbol(shape, dense ? 22 : 60)()!
+  const stroke = colors[color]
+  const mark = { d: symbol(shape, dense ? 22 : 60)()!, fill: hollow ? colors.card : stroke, stroke, strokeWidth: 2 }
   return (
     <>
-      <Path d={path} fill="none" stroke={colors[color]} strokeWidth={width} strokeDasharray={dashes} strokeLinejoin="round" />
-      {marks.map(({ x, y }) => <Path key={x} d={mark} transform={`translate(${x} ${y})`} fill={colors[hollow ? 'card' : color]} stroke={colors[color]} strokeWidth={2} />)}
+      <Path d={path} fill="none" stroke={stroke} strokeWidth={width} strokeDasharray={dashes} strokeLinejoin="round" />
+      {marks.map(({ x, y }) => <Path key={x} transform={`translate(${x} ${y})`} {...mark} />)}
     </>
   )
 }
@@ -45,7 +49,9 @@ export function LineKey({ look, label }: Pick<LineMarksProps, 'look'> & { label:
   return (
     <Row style={{ maxWidth: '100%' }}>
       <View aria-hidden>
-        <Svg width={36} height={16}><LineMarks look={look} path="M0,8H36" marks={look === 'goal' ? [] : [{ x: 18, y: 8 }]} /></Svg>
+        <Svg width={36} height={16}>
+          <LineMarks look={look} path="M0,8H36" marks={look === 'goal' ? [] : [{ x: 18, y: 8 }]} />
+        </Svg>
       </View>
       <Text variant="note">{label}</Text>
     </Row>

@@ -1,25 +1,63 @@
 import type { Weighing } from '@health-points/rules/calories'
 import type { Day } from '@health-points/rules/days'
-import type { VitalReading } from '@health-points/rules/vitals'
+import type { Wording } from '@health-points/rules/problems'
+import type { Measurement } from '@health-points/rules/slips'
+import type { ValueKey, VitalField, VitalType } from '@health-points/rules/vitals'
 import type { ValueAxis } from './plot'
 import type { Sample } from './series'
 import { caloriesBurned, weightOn } from '@health-points/rules/calories'
 import { dayOf } from '@health-points/rules/days'
-import { SYSTOLIC, TEMPERATURE, WEIGHT } from '@health-points/rules/measures'
 import { STEP_GOAL } from '@health-points/rules/steps'
+import { daypartOf, VITAL_TYPES, VITALS } from '@health-points/rules/vitals'
 
-export const METRICS = ['steps', 'calories', 'weight', 'bp', 'pulse', 'temp'] as const
-export type Metric = typeof METRICS[number]
-export type VitalMetric = Exclude<Metric, 'steps' | 'calories'>
-
-export const METRIC_SCALES: Record<Metric, ValueAxis & { decimals: number }> = {
-  steps: { decimals: 0, leastRange: 5000, fromZero: true, goal: STEP_GOAL },
-  calories: { decimals: 0, leastRange: 100, fromZero: true },
-  weight: { decimals: WEIGHT.decimals, leastRange: 3 },
-  bp: { decimals: SYSTOLIC.decimals, leastRange: 60 },
-  pulse: { decimals: 0, leastRange: 20 },
-  temp: { decimals: TEMPERATURE.decimals, leastRange: 1.5 },
+/** What one graph shows. */
+export interface Metric extends ValueAxis {
+  name: Wording
+  unit: Wording
+  decimals: number
+  /** Its line runs on across days without a record. */
+  joined?: boolean
+  byDaypart?: boolean
 }
+
+export interface VitalMetric extends Metric {
+  type: VitalType
+  /** A line is drawn for each. */
+  keys: ValueKey[]
+  /** The optional values of its kind, which its list shows too. Missing on the graph of such a value. */
+  extras?: VitalMetric[]
+}
+
+export const STEPS: Metric = {
+  name: { ja: '歩数', en: 'Steps' },
+  unit: { ja: '歩', en: 'steps' },
+  decimals: 0,
+  leastRange: 5000,
+  fromZero: true,
+  goal: STEP_GOAL,
+}
+
+export const CALORIES: Metric = {
+  name: { ja: 'カロリー', en: 'Calories' },
+  unit: { ja: 'kcal', en: 'kcal' },
+  decimals: 0,
+  leastRange: 100,
+  fromZero: true,
+}
+
+function metricsOf(type: VitalType): VitalMetric[] {
+  const { name: kindName, fields, byDaypart } = VITALS[type]
+  const metricOf = (name: Wording, drawn: VitalField[]): VitalMetric => {
+    const { unitIn: unit, decimals, graphRange: leastRange } = drawn[0]!
+    return { name, unit, decimals, leastRange, joined: true, byDaypart, type, keys: drawn.map(({ key }) => key) }
+  }
+  const extras = fields.filter(field => field.optional).map(field => metricOf(field.name, [field]))
+  const main = metricOf(kindName, fields.filter(field => !field.optional))
+  return [{ ...main, extras }, ...extras]
+}
+
+export const VITAL_METRICS = VITAL_TYPES.flatMap(metricsOf)
+export const METRICS: (Metric | VitalMetric)[] = [STEPS, CALORIES, ...VITAL_METRICS]
 
 interface StepCount {
   date: Day
@@ -30,24 +68,24 @@ export function stepSamples(days: readonly StepCount[]): Sample[] {
   return days.map(({ date, steps }) => ({ day: date, values: [steps] }))
 }
 
-export function calorieSamples(days: readonly StepCount[], heightCm: number | null, weighings: readonly Weighing[]): Sample[] {
-  return days.map(({ date, steps }) => ({ day: date, values: [caloriesBurned(steps, heightCm, weightOn(date, weighings))] }))
+interface Body {
+  heightCm: number | null
+  checkupWeightKg: number | null
+  weighings: readonly Weighing[]
 }
 
-function valuesOf(reading: VitalReading, metric: VitalMetric): number[] {
-  if (reading.type !== 'bp')
-    return [reading.value1]
-  if (metric === 'bp')
-    return [reading.value1, reading.value2]
-  return reading.value3 ? [reading.value3] : []
+export function calorieSamples(days: readonly StepCount[], { heightCm, checkupWeightKg, weighings }: Body): Sample[] {
+  return days.map(({ date, steps }) => {
+    const weightKg = weightOn(date, weighings, checkupWeightKg)
+    return { day: date, values: [caloriesBurned(steps, heightCm, weightKg)] }
+  })
 }
 
 /** A blood pressure without a pulse gives no sample of the pulse. */
-export function vitalSamples(readings: readonly VitalReading[], metric: VitalMetric): Sample[] {
-  return readings
-    .map((reading) => {
-      const atMs = Date.parse(reading.measuredAt)
-      return { day: dayOf(atMs), atMs, values: valuesOf(reading, metric) }
-    })
-    .filter(({ values }) => values.length > 0)
+export function vitalSamples(readings: readonly Measurement[], { keys }: VitalMetric): Sample[] {
+  return readings.flatMap((reading) => {
+    const atMs = Date.parse(reading.measuredAt)
+    const values = keys.flatMap(key => reading[key] ?? [])
+    return values.length ? [{ day: dayOf(atMs), atMs, daypart: daypartOf(atMs), values }] : []
+  })
 }

@@ -4,7 +4,7 @@ import { line } from 'd3-shape'
 
 /** What the value axis must show, whatever the data. */
 export interface ValueAxis {
-  /** The least height of the axis, which keeps an everyday wobble from looking like a cliff. */
+  /** The least height of the axis. */
   leastRange: number
   /** Counts are drawn from zero. */
   fromZero?: boolean
@@ -29,8 +29,7 @@ export interface PlottedLine {
   marks: Point[]
 }
 
-interface Plot {
-  lines: PlottedLine[]
+interface Scales {
   xOf: (slotIndex: number) => number
   yOf: (value: number) => number
 }
@@ -46,15 +45,22 @@ export function valueTicks(slots: readonly Slot[], { leastRange, fromZero, goal 
   return scaleLinear(domain, [0, 1]).nice(TICK_COUNT).ticks(TICK_COUNT)
 }
 
-export function plot(slots: readonly Slot[], ticks: readonly number[], frame: Frame): Plot {
-  const xOf = scaleLinear([0, slots.length - 1], [frame.left, frame.right])
-  const yOf = scaleLinear([ticks[0]!, ticks.at(-1)!], [frame.bottom, frame.top])
+export function scalesOf(slotCount: number, ticks: readonly number[], frame: Frame): Scales {
+  return {
+    xOf: scaleLinear([0, slotCount - 1], [frame.left, frame.right]),
+    yOf: scaleLinear([ticks[0]!, ticks.at(-1)!], [frame.bottom, frame.top]),
+  }
+}
+
+/** A line for each value of the slots. Unless `joined`, it breaks at a slot without a record. */
+export function linesOf(slots: readonly Slot[], { xOf, yOf }: Scales, joined = false): PlottedLine[] {
   const trace = line<Point | null>(point => point!.x, point => point!.y).defined(point => point !== null)
-  const lines = (slots.find(({ means }) => means)?.means ?? []).map((_, lineIndex) => {
+  const lineCount = slots.find(({ means }) => means)?.means?.length ?? 0
+  return Array.from({ length: lineCount }, (_, lineIndex) => {
     const points = slots.map(({ means }, index) => means && { x: xOf(index), y: yOf(means[lineIndex]!) })
-    return { path: trace(points) ?? '', marks: points.filter(point => point !== null) }
+    const marks = points.filter(point => point !== null)
+    return { path: trace(joined ? marks : points) ?? '', marks }
   })
-  return { lines, xOf, yOf }
 }
 
 /** Evenly spaced slots that have room for a label. The newest always has one. */

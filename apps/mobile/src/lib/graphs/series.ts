@@ -1,5 +1,7 @@
 import type { Day } from '@health-points/rules/days'
+import type { Daypart } from '@health-points/rules/vitals'
 import { addDays, daysBetween, firstOfMonth } from '@health-points/rules/days'
+import { DAYPARTS } from '@health-points/rules/vitals'
 
 export const SPANS = ['week', 'month', 'year'] as const
 export type Span = typeof SPANS[number]
@@ -10,6 +12,7 @@ export interface Sample {
   values: number[]
   /** Day totals have no time. */
   atMs?: number
+  daypart?: Daypart
 }
 
 /** One position along a graph: a day, or a month when the span is a year. */
@@ -18,6 +21,13 @@ export interface Slot {
   samples: Sample[]
   /** Null when nothing was recorded, which is a gap and not a zero. */
   means: number[] | null
+}
+
+/** What is drawn and averaged together: all of a graph's samples, or those of its mornings or its evenings. */
+export interface Series {
+  daypart?: Daypart
+  slots: Slot[]
+  average: number[] | null
 }
 
 export function firstDayOf(span: Span, today: Day): Day {
@@ -42,19 +52,34 @@ function meansOf(rows: readonly number[][]): number[] {
 }
 
 /** Every recorded day counts once, so that a day of many readings does not outweigh the others. */
-export function dailyMeans(samples: readonly Sample[]): number[] | null {
+function dailyMeans(samples: readonly Sample[]): number[] | null {
   const days = [...groupBy(samples, ({ day }) => day).values()]
   return days.length ? meansOf(days.map(day => meansOf(day.map(({ values }) => values)))) : null
 }
 
 /** The span's slots, oldest first, with none left out. */
-export function slotsOf(samples: readonly Sample[], span: Span, today: Day): Slot[] {
+function slotsOf(samples: readonly Sample[], span: Span, today: Day): Slot[] {
   const first = firstDayOf(span, today)
   const byMonth = span === 'year'
-  const groups = groupBy(samples.filter(({ day }) => day <= today), ({ day }) => byMonth ? `${day.slice(0, 7)}-01` : day)
-  const firstDays = byMonth ? Array.from({ length: 12 }, (_, month) => firstOfMonth(first, month)) : daysBetween(first, today)
+  const groups = groupBy(samples, ({ day }) => byMonth ? `${day.slice(0, 7)}-01` : day)
+  const firstDays = byMonth
+    ? Array.from({ length: 12 }, (_, month) => firstOfMonth(first, month))
+    : daysBetween(first, today)
   return firstDays.map((firstDay) => {
     const inSlot = groups.get(firstDay) ?? []
     return { firstDay, samples: inSlot, means: dailyMeans(inSlot) }
+  })
+}
+
+export function seriesOf(samples: readonly Sample[], span: Span, today: Day): Series {
+  const slots = slotsOf(samples.filter(({ day }) => day <= today), span, today)
+  return { slots, average: dailyMeans(slots.flatMap(slot => slot.samples)) }
+}
+
+/** The mornings, then the evenings. */
+export function seriesByDaypart(samples: readonly Sample[], span: Span, today: Day): Series[] {
+  return DAYPARTS.map((daypart) => {
+    const own = samples.filter(sample => sample.daypart === daypart)
+    return { daypart, ...seriesOf(own, span, today) }
   })
 }
