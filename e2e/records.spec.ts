@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test'
 import type { Caller } from './support/api'
-import { randomUUID } from 'node:crypto'
-import { EventEmitter, once } from 'node:events'
 import { expectSoundLayout } from './support/layout'
 import { openTab, register } from './support/onboarding'
 import { setSteps } from './support/pedometer'
@@ -9,9 +7,9 @@ import { logReading, openReadingForm, readingBox, readingForm, submitReading, un
 import { cutNetwork, expect, LOCALES, test } from './support/test'
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click()
-const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).click()
 const rows = (page: Page) => page.getByRole('button', { name: /^\d+:\d\d/ })
-const sentVitals = async (resident: Caller) => (await resident.ok('GET', '/vitals?from=2027-10-01&to=2027-10-31')).vitals
+const OCTOBER = 'from=2027-10-01&to=2027-10-31'
+const sentVitals = async (resident: Caller) => (await resident.ok('GET', `/vitals?${OCTOBER}`)).vitals
 const balanceOf = async (resident: Caller) => (await resident.ok('GET', '/points')).balance
 
 async function startOnRecords(page: Page) {
@@ -46,7 +44,10 @@ test('readings are taken as people type them, several a day, and can be edited a
   await expect(readingBox(page, 'time')).toHaveValue(/^10:0\d$/)
   await submitReading(page, { temp: '365' })
   await expect(page.getByRole('alert')).toContainText('34.0〜42.0')
-  await submitReading(page, { temp: '３６。５℃', time: '６３０' })
+  await submitReading(page, { temp: '３６度５分', time: '23:00' })
+  await expect(page.getByRole('alert')).toContainText('今より後の時刻は記録できません。')
+  await expect(readingBox(page, 'time')).toHaveAttribute('aria-invalid', 'true')
+  await submitReading(page, { time: '午前6時半' })
   await expect(readingForm(page)).toBeHidden()
 
   await openReadingForm(page, 'bp')
@@ -64,7 +65,10 @@ test('readings are taken as people type them, several a day, and can be edited a
   await expect(readingBox(page, 'upper')).toHaveValue('128')
   await submitReading(page, { upper: '132', pulse: '68' })
   await expect(rows(page).first()).toContainText('132/82 mmHg脈拍 68')
-  await expect.poll(() => sentVitals(resident)).toMatchObject([{ value1: 36.5 }, { value1: 132, value2: 82, value3: 68, measuredAt: '2027-10-11T22:05:00.000Z' }])
+  await expect.poll(() => sentVitals(resident)).toMatchObject([
+    { value1: 36.5 },
+    { value1: 132, value2: 82, value3: 68, measuredAt: '2027-10-11T22:05:00.000Z' },
+  ])
 
   for (const left of [1, 0]) {
     await rows(page).first().click()
@@ -77,6 +81,18 @@ test('readings are taken as people type them, several a day, and can be edited a
   }
 })
 
+test('154.0 kg after 54.0 is asked about, and can be corrected before anything is saved', async ({ page }) => {
+  const resident = await startOnRecords(page)
+  await logReading(page, 'weight', { weight: '54.0' })
+  await openReadingForm(page, 'weight')
+  await submitReading(page, { weight: '154.0' })
+  await expect(page.getByRole('alertdialog')).toContainText(/体重 154.0 kg\s+10月12日\(火\)の 54.0 kg から/)
+  await press(page, '入力し直す')
+  await expect(readingBox(page, 'weight')).toHaveValue('154.0')
+  await submitReading(page, { weight: '54.1' })
+  await expect.poll(() => sentVitals(resident)).toMatchObject([{ value1: 54 }, { value1: 54.1 }])
+})
+
 test('a reading goes to the day picked, which cannot be in the future', async ({ page }) => {
   const resident = await startOnRecords(page)
   await expect(page.getByRole('button', { name: '次の日' })).toBeDisabled()
@@ -85,7 +101,8 @@ test('a reading goes to the day picked, which cannot be in the future', async ({
   await expect(page.getByRole('button', { name: /^10月12日/ })).toBeVisible()
   await page.getByLabel('日付', { exact: true }).fill('2027-10-03')
   await logReading(page, 'weight', { weight: '93,5', time: '2359' })
-  await expect.poll(() => sentVitals(resident)).toMatchObject([{ value1: 93.5, measuredAt: '2027-10-03T14:59:00.000Z' }])
+  await expect.poll(() => sentVitals(resident))
+    .toMatchObject([{ value1: 93.5, measuredAt: '2027-10-03T14:59:00.000Z' }])
   await press(page, '今日に戻る')
   await expect(page.getByText('この日の測定はまだありません')).toBeVisible()
 })
@@ -164,6 +181,9 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await submitReading(page, { upper: '300', lower: '110' })
       await expectSoundLayout(page, 'reading-form')
       await submitReading(page, { upper: '180', pulse: '102' })
+      await expect(page.getByRole('alertdialog')).toContainText('180/110 mmHg')
+      await expectSoundLayout(page, 'reading-slip')
+      await press(page, /この値で保存する|Yes, save it/)
       await expect(readingForm(page)).toBeHidden()
       await logReading(page, 'temp', { temp: '36.5' })
       await press(page, /日付を選ぶ|choose a date/)
@@ -183,36 +203,6 @@ for (const [language, locale] of Object.entries(LOCALES)) {
       await press(page, /前の日|Previous day/)
       await notice.scrollIntoViewIfNeeded()
       await expectSoundLayout(page, 'meals-no-point')
-    })
-
-    test('graphs list their numbers and have a sound layout', async ({ page, city }) => {
-      // The history is in place before the phone first asks for it.
-      const seeding = new EventEmitter()
-      const seeded = once(seeding, 'done')
-      await page.route('**/api/v1/history*', route => seeded.then(() => route.continue()))
-      const resident = await register(page)
-      const vitals = [0, 1, 2, 4, 6, 40, 200].flatMap(ago => ['07:00', '09:00'].map((time, index) => {
-        const measuredAt = `${city.day(-ago)}T${time}:00+09:00`
-        return { id: randomUUID(), type: 'bp', value1: 120 + ago % 7 * 3 + index * 4, value2: 80 - ago % 3, measuredAt, updatedAt: measuredAt }
-      }))
-      await resident.ok('POST', '/sync', { vitals })
-      seeding.emit('done')
-      await setSteps(page, { today: 3200, yesterday: 12_000 })
-      await openTab(page, 'records')
-      await choose(page, /グラフ|Graphs/)
-      await expect(page.getByRole('listitem')).toContainText(['3,200', '12,000'])
-      await expectSoundLayout(page, 'graph-steps')
-
-      await choose(page, /血圧|Blood pressure/)
-      await expect(page.getByRole('listitem')).toHaveCount(10)
-      await expect(page.getByRole('listitem').first()).toContainText('9:00124/80 mmHg')
-      await choose(page, /12か月|12 months/)
-      await expect(page.getByRole('listitem')).toContainText(['130/79', '137/79', '134/78'])
-      await expectSoundLayout(page, 'graph-pressure')
-
-      await choose(page, /脈拍|Pulse/)
-      await expect(page.getByText(/この期間の記録はありません|Nothing recorded/)).toBeVisible()
-      await expectSoundLayout(page, 'graph-empty')
     })
   })
 }

@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test'
 import { expect } from '@playwright/test'
 
 // Every step here works in both languages.
-const ADD = { weight: /^(体重を記録|Log weight)$/, bp: /^(血圧を記録|Log blood pressure)$/, temp: /^(体温を記録|Log temperature)$/ }
+const ADD = {
+  weight: /^(体重を記録|Log weight)$/,
+  bp: /^(血圧を記録|Log blood pressure)$/,
+  temp: /^(体温を記録|Log temperature)$/,
+}
 const BOXES = {
   weight: /^(体重|Weight)$/,
   temp: /^(体温|Temperature)$/,
@@ -15,7 +19,10 @@ const BOXES = {
 type Typed = Partial<Record<keyof typeof BOXES, string>>
 
 export const readingForm = (page: Page) => page.getByRole('dialog')
-export const readingBox = (page: Page, box: keyof typeof BOXES) => readingForm(page).getByRole('textbox', { name: BOXES[box] })
+
+export function readingBox(page: Page, box: keyof typeof BOXES) {
+  return readingForm(page).getByRole('textbox', { name: BOXES[box] })
+}
 
 export async function openRecords(page: Page) {
   await page.getByRole('tab', { name: /記録|Records/ }).click()

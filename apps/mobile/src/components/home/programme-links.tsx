@@ -16,7 +16,14 @@ export function ProgrammeLinks(): ReactNode {
   return (
     <Card flush title={t('programmes.title')}>
       {PROGRAMMES.map(({ name, icon }, index) => (
-        <ListRow key={name} divided={index > 0} icon={icon} title={t(`programmes.${name}.title`)} detail={t(`programmes.${name}.detail`)} onPress={() => router.push(`/${name}`)} />
+        <ListRow
+          key={name}
+          divided={index > 0}
+          icon={icon}
+          title={t(`programmes.${name}.title`)}
+          detail={t(`programmes.${name}.detail`)}
+          onPress={() => router.push(`/${name}`)}
+        />
       ))}
     </Card>
   )

@@ -15,70 +15,68 @@ import { useFormat } from '@/i18n/use-format'
 import { space } from '@/theme/scales'
 import { useIsLargeText } from '@/theme/text-scale'
 
-const WITHOUT_SOURCE = ['notLinked', 'needsInstall', 'noSensor']
+interface StepsCardProps {
+  today: Day
+  steps: number | undefined
+  /** False when the phone has no source of steps. */
+  countsSteps: boolean
+  /** False on a day that cannot earn, when no point may be promised. */
+  earns: boolean
+}
 
 const styles = StyleSheet.create({
   body: { padding: space.lg },
   bar: { flexGrow: 1, flexBasis: '50%' },
 })
 
-function StepProgress({ steps }: { steps: number }): ReactNode {
-  const { t } = useTranslation('home')
+function StepProgress({ steps, earns }: { steps: number, earns: boolean }): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'steps' })
   const format = useFormat()
-  const target = nextStepTarget(steps)
+  const next = nextStepTarget(steps)
+  if (next === null)
+    return earns && <Text bold color="success">{t('allEarned')}</Text>
   const reached = steps >= STEP_GOAL
-  if (target === null)
-    return <Text bold color="success">{t('steps.allEarned')}</Text>
+  const tone = reached ? 'success' : 'accent'
+  const target = format.number(next)
   return (
     <Column gap="sm">
       <Row wrap>
         <View style={styles.bar}>
-          <ProgressBar label={t('steps.progress', { target: format.number(target) })} value={steps} max={target} tone={reached ? 'success' : 'accent'} />
+          <ProgressBar label={t('progress', { target })} value={steps} max={next} tone={tone} />
         </View>
-        <Text variant="note" color="secondary">{t('steps.target', { target: format.number(target) })}</Text>
+        <Text variant="note" color="secondary">{t('target', { target })}</Text>
       </Row>
-      <Text bold>{t(reached ? 'steps.toNextPoint' : 'steps.toFirstPoint', { left: format.number(target - steps) })}</Text>
+      {earns && <Text bold>{t(reached ? 'toNextPoint' : 'toFirstPoint', { left: format.number(next - steps) })}</Text>}
     </Column>
   )
 }
 
 /** Nothing known is never shown as 0. */
-function NoSteps(): ReactNode {
-  const { t } = useTranslation('home')
-  const { state } = useStepStatus()
-  if (WITHOUT_SOURCE.includes(state))
-    return <Text variant="heading">{t('steps.notAvailable')}</Text>
-  return (
-    <>
-      <Text variant="heading">{t(state === 'checking' ? 'steps.checking' : 'steps.noneYet')}</Text>
-      <StepProgress steps={0} />
-    </>
-  )
+function StepCount({ steps, countsSteps }: Pick<StepsCardProps, 'steps' | 'countsSteps'>): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'steps' })
+  const format = useFormat()
+  const awaited = useStepStatus().state === 'checking' ? 'checking' : 'noneYet'
+  if (steps === undefined)
+    return <Text variant="heading">{t(countsSteps ? awaited : 'notAvailable')}</Text>
+  return <Figure variant="figureHero" value={format.number(steps)} unit={t('unit')} />
 }
 
-export function StepsCard({ today, steps }: { today: Day, steps: number | undefined }): ReactNode {
-  const { t } = useTranslation('home')
-  const format = useFormat()
+export function StepsCard({ today, steps, countsSteps, earns }: StepsCardProps): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'steps' })
   const reached = steps !== undefined && steps >= STEP_GOAL
-  const badge = reached && <Badge tone="success" icon="checkmark-circle" label={t('steps.goalReached')} />
+  const badge = reached && <Badge tone="success" icon="checkmark-circle" label={t('goalReached')} />
   // At large text the badge follows the count, which then stays on the first screenful.
   const stacked = useIsLargeText()
   return (
-    <Card flush role="region" aria-label={t('steps.title')}>
+    <Card flush role="region" aria-label={t('title')}>
       <Scenery flush day={today} cheering={reached} />
       <Column gap="xs" style={styles.body}>
         <Row wrap spread>
-          <Text bold color="secondary">{t('steps.title')}</Text>
+          <Text bold color="secondary">{t('title')}</Text>
           {!stacked && badge}
         </Row>
-        {steps === undefined
-          ? <NoSteps />
-          : (
-              <>
-                <Figure variant="figureHero" value={format.number(steps)} unit={t('steps.unit')} />
-                <StepProgress steps={steps} />
-              </>
-            )}
+        <StepCount steps={steps} countsSteps={countsSteps} />
+        {(countsSteps || steps !== undefined) && <StepProgress steps={steps ?? 0} earns={earns} />}
         {stacked && badge}
       </Column>
     </Card>

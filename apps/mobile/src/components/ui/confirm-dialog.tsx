@@ -1,10 +1,23 @@
 import type { ReactNode } from 'react'
-import type { ConfirmDialogProps } from './confirm-dialog-props'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Alert } from 'react-native'
 
-export function ConfirmDialog({ open, title, message, confirmLabel, cancelLabel, destructive, onConfirm, onCancel }: ConfirmDialogProps): ReactNode {
+export interface ConfirmDialogProps {
+  open: boolean
+  title: string
+  message: string
+  confirmLabel: string
+  /** "Cancel" when left out. */
+  cancelLabel?: string
+  destructive?: boolean
+  /** Both answers must set `open` to false. */
+  onConfirm: () => void
+  onCancel: () => void
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { open, title, message, confirmLabel, cancelLabel, destructive, onConfirm, onCancel } = props
   const { t } = useTranslation()
   const show = useEffectEvent(() => Alert.alert(title, message, [
     { text: cancelLabel ?? t('cancel'), style: 'cancel', onPress: () => onCancel() },

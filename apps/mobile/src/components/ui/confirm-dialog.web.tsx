@@ -1,5 +1,5 @@
 import type { CSSProperties, ReactNode } from 'react'
-import type { ConfirmDialogProps } from './confirm-dialog-props'
+import type { ConfirmDialogProps } from './confirm-dialog'
 import { useTranslation } from 'react-i18next'
 import { radius, size, space } from '@/theme/scales'
 import { Button } from './button'
@@ -21,12 +21,20 @@ function showModal(dialog: HTMLDialogElement | null): void {
   dialog?.showModal()
 }
 
-export function ConfirmDialog({ open, title, message, confirmLabel, cancelLabel, destructive, onConfirm, onCancel }: ConfirmDialogProps): ReactNode {
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { open, title, message, confirmLabel, cancelLabel, destructive, onConfirm, onCancel } = props
   const { t } = useTranslation()
   if (!open)
     return null
   return (
-    <dialog ref={showModal} role="alertdialog" aria-label={title} onClose={() => onCancel()} style={BOX} data-vaul-no-drag>
+    <dialog
+      ref={showModal}
+      role="alertdialog"
+      aria-label={title}
+      onClose={() => onCancel()}
+      style={BOX}
+      data-vaul-no-drag
+    >
       <Card title={title}>
         <Text>{message}</Text>
         <Button variant="outlined" label={cancelLabel ?? t('cancel')} onPress={onCancel} />

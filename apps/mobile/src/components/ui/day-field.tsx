@@ -1,6 +1,6 @@
 import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
-import type { DayFieldProps } from './day-field-props'
+import type { FieldWords } from './field'
 import { DateTimePicker } from '@expo/ui/community/datetime-picker'
 import { dayOf } from '@health-points/rules/days'
 import { useState } from 'react'
@@ -14,6 +14,14 @@ import { Icon } from './icon'
 import { Text } from './text'
 import { Touch } from './touch'
 import { useBoxStyle } from './use-box-style'
+
+export interface DayFieldProps extends FieldWords {
+  /** Empty until a day is chosen. */
+  value: Day
+  onChange: (day: Day) => void
+  min?: Day
+  max?: Day
+}
 
 // The picker shows days in the phone's zone, so a JST day travels as noon of the same date there.
 function localNoon(day: Day): Date {

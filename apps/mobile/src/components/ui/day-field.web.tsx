@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { DayFieldProps } from './day-field-props'
+import type { DayFieldProps } from './day-field'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useColors, useIsDark } from '@/theme/colors'
@@ -7,6 +7,8 @@ import { size } from '@/theme/scales'
 import { useTypeStyle } from '@/theme/text-scale'
 import { Field } from './field'
 import { useBoxStyle } from './use-box-style'
+
+const BARE_INPUT = { flex: 1, minWidth: 0, minHeight: size.button, padding: 0, border: 0, background: 'none' }
 
 export function DayField({ value, onChange, min, max, ...words }: DayFieldProps): ReactNode {
   const colors = useColors()
@@ -33,7 +35,7 @@ export function DayField({ value, onChange, min, max, ...words }: DayFieldProps)
               onChange(target.value)
           }}
           onBlur={() => setPartial(null)}
-          style={{ flex: 1, minWidth: 0, minHeight: size.button, padding: 0, border: 0, background: 'none', color: colors.text, colorScheme, fontFamily, fontSize }}
+          style={{ ...BARE_INPUT, color: colors.text, colorScheme, fontFamily, fontSize }}
         />
       </View>
     </Field>

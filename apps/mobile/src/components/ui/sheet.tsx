@@ -1,9 +1,9 @@
 import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
-import type { ReactNode, RefObject } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { BottomSheet } from '@expo/ui/community/bottom-sheet'
-import { useRef, useState } from 'react'
+import { useImperativeHandle, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useColors } from '@/theme/colors'
 import { radius, size, space } from '@/theme/scales'
 import { IconButton } from './button'
@@ -12,45 +12,94 @@ import { Row } from './layout'
 import { sheetFit } from './sheet-fit'
 import { Text } from './text'
 
+export interface SheetHandle {
+  /** Slides the sheet away without asking. */
+  close: () => void
+}
+
 interface SheetProps {
   title: string
-  /** Called once the sheet has slid away. It must unmount the sheet, and nothing else may: iOS does not dismiss an unmounted one. */
+  /**
+   * Called once the sheet has slid away. It must unmount the sheet, and nothing else may:
+   * iOS does not dismiss an unmounted one.
+   */
   onClose: () => void
   /** For content that closes the sheet itself. */
-  ref?: RefObject<BottomSheetMethods | null>
-  /** While true the sheet cannot be swiped away, and its close button asks first. */
+  ref?: Ref<SheetHandle>
+  /** While true, leaving asks first. Keep what was typed above the sheet: Android redraws its content afresh. */
   dirty?: boolean
+  /** Follows the content, and stays in view when that has to scroll. */
+  footer?: ReactNode
   children: ReactNode
 }
+
+// Android's sheet either swallows Back or obeys it, and tells us only once it has gone. So there it is let go, the
+// question comes after, and "Keep editing" brings it back.
+const ASKS_AFTER_LEAVING = Platform.OS === 'android'
 
 const styles = StyleSheet.create({
   surface: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
+  scroll: { flexGrow: 0 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 })
 
-export function Sheet({ title, onClose, ref, dirty = false, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, ref, dirty = false, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const [asking, setAsking] = useState(false)
-  const ownRef = useRef<BottomSheetMethods>(null)
-  const sheet = ref ?? ownRef
-  const close = (): void => {
-    setAsking(false)
-    sheet.current?.close()
-  }
   const fit = sheetFit(title, useWindowDimensions().height)
+  const sheetRef = useRef<BottomSheetMethods>(null)
+  const closingRef = useRef(false)
+  const [asking, setAsking] = useState<'beforeLeaving' | 'afterLeaving' | null>(null)
+
+  function close(): void {
+    closingRef.current = true
+    setAsking(null)
+    sheetRef.current?.close()
+  }
+  useImperativeHandle(ref, () => ({ close }))
+
+  function onGone(): void {
+    if (dirty && !closingRef.current && ASKS_AFTER_LEAVING)
+      setAsking('afterLeaving')
+    else
+      onClose()
+  }
+
+  function comeBack(): void {
+    setAsking(null)
+    sheetRef.current?.present()
+  }
+
   return (
-    <BottomSheet ref={sheet} snapPoints={fit.snapPoints} enablePanDownToClose={!dirty} onClose={onClose} backgroundStyle={[styles.surface, fit.surface, { backgroundColor: colors.card }]}>
-      <View ref={fit.ref} style={[styles.column, fit.body]}>
-        <Row spread style={styles.header}>
-          <Text variant="heading">{title}</Text>
-          <IconButton icon="close" label={t('close')} onPress={dirty ? () => setAsking(true) : close} />
-        </Row>
-        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
-        <DiscardDialog open={asking} onConfirm={close} onCancel={() => setAsking(false)} />
-      </View>
-    </BottomSheet>
+    <>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={fit.snapPoints}
+        enablePanDownToClose={!dirty || ASKS_AFTER_LEAVING}
+        onClose={onGone}
+        backgroundStyle={[styles.surface, fit.surface, { backgroundColor: colors.card }]}
+      >
+        <View ref={fit.ref} style={[styles.column, fit.body]}>
+          <Row spread style={styles.header}>
+            <Text variant="heading">{title}</Text>
+            <IconButton icon="close" label={t('close')} onPress={dirty ? () => setAsking('beforeLeaving') : close} />
+          </Row>
+          <ScrollView
+            nestedScrollEnabled
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          <DiscardDialog open={asking === 'beforeLeaving'} onConfirm={close} onCancel={() => setAsking(null)} />
+        </View>
+      </BottomSheet>
+      <DiscardDialog open={asking === 'afterLeaving'} onConfirm={onClose} onCancel={comeBack} />
+    </>
   )
 }

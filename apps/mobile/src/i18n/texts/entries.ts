@@ -3,14 +3,12 @@ import { defineTexts } from '../define-texts'
 export const entries = defineTexts({
   ja: {
     entry: {
-      weight: '体重',
-      bp: '血圧',
-      temp: '体温',
       steps: '歩数',
       breakfast: '朝食',
       lunch: '昼食',
       dinner: '夕食',
-      withPulse: '{{pressure}}・脈拍 {{pulse}}',
+      note: '食事のメモ',
+      noteErased: 'メモを消去',
       stepCount: '{{steps}}歩',
       eaten: '食べた',
       notEaten: '食べていない',
@@ -21,14 +19,12 @@ export const entries = defineTexts({
   },
   en: {
     entry: {
-      weight: 'Weight',
-      bp: 'Blood pressure',
-      temp: 'Temperature',
       steps: 'Steps',
       breakfast: 'Breakfast',
       lunch: 'Lunch',
       dinner: 'Dinner',
-      withPulse: '{{pressure}}, pulse {{pulse}}',
+      note: 'Note on meals',
+      noteErased: 'Note erased',
       stepCount: '{{steps}} steps',
       eaten: 'Eaten',
       notEaten: 'Not eaten',
