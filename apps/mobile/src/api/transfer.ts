@@ -1,11 +1,6 @@
-import { signInReplySchema } from '@health-points/rules/api/register'
-import { issuedTransferSchema } from '@health-points/rules/api/transfer'
+import { issuedTransferSchema, spareCodeSchema } from '@health-points/rules/api/transfer'
 import { z } from 'zod'
-import { currentDevice } from '@/lib/device/gate'
-import { wasTurnedAway } from '@/lib/http'
-import { accountSetting, sendOnce } from '@/lib/storage'
-import { unansweredInput } from '@/lib/unanswered-input'
-import { signIn } from '@/stores/session-store'
+import { accountSetting, savedRequest } from '@/lib/storage'
 import { api } from './client'
 import { flushQueue } from './phone'
 
@@ -14,42 +9,35 @@ const savedTransferSchema = issuedTransferSchema.extend({ inDoubt: z.boolean().o
 export type SavedTransfer = z.infer<typeof savedTransferSchema>
 
 const savedTransfer = accountSetting('transfer-code', savedTransferSchema)
+const changingTransfer = savedRequest<'issue' | 'cancel'>('transfer-code')
 
-export const unansweredCode = unansweredInput('claim')
+/** While this is unanswered, the code on the resident's paper may no longer work. */
+export const replacingSpareCode = savedRequest<'issue'>('spare-code')
 
 export async function readIssuedTransfer(): Promise<SavedTransfer | null> {
-  return await savedTransfer.read() ?? null
-}
-
-/** The doubt is saved first, since the app may not live to see the reply. */
-async function endingSavedCode<Reply>(call: () => Promise<Reply>): Promise<Reply> {
-  const before = await savedTransfer.read()
-  if (before)
-    await savedTransfer.write({ ...before, inDoubt: true })
-  try {
-    return await call()
-  }
-  catch (error) {
-    if (before && wasTurnedAway(error))
-      await savedTransfer.write(before)
-    throw error
-  }
+  const saved = await savedTransfer.read()
+  if (!saved)
+    return null
+  return await changingTransfer.unanswered() ? { ...saved, inDoubt: true } : saved
 }
 
 export async function issueTransferCode(): Promise<void> {
   // What is still unsent when the account moves would stay behind on this phone.
   await flushQueue()
-  await savedTransfer.write(await endingSavedCode(() => api.post('/transfer-codes', issuedTransferSchema)))
+  await changingTransfer.send('issue', async () => {
+    await savedTransfer.write(await api.post('/transfer-codes', issuedTransferSchema))
+  })
 }
 
-export async function cancelTransferCode(): Promise<void> {
-  await endingSavedCode(() => api.delete('/transfer-codes', z.undefined()))
-  await savedTransfer.clear()
+export function cancelTransferCode(): Promise<void> {
+  return changingTransfer.send('cancel', async () => {
+    await api.delete('/transfer-codes', z.undefined())
+    await savedTransfer.clear()
+  })
 }
 
-/** Until it is answered this is one request, whatever code is typed: only that request can recover a move whose reply was lost. */
-export function claimTransferCode(code: string): Promise<void> {
-  return unansweredCode.keepDuring(code, () => sendOnce('claim', null, async (requestId) => {
-    await signIn(await api.post('/transfer-codes/claim', signInReplySchema, { requestId, code, device: await currentDevice() }))
-  }))
+/** The code is for paper, and is never saved on the phone. */
+export async function issueSpareCode(): Promise<string> {
+  const { code } = await replacingSpareCode.send('issue', () => api.post('/spare-codes', spareCodeSchema))
+  return code
 }

@@ -59,20 +59,21 @@ export function defineRequest<Content, Item = unknown>(
   const saved = defineSetting(database, 'account', `request.${name}`, openRequestSchema)
   const listeners = new Set<(item: Item) => void>()
 
-  function open(content: string): Promise<string> {
+  function open(content: string): Promise<{ id: string, isNew: boolean }> {
     return database.transaction(async (sql) => {
       const earlier = await saved.read(sql)
       const id = earlier?.content === content ? earlier.id : newId()
       await saved.write({ id, content, sentAtMs: Date.now() }, sql)
-      return id
+      return { id, isNew: !earlier }
     })
   }
 
   return {
     async send(content, call) {
-      const requestId = await open(JSON.stringify(content))
-      const reply = untilAnswered(() => call(requestId))
-      if (await reply.then(() => true, isRefusal))
+      const { id, isNew } = await open(JSON.stringify(content))
+      const reply = untilAnswered(() => call(id))
+      const isSettled = await reply.then(() => true, isNew ? wasTurnedAway : isRefusal)
+      if (isSettled)
         await saved.clear()
       return reply
     },

@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-export interface Consent {
+interface Consent {
   terms: boolean
   privacy: boolean
 }

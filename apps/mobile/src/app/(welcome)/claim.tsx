@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { unansweredCode } from '@/api/transfer'
-import { ClaimForm } from '@/components/transfer/claim-form'
+import { UnlessPhoneHasAccount } from '@/components/onboarding/account-offers'
+import { CodeForm } from '@/components/transfer/code-form'
 import { Screen } from '@/components/ui/screen'
-import { useUnanswered } from '@/hooks/use-unanswered'
+import { Text } from '@/components/ui/text'
+import { useClaimCode } from '@/hooks/queries/use-transfer'
 
 export default function ClaimRoute(): ReactNode {
-  const { t } = useTranslation('transfer')
-  const leftUnanswered = useUnanswered(unansweredCode)
+  const { t } = useTranslation('transfer', { keyPrefix: 'claim' })
+  const claim = useClaimCode()
   return (
-    <Screen back title={t('claim.title')}>
-      {leftUnanswered !== undefined && <ClaimForm leftUnanswered={leftUnanswered} />}
+    <Screen back title={t('title')}>
+      <UnlessPhoneHasAccount>
+        <CodeForm submitLabel={t('submit')} sending={claim} onSubmit={claim.mutate} />
+        <Text variant="note" color="secondary">{t('effect')}</Text>
+      </UnlessPhoneHasAccount>
     </Screen>
   )
 }

@@ -20,7 +20,13 @@ export function ProfileFields({ control }: Bound): ReactNode {
       <Column gap="xl">
         <TextField control={control} name="nickname" label={t('nickname')} hint={t('nicknameHint')} />
         {/* The full keyboard, because many know their birth year only by its era. */}
-        <TextField control={control} name="birthYear" label={t('birthYear')} hint={t('birthYearHint')} autoCorrect={false} />
+        <TextField
+          control={control}
+          name="birthYear"
+          label={t('birthYear')}
+          hint={t('birthYearHint')}
+          autoCorrect={false}
+        />
         <RadioGroup optional label={t('sex')} options={sexes} value={sex.value} onChange={sex.onChange} />
       </Column>
     </Card>
@@ -44,7 +50,16 @@ export function JoinCodeFields({ control, groupSlots = MAX_GROUPS, children }: J
       <Text variant="note" color="secondary">{t('teamsHint')}</Text>
       {children}
       <TextField optional control={control} name="companyCode" label={t('companyCode')} keypad="code" />
-      {boxes.map(box => <TextField optional key={box} control={control} name={`groupCodes.${box}`} label={t('groupCode', { number: box + 1 })} keypad="code" />)}
+      {boxes.map(box => (
+        <TextField
+          optional
+          key={box}
+          control={control}
+          name={`groupCodes.${box}`}
+          label={t('groupCode', { number: box + 1 })}
+          keypad="code"
+        />
+      ))}
     </Card>
   )
 }

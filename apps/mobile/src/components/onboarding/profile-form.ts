@@ -1,8 +1,15 @@
-import type { RegisterBody } from '@health-points/rules/api/register'
 import type { UseFormReturn } from 'react-hook-form'
+import type { Profile } from '@/api/sign-in'
 import { joinCodeSchema } from '@health-points/rules/codes'
 import { refusing } from '@health-points/rules/problems'
-import { IMPOSSIBLE_BIRTH_YEAR, isBornBy, MAX_GROUPS, nicknameSchema, sexSchema, typedBirthYear } from '@health-points/rules/profile'
+import {
+  IMPOSSIBLE_BIRTH_YEAR,
+  isBornBy,
+  MAX_GROUPS,
+  nicknameSchema,
+  sexSchema,
+  typedBirthYear,
+} from '@health-points/rules/profile'
 import { optionalTyped } from '@health-points/rules/typed-input'
 import { z } from 'zod'
 import { failureText } from '@/api/failure-text'
@@ -20,13 +27,18 @@ const typedProfileSchema = z.object({
 export type TypedProfile = z.input<typeof typedProfileSchema>
 export type ProfileForm = UseFormReturn<TypedProfile, unknown, z.output<typeof typedProfileSchema>>
 
-/** What the form gives: empty code boxes are left out. */
-export type Profile = Pick<RegisterBody, 'nickname' | 'birthYear' | 'sex' | 'companyCode' | 'groupCodes'>
+type Box = 'nickname' | 'birthYear' | 'companyCode' | `groupCodes.${number}`
 
-const BLANK: TypedProfile = { nickname: '', birthYear: '', sex: null, companyCode: '', groupCodes: Array.from<string>({ length: MAX_GROUPS }).fill('') }
+const BLANK: TypedProfile = {
+  nickname: '',
+  birthYear: '',
+  sex: null,
+  companyCode: '',
+  groupCodes: Array.from<string>({ length: MAX_GROUPS }).fill(''),
+}
 
 /** The service numbers the codes that it was sent, which skip the empty boxes. */
-function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): 'nickname' | 'birthYear' | 'companyCode' | `groupCodes.${number}` | undefined {
+function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): Box | undefined {
   if (field === 'nickname' || field === 'birthYear' || field === 'companyCode')
     return field
   const filledBoxes = groupCodes.flatMap((code, box) => code ? [box] : [])
@@ -34,8 +46,11 @@ function boxOf(field: string | undefined, groupCodes: (string | undefined)[]): '
   return box === undefined ? undefined : `groupCodes.${box}`
 }
 
-/** The form of registration and of profile edit. A refusal is shown at its field; any other failure is `errors.root`. */
-export function useProfileForm(save: (profile: Profile) => Promise<unknown>, start?: Partial<TypedProfile>): { form: ProfileForm, submit: () => void } {
+/** For registration and profile edit. A refusal is shown at its field; any other failure is `errors.root`. */
+export function useProfileForm(
+  save: (profile: Profile) => Promise<unknown>,
+  start?: Partial<TypedProfile>,
+): { form: ProfileForm, submit: () => void } {
   const form = useSchemaForm(typedProfileSchema, { ...BLANK, ...start })
   const submit = form.handleSubmit(async ({ groupCodes, ...profile }) => {
     await save({ ...profile, groupCodes: groupCodes.filter(code => code !== undefined) }).catch((error: unknown) => {

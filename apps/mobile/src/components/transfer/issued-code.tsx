@@ -15,7 +15,7 @@ const WATCH_EVERY_MS = 10_000
 export function IssuedCode({ code, expiresAt }: IssuedTransfer): ReactNode {
   const { t } = useTranslation('transfer')
   const format = useFormat()
-  // The two phones are side by side now. Syncing sends the last steps, and lets this one learn that the account has moved.
+  // The phones are side by side now. Syncing sends the last steps, and tells this one when the account has moved.
   useFocusEffect(useCallback(() => {
     const timer = setInterval(() => void refreshNow(), WATCH_EVERY_MS)
     return () => clearInterval(timer)

@@ -10,6 +10,6 @@ export function MovingNotice(): ReactNode {
   const { data: open } = useOpenTransfer()
   if (!open)
     return null
-  const showCode = (): void => router.navigate('/more/transfer', { withAnchor: true })
-  return <Notice tone="warning" title={t('title')} message={t('message')} action={{ label: t('show'), onPress: showCode }} />
+  const showCode = { label: t('show'), onPress: () => router.navigate('/more/transfer', { withAnchor: true }) }
+  return <Notice tone="warning" title={t('title')} message={t('message')} action={showCode} />
 }

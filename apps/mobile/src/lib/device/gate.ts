@@ -1,9 +1,6 @@
-import type { Device, DeviceSignals } from '@health-points/rules/device'
+import type { DeviceSignals } from '@health-points/rules/device'
 import type { DeviceVerdict } from '@health-points/rules/device-verdict'
 import { judgeDevice } from '@health-points/rules/device-verdict'
-import { randomUUID } from 'expo-crypto'
-import { z } from 'zod'
-import { database, installSetting } from '@/lib/storage'
 import { earlierPass, keepPass } from './pass'
 import { readSignals } from './signals'
 
@@ -12,8 +9,6 @@ export interface DeviceCheck {
   /** What the verdict rests on. */
   signals: DeviceSignals
 }
-
-const savedId = installSetting('device-id', z.string())
 
 let passed: DeviceCheck | undefined
 
@@ -39,16 +34,11 @@ export async function isSupportedDevice(): Promise<boolean> {
   return (await checkDevice()).verdict.supported
 }
 
-/** What register and claim send: the signals that passed, so that docking or unfolding since then changes nothing. */
-export async function currentDevice(): Promise<Device> {
+/** What a sign-in sends: the signals that passed, so that docking or unfolding since then changes nothing. */
+export async function passedSignals(): Promise<DeviceSignals> {
   const { verdict, signals } = await checkDevice()
   // Deleting an account wipes the pass with everything else, and the next account needs it again.
   if (verdict.supported)
     await keepPass(signals)
-  const id = await database.transaction(async (sql) => {
-    const id = await savedId.read(sql) ?? randomUUID()
-    await savedId.write(id, sql)
-    return id
-  })
-  return { ...signals, id }
+  return signals
 }

@@ -16,10 +16,14 @@ export default function TransferRoute(): ReactNode {
   const { t } = useTranslation('transfer')
   const openTransfer = useOpenTransfer()
   const { mutate, isPending, variables, error } = useTransferChange()
-  const pressing = (change: 'issue' | 'cancel'): { onPress: () => void, busy: boolean, disabled: boolean } =>
-    ({ onPress: () => mutate(change), busy: isPending && variables === change, disabled: isPending && variables !== change })
+  const pressing = (change: 'issue' | 'cancel'): { onPress: () => void, busy: boolean, disabled: boolean } => ({
+    onPress: () => mutate(change),
+    busy: isPending && variables === change,
+    disabled: isPending && variables !== change,
+  })
   const failure = error && <Notice tone="danger" message={failureText(error)} />
-  const steps = <ListCard numbered title={t('stepsTitle')} sentences={[t('steps.issue', { hours: TRANSFER_CODE_LIFE_MS / HOUR_MS }), t('steps.enter'), t('steps.finish')]} />
+  const sentences = [t('steps.issue', { hours: TRANSFER_CODE_LIFE_MS / HOUR_MS }), t('steps.enter'), t('steps.finish')]
+  const steps = <ListCard numbered title={t('stepsTitle')} sentences={sentences} />
   return (
     <Screen back title={t('title')}>
       <QueryView query={openTransfer}>
