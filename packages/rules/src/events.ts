@@ -27,7 +27,7 @@ export const placeSchema = textSchema({ max: 100 })
 export const capacitySchema = z.number()
   .refine(seats => Number.isInteger(seats) && seats >= 1 && seats <= MAX_CAPACITY, refusing(CAPACITY_OUT_OF_RANGE))
 export const typedCapacity = typedWholeNumber(['人', '名', 'people']).pipe(capacitySchema)
-export const cancellationReasonSchema = textSchema({ max: 100 })
+export const cancellationReasonSchema = textSchema({ max: 100, multiline: true })
 export const manualCodeSchema = codeSchema(MANUAL_CODE_LENGTH)
 
 export function checkInOpensAt(startsAtMs: number): number {

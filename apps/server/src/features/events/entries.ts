@@ -13,7 +13,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 import { Refusal } from '../../http/refusal'
 import { isSameSecret } from '../../secrets'
 import { limitGuesses } from '../guesses/limit-guesses'
-import { paidTo, payForItem } from '../items/paying'
+import { nothingPaid, paidTo, payForItem } from '../items/paying'
 import { logAct } from '../officer-log/log'
 import { lockCaller, lockResident } from '../residents/locks'
 import { refuseIfCancelled } from './manage'
@@ -103,6 +103,10 @@ export function giveUpSeat({ db }: Context, caller: SignedInResident, eventId: s
   })
 }
 
+function attendedBefore({ tx, residentId, event }: Seat): Promise<Payment> {
+  return nothingPaid(tx, { residentId, reason: 'event', refId: event.id })
+}
+
 async function attend(seat: Seat, nowMs: number): Promise<Payment> {
   const { tx, residentId, event, ownEntry } = seat
   await tx.update(eventEntries).set({ status: 'attended', attendedAt: new Date(nowMs) }).where(ownEntry)
@@ -134,7 +138,7 @@ export async function checkIn(
     const seat = await lockOwnSeat(tx, caller, eventId)
     const { event, entry } = seat
     if (entry === 'attended')
-      return { event: describeEvent(event, entry), awarded: 0 }
+      return { event: describeEvent(event, entry), ...await attendedBefore(seat) }
     refuseIfCancelled(event)
     const obstacle = checkInObstacle(event.startsAt.getTime(), now())
     if (obstacle || entry !== 'registered')
@@ -150,7 +154,7 @@ export function markAttended(db: Db, actor: Actor, eventId: string, residentId: 
     const seat = await lockSeat(tx, residentId, eventId)
     const { event, entry } = seat
     if (entry === 'attended')
-      return { awarded: 0 }
+      return attendedBefore(seat)
     refuseIfCancelled(event)
     const obstacle = checkInObstacle(event.startsAt.getTime(), actor.nowMs)
     if (obstacle && obstacle !== EVENT_OVER)

@@ -3,12 +3,20 @@ import type { Db } from '../../db/database'
 import type { Entry } from '../ledger/ledger'
 import type { Act } from '../officer-log/log'
 import type { ResidentRow } from '../residents/tables'
-import { payOnce } from '../ledger/ledger'
+import { paymentFor, payOnce } from '../ledger/ledger'
 
-/** Pays for a checkup, event, survey or course, and says if the phone's earlier account is why it paid nothing. */
-export async function payForItem(tx: Db, entry: Entry & { refId: string }): Promise<Required<Payment>> {
+type PaidItem = Parameters<typeof paymentFor>[1]
+
+/** The reply of a call that paid nothing. It says so if the phone's earlier account is the reason. */
+export async function nothingPaid(db: Db, item: PaidItem): Promise<Payment> {
+  const { paidOnPhone } = await paymentFor(db, item)
+  return paidOnPhone ? { awarded: 0, paidOnPhone } : { awarded: 0 }
+}
+
+/** Pays for a checkup, event, survey or course, once. */
+export async function payForItem(tx: Db, entry: Entry & PaidItem): Promise<Payment> {
   const awarded = await payOnce(tx, entry)
-  return { awarded, paidOnPhone: false }
+  return awarded ? { awarded } : nothingPaid(tx, entry)
 }
 
 /** What the officers' log says of a payment, given the resident as they stood before it. */

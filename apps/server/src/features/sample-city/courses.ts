@@ -1,13 +1,14 @@
 import type { Context } from '../../context'
 import { Buffer } from 'node:buffer'
-import sharp from 'sharp'
 import { COURSE } from '../courses/editing'
 import { SAMPLE_COURSES } from '../courses/sample/routes'
 import { storeStopPhoto } from '../courses/stop-photos'
 import { courses } from '../courses/tables'
 import { saveItem } from '../items/saving'
 
-function render(svg: string): Promise<Buffer> {
+async function render(svg: string): Promise<Buffer> {
+  // Loaded here, so that a service with no sample city does not hold it in memory.
+  const { default: sharp } = await import('sharp')
   // Flat colours smear at their edges unless colour is kept at full resolution.
   return sharp(Buffer.from(svg)).jpeg({ quality: 85, chromaSubsampling: '4:4:4' }).toBuffer()
 }

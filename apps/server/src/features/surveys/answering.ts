@@ -10,7 +10,7 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm'
 import { pageOf } from '../../http/paging'
 import { Refusal } from '../../http/refusal'
 import { byTime } from '../../http/time-paging'
-import { payForItem } from '../items/paying'
+import { nothingPaid, payForItem } from '../items/paying'
 import { lockCaller } from '../residents/locks'
 import { lockSurvey } from './manage'
 import { surveyAnswers, surveys } from './tables'
@@ -54,7 +54,7 @@ export function answerSurvey(
     await lockCaller(tx, caller)
     const survey = await lockSurvey(tx, surveyId)
     if (await tx.$count(surveyAnswers, ownAnswer))
-      return { awarded: 0 }
+      return nothingPaid(tx, { residentId, reason: 'survey', refId: surveyId })
     if (now() >= survey.closesAt.getTime())
       throw new Refusal(422, CLOSED)
     if (revision !== survey.revision)
