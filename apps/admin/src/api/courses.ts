@@ -4,6 +4,7 @@ import { MAX_PHOTO_BYTES, PHOTO_TOO_LARGE } from '@health-points/rules/photos'
 import { currentLanguage } from '@/i18n/i18n'
 import { Refusal, request } from './client'
 import { readAsDataUrl } from './files'
+import { saveItem } from './items'
 
 export async function fetchCourses(): Promise<ManagedCourse[]> {
   return (await request(managedCoursesSchema, { url: '/courses' })).courses
@@ -14,7 +15,7 @@ export function fetchCourse(id: string): Promise<ManagedCourse> {
 }
 
 export function saveCourse(id: string | undefined, data: CourseBody): Promise<ManagedCourse> {
-  return request(managedCourseSchema, id ? { method: 'PUT', url: `/courses/${id}`, data } : { method: 'POST', url: '/courses', data })
+  return saveItem(managedCourseSchema, '/courses', id, data)
 }
 
 /** Gives the key that a stop refers to the photo by. */
@@ -22,5 +23,10 @@ export async function uploadStopPhoto(file: File): Promise<string> {
   if (file.size > MAX_PHOTO_BYTES)
     throw new Refusal(PHOTO_TOO_LARGE.text[currentLanguage()])
   const [, photo] = (await readAsDataUrl(file)).split(';base64,')
-  return (await request(stopPhotoReplySchema, { method: 'POST', url: '/course-photos', data: { photo }, timeout: 0 })).photoKey
+  return (await request(stopPhotoReplySchema, {
+    method: 'POST',
+    url: '/course-photos',
+    data: { photo },
+    timeout: 0,
+  })).photoKey
 }

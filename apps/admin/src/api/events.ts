@@ -1,6 +1,9 @@
 import type { AttendancePage, EventBody, ManagedEvent, ManagedEventPage } from '@health-points/rules/api/events'
+import type { Payment } from '@health-points/rules/items'
 import { attendancePageSchema, managedEventPageSchema, managedEventSchema } from '@health-points/rules/api/events'
-import { request, send } from './client'
+import { paymentSchema } from '@health-points/rules/items'
+import { request } from './client'
+import { deleteItem, saveItem } from './items'
 
 export function fetchEvents(cursor?: string): Promise<ManagedEventPage> {
   return request(managedEventPageSchema, { url: '/events', params: { cursor } })
@@ -14,11 +17,18 @@ export function fetchAttendance(id: string, cursor?: string): Promise<Attendance
   return request(attendancePageSchema, { url: `/events/${id}/entries`, params: { cursor } })
 }
 
-/** Creates the event when there is no id. */
 export function saveEvent(id: string | undefined, data: EventBody): Promise<ManagedEvent> {
-  return request(managedEventSchema, id ? { method: 'PUT', url: `/events/${id}`, data } : { method: 'POST', url: '/events', data })
+  return saveItem(managedEventSchema, '/events', id, data)
 }
 
-export async function deleteEvent(id: string): Promise<void> {
-  await send({ method: 'DELETE', url: `/events/${id}` })
+export function deleteEvent(id: string): Promise<void> {
+  return deleteItem('/events', id)
+}
+
+export function cancelEvent(id: string, reason: string): Promise<ManagedEvent> {
+  return request(managedEventSchema, { method: 'POST', url: `/events/${id}/cancellation`, data: { reason } })
+}
+
+export function markAttended(id: string, residentId: string): Promise<Payment> {
+  return request(paymentSchema, { method: 'POST', url: `/events/${id}/attendance`, data: { residentId } })
 }

@@ -1,6 +1,7 @@
-import type { ManagedSurvey, ManagedSurveyPage, SurveyBody } from '@health-points/rules/api/surveys'
+import type { ManagedSurvey, ManagedSurveyPage, SurveyEdit } from '@health-points/rules/api/surveys'
 import { managedSurveyPageSchema, managedSurveySchema } from '@health-points/rules/api/surveys'
-import { request, send } from './client'
+import { request } from './client'
+import { deleteItem, saveItem } from './items'
 
 export function fetchSurveys(cursor?: string): Promise<ManagedSurveyPage> {
   return request(managedSurveyPageSchema, { url: '/surveys', params: { cursor } })
@@ -10,11 +11,10 @@ export function fetchSurvey(id: string): Promise<ManagedSurvey> {
   return request(managedSurveySchema, { url: `/surveys/${id}` })
 }
 
-/** Creates the survey when there is no id. */
-export function saveSurvey(id: string | undefined, data: SurveyBody): Promise<ManagedSurvey> {
-  return request(managedSurveySchema, id ? { method: 'PUT', url: `/surveys/${id}`, data } : { method: 'POST', url: '/surveys', data })
+export function saveSurvey(id: string | undefined, data: SurveyEdit): Promise<ManagedSurvey> {
+  return saveItem(managedSurveySchema, '/surveys', id, data)
 }
 
-export async function deleteSurvey(id: string): Promise<void> {
-  await send({ method: 'DELETE', url: `/surveys/${id}` })
+export function deleteSurvey(id: string): Promise<void> {
+  return deleteItem('/surveys', id)
 }

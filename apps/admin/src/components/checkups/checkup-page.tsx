@@ -18,7 +18,10 @@ function CheckupFacts({ checkup }: { checkup: CheckupClaim }): ReactNode {
   const results = CHECKUP_MEASURE_NAMES.map((name): [string, string] => {
     const { decimals, unit } = CHECKUP_MEASURES[name]
     const value = checkup.results[name]
-    return [t(`checkups.results.${name}`), value === undefined ? t('checkups.blank') : `${value.toFixed(decimals)} ${unit}`]
+    return [
+      t(`checkups.results.${name}`),
+      value === undefined ? t('checkups.blank') : `${value.toFixed(decimals)} ${unit}`,
+    ]
   })
   return (
     <Facts
@@ -56,7 +59,11 @@ export function CheckupPage(): ReactNode {
               ? (
                   <Stack>
                     <Switch label={t('checkups.enlarge')} checked={enlarged} onChange={toggle} />
-                    <ProtectedImage url={`/checkups/${checkup.id}/photo`} alt={t('checkups.photoAlt')} bd="1px solid gray.3" />
+                    <ProtectedImage
+                      url={`/checkups/${checkup.id}/photo`}
+                      alt={t('checkups.photoAlt')}
+                      bd="1px solid gray.3"
+                    />
                   </Stack>
                 )
               : <Text c="dimmed">{t('checkups.noPhoto')}</Text>}

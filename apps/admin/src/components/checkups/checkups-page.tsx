@@ -33,8 +33,14 @@ export function CheckupsPage(): ReactNode {
           { header: t('checkups.nickname'), cell: checkup => checkup.nickname },
           { header: t('checkups.date'), cell: checkup => formatDay(checkup.date) },
           { header: t('checkups.venue'), cell: checkup => checkup.venue },
-          { header: t('checkups.photo'), cell: checkup => t(checkup.hasPhoto ? 'checkups.withPhoto' : 'checkups.withoutPhoto') },
-          { header: t('common.actions'), cell: checkup => <Anchor component={Link} to={`/checkups/${checkup.id}`}>{t('checkups.open')}</Anchor> },
+          {
+            header: t('checkups.photo'),
+            cell: checkup => t(checkup.hasPhoto ? 'checkups.withPhoto' : 'checkups.withoutPhoto'),
+          },
+          {
+            header: t('common.actions'),
+            cell: checkup => <Anchor component={Link} to={`/checkups/${checkup.id}`}>{t('checkups.open')}</Anchor>,
+          },
         ]}
       />
     </Page>

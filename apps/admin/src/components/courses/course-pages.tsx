@@ -1,7 +1,8 @@
+import type { ManagedCourse } from '@health-points/rules/api/courses'
 import type { CourseKind } from '@health-points/rules/courses'
 import type { ReactNode } from 'react'
-import { courseKindSchema, toKilometres } from '@health-points/rules/courses'
-import { Anchor, Button } from '@mantine/core'
+import { courseKindSchema, needsNoWalking, toKilometres } from '@health-points/rules/courses'
+import { Alert, Anchor, Button, Text } from '@mantine/core'
 import { useTranslation } from 'react-i18next'
 import { Link } from 'react-router'
 import { DataTable } from '@/components/ui/data-table'
@@ -11,16 +12,22 @@ import { useCourse, useCourses } from '@/hooks/queries/courses'
 import { useIdParam } from '@/hooks/use-id-param'
 import { formatNumber } from '@/lib/format'
 import { CourseEditor } from './course-editor'
-import { blankCourse, valuesOf } from './course-values'
+
+function CourseState({ course }: { course: ManagedCourse }): ReactNode {
+  const { t } = useTranslation()
+  if (course.listed && needsNoWalking(course))
+    return <Text size="sm" fw={700} c="red.9">{t('courses.withheld')}</Text>
+  return t(course.listed ? 'courses.listed' : 'courses.unlisted')
+}
 
 export function CourseListPage(): ReactNode {
   const { t } = useTranslation()
   const courses = useCourses()
+  const addButtons = courseKindSchema.options.map(kind => (
+    <Button key={kind} component={Link} to={`new/${kind}`}>{t(`courses.${kind}.add`)}</Button>
+  ))
   return (
-    <Page
-      title={t('courses.title')}
-      actions={courseKindSchema.options.map(kind => <Button key={kind} component={Link} to={`new/${kind}`}>{t(`courses.${kind}.add`)}</Button>)}
-    >
+    <Page title={t('courses.title')} actions={addButtons}>
       <QueryView query={courses}>
         {rows => (
           <DataTable
@@ -30,10 +37,14 @@ export function CourseListPage(): ReactNode {
             columns={[
               { header: t('courses.name'), cell: ({ id, name }) => <Anchor component={Link} to={id}>{name}</Anchor> },
               { header: t('courses.kind'), cell: ({ kind }) => t(`courses.${kind}.name`) },
-              { header: t('courses.length'), numeric: true, cell: ({ lengthM }) => formatNumber(toKilometres(lengthM)) },
+              {
+                header: t('courses.length'),
+                numeric: true,
+                cell: ({ lengthM }) => formatNumber(toKilometres(lengthM)),
+              },
               { header: t('courses.stopCount'), numeric: true, cell: ({ stops }) => stops.length },
               { header: t('courses.points'), numeric: true, cell: ({ points }) => formatNumber(points) },
-              { header: t('courses.state'), cell: ({ listed }) => t(listed ? 'courses.listed' : 'courses.unlisted') },
+              { header: t('courses.state'), cell: course => <CourseState course={course} /> },
             ]}
           />
         )}
@@ -44,7 +55,7 @@ export function CourseListPage(): ReactNode {
 
 export function NewCoursePage({ kind }: { kind: CourseKind }): ReactNode {
   const { t } = useTranslation()
-  return <Page title={t(`courses.${kind}.add`)} backTo="/courses"><CourseEditor key={kind} initial={blankCourse(kind)} /></Page>
+  return <Page title={t(`courses.${kind}.add`)} backTo="/courses"><CourseEditor key={kind} kind={kind} /></Page>
 }
 
 export function EditCoursePage(): ReactNode {
@@ -53,7 +64,8 @@ export function EditCoursePage(): ReactNode {
   const course = useCourse(id)
   return (
     <Page title={t('courses.edit')} description={t('courses.editHelp')} backTo="/courses">
-      <QueryView query={course}>{saved => <CourseEditor key={id} id={id} initial={valuesOf(saved)} />}</QueryView>
+      {course.data && needsNoWalking(course.data) && <Alert color="red">{t('courses.withheldHelp')}</Alert>}
+      <QueryView query={course}>{saved => <CourseEditor key={id} kind={saved.kind} course={saved} />}</QueryView>
     </Page>
   )
 }

@@ -20,22 +20,44 @@ export function RoutePreview({ form }: { form: CourseForm }): ReactNode {
   })
   const { dots } = drawRoute(placed, CANVAS)
   const straightM = placed.reduce((sum, stop, index) => sum + metresBetween(placed[index - 1] ?? stop, stop), 0)
+  const km = formatNumber(toKilometres(Math.round(straightM)))
 
   return (
     <Stack gap="xs" pos="sticky" top={80}>
       <Title order={2} size="h4">{t('courses.preview')}</Title>
       <Paper withBorder bg="gray.0">
-        <svg role="img" aria-label={t('courses.previewOf', { stops: placed.length })} viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`} display="block">
-          <polyline points={dots.map(({ x, y }) => `${x},${y}`).join(' ')} fill="none" stroke={ACCENT} strokeWidth={3} strokeLinejoin="round" />
+        <svg
+          role="img"
+          aria-label={t('courses.previewOf', { stops: placed.length })}
+          viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}
+          display="block"
+        >
+          <polyline
+            points={dots.map(({ x, y }) => `${x},${y}`).join(' ')}
+            fill="none"
+            stroke={ACCENT}
+            strokeWidth={3}
+            strokeLinejoin="round"
+          />
           {dots.map(({ x, y }, index) => (
             <g key={placed[index]?.number} transform={`translate(${x} ${y})`}>
               <circle r={12} fill={ACCENT} stroke="white" strokeWidth={2} />
-              <text fill="white" fontSize={12} fontWeight={700} textAnchor="middle" dominantBaseline="central">{placed[index]?.number}</text>
+              <text
+                fill="white"
+                fontSize={12}
+                fontWeight={700}
+                textAnchor="middle"
+                dominantBaseline="central"
+              >
+                {placed[index]?.number}
+              </text>
             </g>
           ))}
         </svg>
       </Paper>
-      <Text size="sm" c="dimmed">{placed.length > 1 ? t('courses.straightLength', { km: formatNumber(toKilometres(Math.round(straightM))) }) : t('courses.previewEmpty')}</Text>
+      <Text size="sm" c="dimmed">
+        {placed.length > 1 ? t('courses.straightLength', { km }) : t('courses.previewEmpty')}
+      </Text>
     </Stack>
   )
 }

@@ -43,7 +43,14 @@ export function StopFields({ form, kind, index, count, onMove, onRemove }: StopF
         <TextField control={control} name={`${stop}.name`} label={t('courses.stopName')} />
         <SimpleGrid cols={3}>
           {(['lat', 'lng'] as const).map(axis => (
-            <TextField key={axis} control={control} name={`${stop}.${axis}`} label={t(`courses.${axis}`)} onPaste={spreadPasted} onBlur={event => spread(event.currentTarget.value)} />
+            <TextField
+              key={axis}
+              control={control}
+              name={`${stop}.${axis}`}
+              label={t(`courses.${axis}`)}
+              onPaste={spreadPasted}
+              onBlur={event => spread(event.currentTarget.value)}
+            />
           ))}
           <TextField control={control} name={`${stop}.atM`} label={t('courses.distance')} inputMode="decimal" />
         </SimpleGrid>
@@ -54,8 +61,22 @@ export function StopFields({ form, kind, index, count, onMove, onRemove }: StopF
           </>
         )}
         <Group gap="xs" justify="end">
-          <Button variant="default" size="xs" disabled={index === 0} onClick={() => onMove(index - 1)}>{t('courses.moveUp')}</Button>
-          <Button variant="default" size="xs" disabled={index === count - 1} onClick={() => onMove(index + 1)}>{t('courses.moveDown')}</Button>
+          <Button
+            variant="default"
+            size="xs"
+            disabled={index === 0}
+            onClick={() => onMove(index - 1)}
+          >
+            {t('courses.moveUp')}
+          </Button>
+          <Button
+            variant="default"
+            size="xs"
+            disabled={index === count - 1}
+            onClick={() => onMove(index + 1)}
+          >
+            {t('courses.moveDown')}
+          </Button>
           <ConfirmButton
             variant="outline"
             color="red"

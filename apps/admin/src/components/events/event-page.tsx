@@ -1,46 +1,106 @@
-import type { ManagedEvent } from '@health-points/rules/api/events'
+import type { AttendancePage, ManagedEvent } from '@health-points/rules/api/events'
 import type { ReactNode } from 'react'
-import { Button, Title } from '@mantine/core'
+import { cancellationReasonSchema } from '@health-points/rules/events'
+import { Alert, Button, Title } from '@mantine/core'
 import { useDisclosure } from '@mantine/hooks'
 import { useTranslation } from 'react-i18next'
 import { Link, useNavigate } from 'react-router'
-import { deleteEvent } from '@/api/events'
-import { useAttendance, useEvent } from '@/hooks/queries/events'
+import { deleteEvent, markAttended } from '@/api/events'
+import { useAttendance, useCancelEvent, useEvent } from '@/hooks/queries/events'
 import { useIdParam } from '@/hooks/use-id-param'
 import { formatInstant, formatNumber } from '@/lib/format'
+import { notifyDone } from '@/lib/notify'
 import { ConfirmButton } from '../ui/confirm-button'
 import { Facts } from '../ui/facts'
 import { Page } from '../ui/page'
 import { PagedTable } from '../ui/paged-table'
 import { QueryView } from '../ui/query-view'
+import { ReasonDialog } from '../ui/reason-dialog'
 import { EventDialog } from './event-dialog'
+
+type Entry = AttendancePage['entries'][number]
+
+function CancelButton({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation()
+  const [asking, { open, close }] = useDisclosure()
+  const cancel = useCancelEvent(event.id)
+  return (
+    <>
+      <Button variant="outline" color="red" onClick={open}>{t('events.cancel.submit')}</Button>
+      {asking && (
+        <ReasonDialog
+          title={t('events.cancel.title')}
+          label={t('events.cancel.reason')}
+          help={t('events.cancel.help', { seats: formatNumber(event.seatsTaken) })}
+          submitLabel={t('events.cancel.submit')}
+          schema={cancellationReasonSchema}
+          onSubmit={cancel.mutateAsync}
+          onClose={close}
+        />
+      )}
+    </>
+  )
+}
+
+function DeleteButton({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation()
+  const navigate = useNavigate()
+  return (
+    <ConfirmButton
+      variant="outline"
+      color="red"
+      label={t('common.remove')}
+      title={t('events.removeTitle')}
+      body={t('events.removeBody')}
+      onConfirm={() => deleteEvent(event.id).then(() => navigate('/events'))}
+    />
+  )
+}
 
 function EventActions({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation()
-  const navigate = useNavigate()
   const [editing, { open, close }] = useDisclosure()
   return (
     <>
-      <Button component={Link} to={`/events/${event.id}/sheet`}>{t('events.sheet.title')}</Button>
-      <Button variant="default" onClick={open}>{t('common.edit')}</Button>
-      {event.attended === 0 && (
-        <ConfirmButton
-          variant="outline"
-          color="red"
-          label={t('common.remove')}
-          title={t('events.removeTitle')}
-          body={t('events.removeBody', { seats: formatNumber(event.seatsTaken) })}
-          onConfirm={() => deleteEvent(event.id).then(() => navigate('/events'))}
-        />
+      {!event.cancellation && (
+        <>
+          <Button component={Link} to={`/events/${event.id}/sheet`}>{t('events.sheet.title')}</Button>
+          <Button variant="default" onClick={open}>{t('common.edit')}</Button>
+          {event.seatsTaken > 0 && <CancelButton event={event} />}
+        </>
       )}
+      {event.seatsTaken === 0 && <DeleteButton event={event} />}
       {editing && <EventDialog event={event} onClose={close} />}
     </>
   )
 }
 
-function Attendance({ eventId }: { eventId: string }): ReactNode {
+function MarkButton({ event, entry }: { event: ManagedEvent, entry: Entry }): ReactNode {
   const { t } = useTranslation()
-  const attendance = useAttendance(eventId)
+  if (entry.status !== 'registered' || event.cancellation)
+    return null
+
+  async function mark(): Promise<void> {
+    const { awarded, paidOnPhone } = await markAttended(event.id, entry.residentId)
+    const unpaid = t(paidOnPhone ? 'events.mark.paidOnPhone' : 'events.mark.done')
+    notifyDone(awarded ? t('events.mark.paid', { points: formatNumber(awarded) }) : unpaid)
+  }
+
+  return (
+    <ConfirmButton
+      variant="default"
+      size="xs"
+      label={t('events.mark.submit')}
+      title={t('events.mark.title', { nickname: entry.nickname })}
+      body={t('events.mark.body', { points: formatNumber(event.points) })}
+      onConfirm={mark}
+    />
+  )
+}
+
+function Attendance({ event }: { event: ManagedEvent }): ReactNode {
+  const { t } = useTranslation()
+  const attendance = useAttendance(event.id)
   return (
     <>
       <Title order={2} size="h3">{t('events.attendance')}</Title>
@@ -51,9 +111,11 @@ function Attendance({ eventId }: { eventId: string }): ReactNode {
         empty={t('events.nobody')}
         columns={[
           { header: t('events.nickname'), cell: entry => entry.nickname },
+          { header: t('events.memberNumber'), cell: entry => entry.memberNumber },
           { header: t('events.status'), cell: entry => t(`events.statuses.${entry.status}`) },
           { header: t('events.registeredAt'), cell: entry => formatInstant(entry.registeredAt) },
           { header: t('events.attendedAt'), cell: entry => entry.attendedAt && formatInstant(entry.attendedAt) },
+          { header: t('common.actions'), cell: entry => <MarkButton event={event} entry={entry} /> },
         ]}
       />
     </>
@@ -63,13 +125,16 @@ function Attendance({ eventId }: { eventId: string }): ReactNode {
 export function EventPage(): ReactNode {
   const { t } = useTranslation()
   const query = useEvent(useIdParam())
+  const actions = query.data && <EventActions event={query.data} />
   return (
-    <Page title={query.data?.title ?? t('events.title')} backTo="/events" actions={query.data && <EventActions event={query.data} />}>
+    <Page title={query.data?.title ?? t('events.title')} backTo="/events" actions={actions}>
       <QueryView query={query}>
         {event => (
           <>
+            {event.cancellation && <Alert color="red" role="status">{t('events.cancel.done')}</Alert>}
             <Facts
               rows={[
+                [t('events.cancel.reason'), event.cancellation?.reason || null],
                 [t('events.startsAt'), formatInstant(event.startsAt)],
                 [t('events.place'), event.place],
                 [t('events.points'), formatNumber(event.points)],
@@ -78,7 +143,7 @@ export function EventPage(): ReactNode {
                 [t('events.attended'), formatNumber(event.attended)],
               ]}
             />
-            <Attendance eventId={event.id} />
+            <Attendance event={event} />
           </>
         )}
       </QueryView>

@@ -1,33 +1,37 @@
-import type { ManagedSurvey, SurveyBody } from '@health-points/rules/api/surveys'
+import type { ManagedSurvey, SurveyEdit } from '@health-points/rules/api/surveys'
 import type { ReactNode } from 'react'
+import type { SurveyDraft } from './survey-draft'
 import { Alert, Box } from '@mantine/core'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useNavigate } from 'react-router'
-import { deleteSurvey } from '@/api/surveys'
-import { useSaveSurvey, useSurvey } from '@/hooks/queries/surveys'
+import { deleteSurvey, fetchSurvey, saveSurvey } from '@/api/surveys'
+import { useSurvey } from '@/hooks/queries/surveys'
 import { useIdParam } from '@/hooks/use-id-param'
-import { useSchemaForm } from '@/hooks/use-schema-form'
-import { notifyDone } from '@/lib/notify'
+import { useItemForm } from '@/hooks/use-item-form'
+import { ColleaguesEdit } from '../ui/colleagues-edit'
 import { ConfirmButton } from '../ui/confirm-button'
 import { DateTimeField, TextField } from '../ui/fields'
 import { Form } from '../ui/form'
 import { Page } from '../ui/page'
 import { QueryView } from '../ui/query-view'
 import { QuestionFields } from './question-fields'
-import { draftOf, surveyDraftSchema } from './survey-draft'
+import { describeDraft, draftOf, lockedDraftSchema, surveyDraftSchema } from './survey-draft'
 
 function SurveyForm({ survey }: { survey?: ManagedSurvey }): ReactNode {
   const { t } = useTranslation()
   const navigate = useNavigate()
-  const { mutateAsync } = useSaveSurvey(survey?.id)
-  const form = useSchemaForm(surveyDraftSchema, draftOf(survey))
   const locked = survey?.questionsLocked ?? false
-
-  async function save(values: SurveyBody): Promise<void> {
-    await mutateAsync(values)
-    notifyDone()
-    await navigate('/surveys')
-  }
+  const { form, submit, missed } = useItemForm<ManagedSurvey, SurveyDraft, SurveyEdit>({
+    schema: locked ? lockedDraftSchema : surveyDraftSchema,
+    item: survey,
+    draftOf,
+    save: body => saveSurvey(survey?.id, body),
+    fetchSaved: requestId => fetchSurvey(survey?.id ?? requestId),
+  })
+  const questions = useWatch({ control: form.control, name: 'questions' })
+  const questionsEdited = JSON.stringify(questions) !== JSON.stringify(draftOf(survey).questions)
+  const save = (values: SurveyEdit): Promise<void> => submit(values).then(() => navigate('/surveys'))
 
   return (
     <Box maw={720}>
@@ -37,6 +41,8 @@ function SurveyForm({ survey }: { survey?: ManagedSurvey }): ReactNode {
         <TextField control={form.control} name="points" label={t('surveys.points')} inputMode="numeric" w={240} />
         {locked && <Alert color="blue" role="status">{t('surveys.locked')}</Alert>}
         <QuestionFields control={form.control} locked={locked} />
+        {locked && questionsEdited && <Alert color="blue" role="status">{t('surveys.lockedMeanwhile')}</Alert>}
+        {missed && <ColleaguesEdit missed={missed} describe={describeDraft} />}
       </Form>
     </Box>
   )

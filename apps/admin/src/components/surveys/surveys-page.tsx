@@ -19,11 +19,24 @@ export function SurveysPage(): ReactNode {
         rowKey={survey => survey.id}
         empty={t('surveys.none')}
         columns={[
-          { header: t('surveys.name'), cell: survey => <Anchor component={Link} to={`/surveys/${survey.id}`}>{survey.title}</Anchor> },
+          {
+            header: t('surveys.name'),
+            cell: survey => <Anchor component={Link} to={`/surveys/${survey.id}`}>{survey.title}</Anchor>,
+          },
           { header: t('surveys.closesAt'), cell: survey => formatInstant(survey.closesAt) },
           { header: t('surveys.points'), cell: survey => formatNumber(survey.points), numeric: true },
           { header: t('surveys.answerCount'), cell: survey => formatNumber(survey.answerCount), numeric: true },
-          { header: t('common.actions'), cell: survey => <DownloadButton size="xs" url={`/surveys/${survey.id}/answers.csv`}>{t('surveys.download')}</DownloadButton> },
+          {
+            header: t('common.actions'),
+            cell: survey => (
+              <DownloadButton
+                size="xs"
+                url={`/surveys/${survey.id}/answers.csv`}
+              >
+                {t('surveys.download')}
+              </DownloadButton>
+            ),
+          },
         ]}
       />
     </Page>

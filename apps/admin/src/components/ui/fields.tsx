@@ -15,23 +15,31 @@ type Bound<Props, Typed extends FieldValues, Parsed> = Omit<Props, 'name' | 'for
 }
 
 /** Also for numbers, which the `typed*` schemas read from text, and for a day with `type="date"`. */
-export function TextField<Typed extends FieldValues, Parsed>({ control, name, ...input }: Bound<TextInputProps, Typed, Parsed>): ReactNode {
+export function TextField<Typed extends FieldValues, Parsed>(
+  { control, name, ...input }: Bound<TextInputProps, Typed, Parsed>,
+): ReactNode {
   const { field, fieldState } = useController({ control, name })
   return <TextInput autoComplete="off" {...field} error={fieldState.error?.message} {...input} />
 }
 
-export function LongTextField<Typed extends FieldValues, Parsed>({ control, name, ...input }: Bound<TextareaProps, Typed, Parsed>): ReactNode {
+export function LongTextField<Typed extends FieldValues, Parsed>(
+  { control, name, ...input }: Bound<TextareaProps, Typed, Parsed>,
+): ReactNode {
   const { field, fieldState } = useController({ control, name })
   return <Textarea autosize minRows={3} {...field} error={fieldState.error?.message} {...input} />
 }
 
-export function SelectField<Typed extends FieldValues, Parsed>({ control, name, ...input }: Bound<NativeSelectProps, Typed, Parsed>): ReactNode {
+export function SelectField<Typed extends FieldValues, Parsed>(
+  { control, name, ...input }: Bound<NativeSelectProps, Typed, Parsed>,
+): ReactNode {
   const { field, fieldState } = useController({ control, name })
   return <NativeSelect {...field} error={fieldState.error?.message} {...input} />
 }
 
 /** Holds an ISO instant, or '' while incomplete. It is shown and typed as JST, whatever the PC's zone. */
-export function DateTimeField<Typed extends FieldValues, Parsed>({ control, name, ...input }: Bound<TextInputProps, Typed, Parsed>): ReactNode {
+export function DateTimeField<Typed extends FieldValues, Parsed>(
+  { control, name, ...input }: Bound<TextInputProps, Typed, Parsed>,
+): ReactNode {
   const { t } = useTranslation()
   const { field, fieldState: { error } } = useController({ control, name })
   return (

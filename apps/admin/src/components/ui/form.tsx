@@ -2,11 +2,13 @@ import type { ReactNode } from 'react'
 import type { FieldValues, Path } from 'react-hook-form'
 import type { SchemaForm } from '@/hooks/use-schema-form'
 import { Button, Group, Stack } from '@mantine/core'
+import { useWindowEvent } from '@mantine/hooks'
 import { FormProvider, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useBlocker } from 'react-router'
 import { messageOf, Refusal } from '@/api/client'
+import { DiscardDialog } from './discard-dialog'
 import { Failure } from './failure'
-import { LeaveGuard } from './leave-guard'
 
 export interface FormProps<Typed extends FieldValues, Parsed> {
   form: SchemaForm<Typed, Parsed>
@@ -20,7 +22,16 @@ export interface FormProps<Typed extends FieldValues, Parsed> {
   children: ReactNode
 }
 
-export function Form<Typed extends FieldValues, Parsed>({ form, onSubmit, submitLabel, actions, disposable, children }: FormProps<Typed, Parsed>): ReactNode {
+/** While mounted, asks before the page is left, reloaded or closed. */
+function LeaveGuard(): ReactNode {
+  const blocker = useBlocker(true)
+  useWindowEvent('beforeunload', event => event.preventDefault())
+  return blocker.state === 'blocked' && <DiscardDialog onDiscard={blocker.proceed} onKeep={blocker.reset} />
+}
+
+export function Form<Typed extends FieldValues, Parsed>(
+  { form, onSubmit, submitLabel, actions, disposable, children }: FormProps<Typed, Parsed>,
+): ReactNode {
   const { t } = useTranslation()
   const { errors: { root, ...fieldErrors }, isDirty, isSubmitting } = useFormState({ control: form.control })
   const failure = root?.message ?? (Object.keys(fieldErrors).length > 1 ? t('common.checkFields') : undefined)
@@ -33,7 +44,8 @@ export function Form<Typed extends FieldValues, Parsed>({ form, onSubmit, submit
     catch (error) {
       // Only a box that holds text is sure to have a place for the message.
       const field = error instanceof Refusal ? error.field as Path<Typed> | undefined : undefined
-      form.setError(field && typeof form.getValues(field) === 'string' ? field : 'root', { message: messageOf(error) }, { shouldFocus: true })
+      const place = field && typeof form.getValues(field) === 'string' ? field : 'root'
+      form.setError(place, { message: messageOf(error) }, { shouldFocus: true })
     }
   })
 

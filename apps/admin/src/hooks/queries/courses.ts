@@ -1,7 +1,7 @@
-import type { CourseBody, ManagedCourse } from '@health-points/rules/api/courses'
+import type { ManagedCourse } from '@health-points/rules/api/courses'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query'
-import { fetchCourse, fetchCourses, saveCourse, uploadStopPhoto } from '@/api/courses'
+import { fetchCourse, fetchCourses, uploadStopPhoto } from '@/api/courses'
 
 const PHOTO_UPLOAD = ['stop-photo']
 
@@ -13,12 +13,12 @@ export function useCourse(id: string): UseQueryResult<ManagedCourse> {
   return useQuery({ queryKey: ['courses', id], queryFn: () => fetchCourse(id) })
 }
 
-export function useSaveCourse(id: string | undefined): UseMutationResult<ManagedCourse, Error, CourseBody> {
-  return useMutation({ mutationFn: body => saveCourse(id, body) })
-}
-
 export function useUploadStopPhoto(onUploaded: (photoKey: string) => void): UseMutationResult<string, Error, File> {
-  return useMutation({ mutationKey: PHOTO_UPLOAD, mutationFn: uploadStopPhoto, onSuccess: photoKey => onUploaded(photoKey) })
+  return useMutation({
+    mutationKey: PHOTO_UPLOAD,
+    mutationFn: uploadStopPhoto,
+    onSuccess: photoKey => onUploaded(photoKey),
+  })
 }
 
 export function useIsUploadingPhoto(): boolean {

@@ -1,8 +1,8 @@
-import type { AttendancePage, EventBody, ManagedEvent, ManagedEventPage } from '@health-points/rules/api/events'
+import type { AttendancePage, ManagedEvent, ManagedEventPage } from '@health-points/rules/api/events'
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query'
 import type { PagedQuery } from '../use-paged-query'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { fetchAttendance, fetchEvent, fetchEvents, saveEvent } from '@/api/events'
+import { cancelEvent, fetchAttendance, fetchEvent, fetchEvents } from '@/api/events'
 import { usePagedQuery } from '../use-paged-query'
 
 export function useEvents(): PagedQuery<ManagedEventPage> {
@@ -17,6 +17,6 @@ export function useAttendance(id: string): PagedQuery<AttendancePage> {
   return usePagedQuery(['attendance', id], cursor => fetchAttendance(id, cursor))
 }
 
-export function useSaveEvent(id?: string): UseMutationResult<ManagedEvent, Error, EventBody> {
-  return useMutation({ mutationFn: event => saveEvent(id, event) })
+export function useCancelEvent(id: string): UseMutationResult<ManagedEvent, Error, string> {
+  return useMutation({ mutationFn: reason => cancelEvent(id, reason) })
 }
