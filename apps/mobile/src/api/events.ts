@@ -1,5 +1,6 @@
 import type { CheckInBody, CheckInReply, CityEvent, CityEventPage } from '@health-points/rules/api/events'
 import { checkInReplySchema, cityEventPageSchema, cityEventSchema } from '@health-points/rules/api/events'
+import { untilAnswered } from '@/lib/lost-replies'
 import { api } from './client'
 
 export function fetchEvents(cursor: string | null): Promise<CityEventPage> {
@@ -7,9 +8,10 @@ export function fetchEvents(cursor: string | null): Promise<CityEventPage> {
 }
 
 export function changeEntry(id: string, change: 'register' | 'cancel'): Promise<CityEvent> {
-  return api[change === 'register' ? 'put' : 'delete'](`/events/${id}/entry`, cityEventSchema)
+  const method = change === 'register' ? 'put' : 'delete'
+  return untilAnswered(() => api[method](`/events/${id}/entry`, cityEventSchema))
 }
 
 export function checkIn(id: string, proof: CheckInBody): Promise<CheckInReply> {
-  return api.post(`/events/${id}/check-in`, checkInReplySchema, proof)
+  return untilAnswered(() => api.post(`/events/${id}/check-in`, checkInReplySchema, proof))
 }

@@ -22,7 +22,14 @@ const NOT_STARTED: Wording = {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 360, alignSelf: 'center', overflow: 'hidden', borderRadius: radius.card, backgroundColor: 'black' },
+  frame: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: 'black',
+  },
   camera: { flex: 1 },
 })
 
@@ -31,8 +38,15 @@ export function Viewfinder({ label, aspectRatio, ...camera }: ViewfinderProps): 
   const { t } = useTranslation()
   const language = useLanguage()
   const [failed, setFailed] = useState(false)
-  if (failed)
-    return <Notice tone="warning" message={NOT_STARTED[language]} action={{ label: t('retry'), onPress: () => setFailed(false) }} />
+  if (failed) {
+    return (
+      <Notice
+        tone="warning"
+        message={NOT_STARTED[language]}
+        action={{ label: t('retry'), onPress: () => setFailed(false) }}
+      />
+    )
+  }
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, { aspectRatio }]}>
       <CameraView facing="back" style={styles.camera} onMountError={() => setFailed(true)} {...camera} />

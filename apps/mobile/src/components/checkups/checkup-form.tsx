@@ -2,7 +2,13 @@ import type { ReactNode } from 'react'
 import type { z } from 'zod'
 import type { NewCheckup } from '@/api/checkups'
 import { checkupBodySchema } from '@health-points/rules/api/checkups'
-import { CHECKUP_MEASURE_NAMES, CHECKUP_MEASURES, perMeasure, typedCheckupResults } from '@health-points/rules/checkups'
+import {
+  CHECKUP_MEASURE_NAMES,
+  CHECKUP_MEASURES,
+  earliestCheckupDay,
+  perMeasure,
+  typedCheckupResults,
+} from '@health-points/rules/checkups'
 import { daySchema } from '@health-points/rules/days'
 import { typedAs } from '@health-points/rules/typed-input'
 import { Controller, useFormState } from 'react-hook-form'
@@ -19,7 +25,8 @@ import { useToday } from '@/hooks/use-today'
 import { isRefusal } from '@/lib/http'
 import { PhotoField } from './photo-field'
 
-const formSchema = checkupBodySchema.omit({ requestId: true }).extend({ date: typedAs(text => text).pipe(daySchema), results: typedCheckupResults })
+const formSchema = checkupBodySchema.omit({ requestId: true })
+  .extend({ date: typedAs(text => text).pipe(daySchema), results: typedCheckupResults })
 const BLANK: z.input<typeof formSchema> = { date: '', venue: '', photo: null, results: perMeasure(() => '') }
 
 export function CheckupForm({ onSubmit }: { onSubmit: (checkup: NewCheckup) => Promise<unknown> }): ReactNode {
@@ -38,17 +45,50 @@ export function CheckupForm({ onSubmit }: { onSubmit: (checkup: NewCheckup) => P
   return (
     <>
       <Card>
-        <Controller control={control} name="date" render={({ field, fieldState }) => <DayField label={t('date')} max={today} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />} />
+        <Controller
+          control={control}
+          name="date"
+          render={({ field, fieldState }) => (
+            <DayField
+              label={t('date')}
+              min={earliestCheckupDay(today)}
+              max={today}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
         <TextField control={control} name="venue" label={t('venue')} hint={t('venueHint')} />
       </Card>
       <Card title={t('results.title')}>
         {CHECKUP_MEASURE_NAMES.map((name) => {
           const { unit, decimals } = CHECKUP_MEASURES[name]
-          return <TextField key={name} control={control} name={`results.${name}`} label={t(`results.${name}`)} optional unit={unit} keypad={decimals ? 'decimal' : 'whole'} />
+          return (
+            <TextField
+              key={name}
+              control={control}
+              name={`results.${name}`}
+              label={t(`results.${name}`)}
+              optional
+              unit={unit}
+              keypad={decimals ? 'decimal' : 'whole'}
+            />
+          )
         })}
       </Card>
       <Card>
-        <Controller control={control} name="photo" render={({ field, fieldState }) => <PhotoField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />} />
+        <Controller
+          control={control}
+          name="photo"
+          render={({ field, fieldState }) => (
+            <PhotoField
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
       </Card>
       {failure !== undefined && <Notice tone="danger" message={failure} />}
       <Button label={t('submit')} busy={isSubmitting} onPress={() => void submit()} />

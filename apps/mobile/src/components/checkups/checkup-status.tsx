@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/ui/badge'
 import { Column } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
+import { usePaymentText } from '@/hooks/use-payment-text'
 
 const LOOKS = {
   pending: { tone: 'warning', icon: 'time' },
@@ -12,12 +13,14 @@ const LOOKS = {
 } as const
 
 /** The status, with what the approval paid or why it was rejected. */
-export function CheckupStatus({ checkup: { status, points, rejectionReason } }: { checkup: Checkup }): ReactNode {
+export function CheckupStatus({ checkup }: { checkup: Checkup }): ReactNode {
   const { t } = useTranslation('checkups')
+  const { status, points, paidOnPhone, rejectionReason } = checkup
+  const payment = usePaymentText({ awarded: points, paidOnPhone })
   return (
     <Column gap="xs" align="flex-start">
       {status !== 'unknown' && <Badge label={t(`statuses.${status}`)} {...LOOKS[status]} />}
-      {status === 'approved' && <Text variant="note">{points ? t('paid', { points }) : t('unpaid')}</Text>}
+      {status === 'approved' && <Text variant="note">{payment ?? t('unpaid')}</Text>}
       {rejectionReason !== null && <Text variant="note">{t('reason', { reason: rejectionReason })}</Text>}
     </Column>
   )

@@ -16,12 +16,18 @@ import { SHEET_RATIO } from './sheet-photo'
 const QUALITY = 0.5
 
 /** Covers the form, so that the picture and the shutter are on screen together. */
-export function PhotoCamera({ onTaken, onClose }: { onTaken: (base64: string) => void, onClose: () => void }): ReactNode {
+export function PhotoCamera(
+  { onTaken, onClose }: { onTaken: (base64: string) => void, onClose: () => void },
+): ReactNode {
   const { t } = useTranslation(['checkups', 'common'])
   const cameraRef = useRef<CameraView>(null)
   const shutter = useMutation({
     mutationFn: async () => {
-      const { base64, uri } = await cameraRef.current!.takePictureAsync({ base64: true, imageType: 'jpg', quality: QUALITY })
+      const { base64, uri } = await cameraRef.current!.takePictureAsync({
+        base64: true,
+        imageType: 'jpg',
+        quality: QUALITY,
+      })
       // The camera also saves the picture in the cache folder, where it would outlive the account.
       discardFile(uri)
       // A browser gives a whole data URL.
@@ -36,7 +42,14 @@ export function PhotoCamera({ onTaken, onClose }: { onTaken: (base64: string) =>
         <Screen
           title={t('photo.aim')}
           action={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
-          footer={<Button icon="camera" label={t('photo.shutter')} busy={shutter.isPending} onPress={() => shutter.mutate()} />}
+          footer={(
+            <Button
+              icon="camera"
+              label={t('photo.shutter')}
+              busy={shutter.isPending}
+              onPress={() => shutter.mutate()}
+            />
+          )}
         >
           <FieldError message={shutter.isError ? t('photo.failed') : undefined} />
           <Viewfinder ref={cameraRef} label={t('photo.viewfinder')} aspectRatio={SHEET_RATIO} />

@@ -25,7 +25,14 @@ export function PhotoField({ value, onChange, error }: PhotoFieldProps): ReactNo
       <Column gap="sm">
         <PermissionNotice kind="camera" effect={t('photo.denied')} />
         {Boolean(value) && <SheetPhoto source={{ uri: `data:image/jpeg;base64,${value}` }} />}
-        {granted && <Button variant="outlined" icon="camera-outline" label={t(value ? 'photo.retake' : 'photo.open')} onPress={() => setShooting(true)} />}
+        {granted && (
+          <Button
+            variant="outlined"
+            icon="camera-outline"
+            label={t(value ? 'photo.retake' : 'photo.open')}
+            onPress={() => setShooting(true)}
+          />
+        )}
         {Boolean(value) && <Button variant="plain" label={t('photo.remove')} onPress={() => onChange(null)} />}
       </Column>
       {shooting && <PhotoCamera onTaken={onChange} onClose={() => setShooting(false)} />}

@@ -22,5 +22,15 @@ export function SheetPhoto({ source }: { source: ImageSource }): ReactNode {
   const [failed, setFailed] = useState(false)
   if (failed)
     return <FailureView message={t('photo.notLoaded')} onRetry={() => setFailed(false)} />
-  return <Image accessible accessibilityLabel={t('photo.label')} source={source} cachePolicy="none" contentFit="contain" onError={() => setFailed(true)} style={[styles.photo, { backgroundColor: colors.inset }]} />
+  return (
+    <Image
+      accessible
+      accessibilityLabel={t('photo.label')}
+      source={source}
+      cachePolicy="none"
+      contentFit="contain"
+      onError={() => setFailed(true)}
+      style={[styles.photo, { backgroundColor: colors.inset }]}
+    />
+  )
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { splitStops } from '@health-points/rules/virtual-walk'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/ui/badge'
@@ -9,19 +8,19 @@ import { Column, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/text'
 import { Touch } from '@/components/ui/touch'
 import { useCourses } from '@/hooks/queries/use-courses'
-import { activeRoute, lastFinishedRoute } from '@/lib/courses/routes'
+import { activeRoute, lastFinishedRoute, splitRoute } from '@/lib/courses/routes'
 import { space } from '@/theme/scales'
 import { RoutePosition } from './route-position'
 import { StopPicture } from './stop-picture'
 
-/** Home's position on the virtual route. A finished route stays until another is picked, so that arriving is not missed. */
+/** Home's virtual route. A finished one stays until another is picked, so that arriving is not missed. */
 export function ActiveRouteCard(): ReactNode {
   const { t } = useTranslation('courses')
-  const { data: courses } = useCourses()
-  const course = activeRoute(courses) ?? lastFinishedRoute(courses)
+  const courses = useCourses()
+  const course = activeRoute(courses.data) ?? lastFinishedRoute(courses.data)
   if (!course?.progress)
     return null
-  const stop = splitStops(course.stops, course.progress.metersDone).reached.at(-1)
+  const stop = splitRoute(course).reached.at(-1)
   return (
     <Touch onPress={() => router.push(`/courses/${course.id}`)}>
       <Card flush>
@@ -32,7 +31,9 @@ export function ActiveRouteCard(): ReactNode {
             <Icon name="chevron-forward" color="outline" size={20} />
           </Row>
           {stop && <Text variant="note" color="secondary">{t('virtual.lastStop', { name: stop.name })}</Text>}
-          {course.progress.finishedAt ? <Badge tone="success" icon="trophy" label={t('finished')} /> : <RoutePosition course={course} />}
+          {course.progress.finishedAt
+            ? <Badge tone="success" icon="trophy" label={t('finished')} />
+            : <RoutePosition course={course} />}
         </Column>
       </Card>
     </Touch>

@@ -38,7 +38,7 @@ function CourseRows({ courses, disabled = false }: { courses: WalkedCourse[], di
           title={course.name}
           icon={course.kind === 'real' ? 'walk' : 'earth'}
           divided={index > 0}
-          onPress={disabled ? undefined : () => router.push(`/courses/${course.id}`)}
+          onPress={disabled && !course.progress?.finishedAt ? undefined : () => router.push(`/courses/${course.id}`)}
         >
           <CourseFacts course={course} />
           <ProgressBadge course={course} disabled={disabled} />

@@ -7,6 +7,7 @@ import { Platform } from 'react-native'
 import MapView, { Marker, Polyline } from 'react-native-maps'
 import Svg from 'react-native-svg'
 import { env } from '@/config/env'
+import { stackedMarkers } from '@/lib/courses/routes'
 import { useColors } from '@/theme/colors'
 import { CheckpointMarker, MARKER_SIZE } from './checkpoint-marker'
 import { MAP_ASPECT, RouteDrawing } from './route-drawing'
@@ -40,17 +41,14 @@ function StreetMap({ stops, passedIds, here }: CourseMapProps): ReactNode {
       pitchEnabled={false}
     >
       <Polyline coordinates={stops.map(coordinateOf)} strokeColor={colors.accent} strokeWidth={4} />
-      {stops.map((stop, index) => {
-        const passed = passedIds.includes(stop.id)
-        return (
-          // Android draws a marker's view into a bitmap, and a new key makes sure that it is drawn again.
-          <Marker key={`${stop.id} ${passed}`} coordinate={coordinateOf(stop)} anchor={CENTRE}>
-            <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-              <CheckpointMarker x={MARKER_SIZE / 2} y={MARKER_SIZE / 2} number={index + 1} passed={passed} />
-            </Svg>
-          </Marker>
-        )
-      })}
+      {stackedMarkers(stops, passedIds).map(({ stop, number, passed }, zIndex) => (
+        // Android draws a marker's view into a bitmap, and a new key makes sure that it is drawn again.
+        <Marker key={`${stop.id} ${passed}`} coordinate={coordinateOf(stop)} anchor={CENTRE} zIndex={zIndex}>
+          <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
+            <CheckpointMarker x={MARKER_SIZE / 2} y={MARKER_SIZE / 2} number={number} passed={passed} />
+          </Svg>
+        </Marker>
+      ))}
     </MapView>
   )
 }

@@ -1,6 +1,6 @@
 import type { Stop, WalkedCourse } from '@health-points/rules/api/courses'
 import type { ReactNode } from 'react'
-import { CHECKPOINT_RADIUS_M, checkpointsLeft, isAccurate } from '@health-points/rules/checkpoints'
+import { CHECKPOINT_RADIUS_M, checkpointsOpen, isAccurate } from '@health-points/rules/checkpoints'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { refreshNow } from '@/api/phone'
@@ -21,9 +21,21 @@ import { CourseFacts, FinishNotice } from './course-facts'
 import { CourseMap } from './course-map'
 import { TrackingStatus } from './tracking-status'
 
-function CheckpointList({ stops, passedIds }: { stops: Stop[], passedIds: number[] }): ReactNode {
+function CheckpointList(
+  { course: { stops, progress }, passedIds }: { course: WalkedCourse, passedIds: number[] },
+): ReactNode {
   const { t } = useTranslation('courses')
   const distanceOf = useStopDistance()
+  const open = checkpointsOpen(stops, passedIds)
+
+  function detailOf(stop: Stop): string {
+    if (passedIds.includes(stop.id))
+      return distanceOf(stop)
+    if (progress?.finishedAt)
+      return `${distanceOf(stop)}\n${t('real.addedLater')}`
+    return open.includes(stop) ? distanceOf(stop) : `${distanceOf(stop)}\n${t('real.waits')}`
+  }
+
   return (
     <Card flush title={t('real.passedOf', { passed: passedIds.length, total: stops.length })}>
       {stops.map((stop, index) => (
@@ -31,7 +43,7 @@ function CheckpointList({ stops, passedIds }: { stops: Stop[], passedIds: number
           key={stop.id}
           divided
           title={`${index + 1}. ${stop.name}`}
-          detail={distanceOf(stop)}
+          detail={detailOf(stop)}
           trailing={passedIds.includes(stop.id) && <Badge tone="success" icon="checkmark" label={t('real.passed')} />}
         />
       ))}
@@ -48,7 +60,9 @@ function SendingNotice({ allPassed, hasUnsent }: { allPassed: boolean, hasUnsent
   return hasUnsent && !online && <Notice icon="cloud-offline" message={t('unsent')} />
 }
 
-function TrackingButton({ active, started, ...button }: { active: boolean, started: boolean, disabled: boolean, onPress: () => void }): ReactNode {
+function TrackingButton(
+  { active, started, ...button }: { active: boolean, started: boolean, disabled: boolean, onPress: () => void },
+): ReactNode {
   const { t } = useTranslation('courses', { keyPrefix: 'real' })
   return active
     ? <Button variant="outlined" icon="pause" label={t('pause')} {...button} />
@@ -60,10 +74,11 @@ export function RealCourseScreen({ course }: { course: WalkedCourse }): ReactNod
   const { granted } = usePermission('location')
   const passed = usePassedCheckpoints(course)
   const [wanted, setWanted] = useState(false)
-  const left = checkpointsLeft(course.stops, passed.ids)
-  const hasWayToGo = left.length > 0
+  const isFinished = Boolean(course.progress?.finishedAt)
+  const open = checkpointsOpen(course.stops, passed.ids)
+  const hasWayToGo = !isFinished && open.length > 0
   const active = wanted && granted && hasWayToGo
-  const tracking = useTracking(course.id, left, active)
+  const tracking = useTracking(course.id, open, active)
   const here = tracking.fix && isAccurate(tracking.fix) ? tracking.fix : undefined
 
   return (
@@ -71,15 +86,28 @@ export function RealCourseScreen({ course }: { course: WalkedCourse }): ReactNod
       back
       title={course.name}
       onRefresh={refreshNow}
-      footer={hasWayToGo && <TrackingButton active={active} started={passed.ids.length > 0} disabled={!granted} onPress={() => setWanted(!active)} />}
+      footer={hasWayToGo && (
+        <TrackingButton
+          active={active}
+          started={passed.ids.length > 0}
+          disabled={!granted}
+          onPress={() => setWanted(!active)}
+        />
+      )}
     >
       <CourseFacts course={course} />
-      {course.progress?.finishedAt ? <FinishNotice progress={course.progress} /> : <SendingNotice allPassed={!hasWayToGo} hasUnsent={passed.hasUnsent} />}
+      {isFinished
+        ? <FinishNotice progress={course.progress} />
+        : <SendingNotice allPassed={!hasWayToGo} hasUnsent={passed.hasUnsent} />}
       {hasWayToGo && <PermissionNotice kind="location" />}
-      {active && <TrackingStatus tracking={tracking} left={left} />}
+      {active && <TrackingStatus tracking={tracking} open={open} />}
       <Card flush><CourseMap stops={course.stops} passedIds={passed.ids} here={here} /></Card>
-      {hasWayToGo && <Text variant="note" color="secondary">{t('real.howItWorks', { radius: CHECKPOINT_RADIUS_M })}</Text>}
-      <CheckpointList stops={course.stops} passedIds={passed.ids} />
+      {hasWayToGo && (
+        <Text variant="note" color="secondary">
+          {t('real.howItWorks', { radius: CHECKPOINT_RADIUS_M })}
+        </Text>
+      )}
+      <CheckpointList course={course} passedIds={passed.ids} />
     </Screen>
   )
 }

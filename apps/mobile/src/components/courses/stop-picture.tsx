@@ -16,7 +16,14 @@ export function StopPicture({ stop: { name, photoKey }, aspectRatio }: { stop: S
   return (
     <View style={[styles.frame, { aspectRatio, backgroundColor: colors.inset }]}>
       <Icon name="image-outline" color="outline" size={40} />
-      {photoKey !== null && <Image source={api.imageSource(`/course-photos/${photoKey}`)} accessibilityLabel={name} contentFit="cover" style={StyleSheet.absoluteFill} />}
+      {photoKey !== null && (
+        <Image
+          source={api.imageSource(`/course-photos/${photoKey}`)}
+          accessibilityLabel={name}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   )
 }

@@ -9,7 +9,13 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { distanceText } from '@/lib/courses/distance-text'
 
-function Whereabouts({ tracking: { fix, failure }, left }: { tracking: Tracking, left: Stop[] }): ReactNode {
+interface TrackingProps {
+  tracking: Tracking
+  /** The checkpoints that would count now. */
+  open: Stop[]
+}
+
+function Whereabouts({ tracking: { fix, failure }, open }: TrackingProps): ReactNode {
   const { t } = useTranslation('courses', { keyPrefix: 'real' })
   if (failure)
     return <Notice tone="danger" message={t(failure)} />
@@ -17,12 +23,15 @@ function Whereabouts({ tracking: { fix, failure }, left }: { tracking: Tracking,
     return <Notice icon="locate" message={t('locating')} />
   if (!isAccurate(fix))
     return <Notice tone="warning" message={t('weakSignal')} />
-  const [nearest] = left.map(stop => ({ name: stop.name, metres: metresBetween(fix, stop) })).sort((one, other) => one.metres - other.metres)
-  return nearest && <Notice icon="navigate" title={t('nearest', { name: nearest.name, distance: distanceText(Math.round(nearest.metres)) })} message={t('nearestNote')} />
+  const [nearest] = [...open].sort((one, other) => metresBetween(fix, one) - metresBetween(fix, other))
+  if (!nearest)
+    return null
+  const distance = distanceText(Math.round(metresBetween(fix, nearest)))
+  return <Notice icon="navigate" title={t('nearest', { name: nearest.name, distance })} message={t('nearestNote')} />
 }
 
 /** Keeps the screen on for as long as it is shown, because positions stop coming when the screen sleeps. */
-export function TrackingStatus(props: { tracking: Tracking, left: Stop[] }): ReactNode {
+export function TrackingStatus(props: TrackingProps): ReactNode {
   const { t } = useTranslation('courses')
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   return (

@@ -1,6 +1,5 @@
 import type { Stop, WalkedCourse } from '@health-points/rules/api/courses'
 import type { ReactNode } from 'react'
-import { splitStops } from '@health-points/rules/virtual-walk'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { failureText } from '@/api/failure-text'
@@ -12,12 +11,11 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Column } from '@/components/ui/layout'
 import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
-import { CachedTime } from '@/components/ui/query-view'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { useCourses, usePickRoute } from '@/hooks/queries/use-courses'
 import { useStopDistance } from '@/hooks/use-stop-distance'
-import { activeRoute } from '@/lib/courses/routes'
+import { activeRoute, splitRoute } from '@/lib/courses/routes'
 import { space } from '@/theme/scales'
 import { CourseFacts, FinishNotice } from './course-facts'
 import { RoutePosition } from './route-position'
@@ -37,16 +35,16 @@ function ReachedStop({ stop }: { stop: Stop }): ReactNode {
   )
 }
 
-function Stops({ course: { stops, progress } }: { course: WalkedCourse }): ReactNode {
+function Stops({ course }: { course: WalkedCourse }): ReactNode {
   const { t } = useTranslation('courses', { keyPrefix: 'virtual' })
   const distanceOf = useStopDistance()
-  const { reached, ahead } = progress ? splitStops(stops, progress.metersDone) : { reached: [], ahead: stops }
+  const { reached, ahead } = splitRoute(course)
   return (
     <>
       {reached.length > 0 && <Text variant="heading">{t('reached')}</Text>}
       {reached.reverse().map(stop => <ReachedStop key={stop.id} stop={stop} />)}
       {ahead.length > 0 && (
-        <Card flush title={t('ahead')}>
+        <Card flush title={t(course.progress?.finishedAt ? 'addedLater' : 'ahead')}>
           {ahead.map(stop => <ListRow key={stop.id} divided title={stop.name} detail={distanceOf(stop)} />)}
         </Card>
       )}
@@ -63,7 +61,12 @@ function PickRoute({ course }: { course: WalkedCourse }): ReactNode {
     <>
       <Text>{t('howItWorks')}</Text>
       {pick.isError && <Notice tone="danger" message={failureText(pick.error)} />}
-      <Button icon="footsteps" label={t(course.progress ? 'resume' : 'pick')} busy={pick.isPending} onPress={() => current ? setAsking(true) : pick.mutate()} />
+      <Button
+        icon="footsteps"
+        label={t(course.progress ? 'resume' : 'pick')}
+        busy={pick.isPending}
+        onPress={() => current ? setAsking(true) : pick.mutate()}
+      />
       <ConfirmDialog
         open={asking}
         title={t('switchTitle')}
@@ -80,7 +83,6 @@ function PickRoute({ course }: { course: WalkedCourse }): ReactNode {
 }
 
 export function VirtualCourseScreen({ course }: { course: WalkedCourse }): ReactNode {
-  const courses = useCourses()
   const status = course.progress?.status
   const underWay = status === 'active' || status === 'paused'
   return (
@@ -88,12 +90,7 @@ export function VirtualCourseScreen({ course }: { course: WalkedCourse }): React
       <CourseFacts course={course} />
       <FinishNotice progress={course.progress} />
       {status !== 'finished' && <StepGuidance />}
-      {underWay && (
-        <Card>
-          <RoutePosition course={course} />
-          <CachedTime query={courses} />
-        </Card>
-      )}
+      {underWay && <Card><RoutePosition course={course} /></Card>}
       {(status === undefined || status === 'paused') && <PickRoute course={course} />}
       <Stops course={course} />
     </Screen>

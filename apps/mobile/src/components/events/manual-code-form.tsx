@@ -15,10 +15,18 @@ export function ManualCodeForm({ onSubmit }: { onSubmit: (code: string) => Promi
   const { t } = useTranslation('events')
   const { control, handleSubmit, setError } = useSchemaForm(formSchema, { code: '' })
   const { isSubmitting } = useFormState({ control })
-  const submit = handleSubmit(({ code }) => onSubmit(code).catch((error: unknown) => setError('code', { message: failureText(error) })))
+  const showFailure = (error: unknown): void => setError('code', { message: failureText(error) })
+  const submit = handleSubmit(({ code }) => onSubmit(code).catch(showFailure))
   return (
     <Card>
-      <TextField control={control} name="code" keypad="code" label={t('checkIn.code')} hint={t('checkIn.codeHint', { length: MANUAL_CODE_LENGTH })} onSubmitEditing={() => void submit()} />
+      <TextField
+        control={control}
+        name="code"
+        keypad="code"
+        label={t('checkIn.code')}
+        hint={t('checkIn.codeHint', { length: MANUAL_CODE_LENGTH })}
+        onSubmitEditing={() => void submit()}
+      />
       <Button label={t('checkIn.submit')} busy={isSubmitting} onPress={() => void submit()} />
     </Card>
   )

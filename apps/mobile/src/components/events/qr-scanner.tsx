@@ -33,7 +33,12 @@ export function QrScanner({ onScanned }: { onScanned: (text: string) => void }):
   return (
     <>
       <Text>{t('checkIn.aim')}</Text>
-      <Viewfinder label={t('checkIn.viewfinder')} aspectRatio={4 / 3} barcodeScannerSettings={QR_ONLY} onBarcodeScanned={see} />
+      <Viewfinder
+        label={t('checkIn.viewfinder')}
+        aspectRatio={4 / 3}
+        barcodeScannerSettings={QR_ONLY}
+        onBarcodeScanned={see}
+      />
       <FieldError message={sawOtherCode ? NOT_THIS_EVENTS_QR.text[language] : undefined} />
     </>
   )

@@ -6,7 +6,8 @@ import { useFormat } from '@/i18n/use-format'
 export const EVENT_FACTS = ['when', 'place', 'points', 'capacity'] as const
 
 /** An event's facts in words, for the list and for its own screen. */
-export function useEventFacts({ startsAt, place, points, capacity, seatsTaken }: CityEvent): Record<typeof EVENT_FACTS[number], string> {
+export function useEventFacts(event: CityEvent): Record<typeof EVENT_FACTS[number], string> {
+  const { startsAt, place, points, capacity, seatsTaken } = event
   const { t } = useTranslation('events')
   const format = useFormat()
   return {

@@ -20,20 +20,36 @@ interface AnswerFormProps {
 
 type Draft = Pick<Survey, 'revision' | 'questions'> & Pick<AnswerBody, 'answers'>
 
-function DraftForm({ draft, survey, onSubmit, onRevise }: AnswerFormProps & { draft: Draft, onRevise: (next: Draft) => void }): ReactNode {
+function DraftForm(
+  { draft, survey, onSubmit, onRevise }: AnswerFormProps & { draft: Draft, onRevise: (next: Draft) => void },
+): ReactNode {
   const { t } = useTranslation('surveys')
-  const { control, handleSubmit, setError, getValues } = useSchemaForm(answerSheetSchema(draft.questions), { answers: draft.answers })
+  const { control, handleSubmit, setError, getValues } = useSchemaForm(
+    answerSheetSchema(draft.questions),
+    { answers: draft.answers },
+  )
   const { errors, isDirty, isSubmitting } = useFormState({ control })
   const faulty = draft.questions.flatMap((_, index) => errors.answers?.[index] ? [index + 1] : [])
-  const failure = faulty.length > 0 ? t('checkQuestions', { count: faulty.length, numbers: faulty.join(', ') }) : errors.root?.message
+  const failure = faulty.length > 0
+    ? t('checkQuestions', {
+        count: faulty.length,
+        numbers: faulty.join(', '),
+      })
+    : errors.root?.message
 
-  const submit = handleSubmit(({ answers }) => onSubmit({ revision: draft.revision, answers }).catch((error: unknown) => setError('root', { message: failureText(error) })))
-  const revise = (): void => onRevise({ ...survey, answers: carryAnswers(draft.questions, getValues('answers'), survey.questions) })
+  const showFailure = (error: unknown): void => setError('root', { message: failureText(error) })
+  const submit = handleSubmit(({ answers }) => onSubmit({ revision: draft.revision, answers }).catch(showFailure))
+  const revise = (): void => {
+    const answers = carryAnswers(draft.questions, getValues('answers'), survey.questions)
+    onRevise({ ...survey, answers })
+  }
 
   return (
     <>
-      {/* eslint-disable-next-line react/no-array-index-key -- a question is its position, and the form is remade when they change */}
-      {draft.questions.map((question, index) => <Card key={index}><QuestionField control={control} question={question} index={index} /></Card>)}
+      {draft.questions.map((question, index) => (
+        // eslint-disable-next-line react/no-array-index-key -- the form is remade when the questions change
+        <Card key={index}><QuestionField control={control} question={question} index={index} /></Card>
+      ))}
       <Text variant="note" color="secondary">{t('privacy')}</Text>
       {survey.revision === draft.revision
         ? (

@@ -9,6 +9,7 @@ import { cacheKeys } from '@/lib/cache-keys'
 import { clock } from '@/lib/clock'
 import { queryClient, recordsClient } from '@/lib/query-client'
 import { useSession } from '@/stores/session-store'
+import { reload } from './paged-list'
 
 function totalAwarded(courses: WalkedCourse[] = []): number {
   return courses.reduce((sum, { progress }) => sum + (progress?.awarded ?? 0), 0)
@@ -17,7 +18,7 @@ function totalAwarded(courses: WalkedCourse[] = []): number {
 /** The service pays for a finished course while it answers, so the balance on the phone may now be behind. */
 function noticingAwards(courses: WalkedCourse[]): WalkedCourse[] {
   if (totalAwarded(courses) !== totalAwarded(queryClient.getQueryData(cacheKeys.courses)))
-    void queryClient.cancelQueries({ queryKey: cacheKeys.points }).then(() => queryClient.invalidateQueries({ queryKey: cacheKeys.points }))
+    void queryClient.cancelQueries({ queryKey: cacheKeys.points }).then(() => reload(cacheKeys.points))
   return courses
 }
 
@@ -37,6 +38,7 @@ export function usePickRoute(courseId: string): UseMutationResult<WalkedCourse[]
       await queryClient.cancelQueries({ queryKey: cacheKeys.courses })
       queryClient.setQueryData(cacheKeys.courses, courses)
     },
+    onError: () => reload(cacheKeys.courses),
   })
 }
 
@@ -50,6 +52,7 @@ export function usePassedCheckpoints({ id, stops, progress }: WalkedCourse): Pas
   const owner = useSession(state => state.account?.id)
   const book = useQuery({ queryKey: [...PASSES_KEY, owner], queryFn: passBook.read }, recordsClient)
   const own = book.data?.filter(({ courseId }) => courseId === id) ?? []
-  const isPassed = (stopId: number): boolean => progress?.status === 'finished' || progress?.checkpointsHit.includes(stopId) || own.some(pass => pass.stopId === stopId)
-  return { ids: stops.map(stop => stop.id).filter(isPassed), hasUnsent: own.some(({ unsentFix }) => unsentFix) }
+  const passed = new Set([...progress?.checkpointsHit ?? [], ...own.map(({ stopId }) => stopId)])
+  const ids = stops.map(stop => stop.id).filter(stopId => passed.has(stopId))
+  return { ids, hasUnsent: own.some(({ unsentFix }) => unsentFix) }
 }

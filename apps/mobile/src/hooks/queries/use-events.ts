@@ -8,7 +8,10 @@ import { feelSuccess } from '@/lib/haptics'
 import { amendItem, reload, usePagedList } from './paged-list'
 
 export function useEvents(): PagedList<CityEvent> {
-  return usePagedList(cacheKeys.events, cursor => fetchEvents(cursor).then(({ events, next }) => ({ items: events, next })))
+  return usePagedList(cacheKeys.events, async (cursor) => {
+    const { events, next } = await fetchEvents(cursor)
+    return { items: events, next }
+  })
 }
 
 export function useChangeEntry(id: string): UseMutationResult<CityEvent, Error, 'register' | 'cancel'> {
@@ -25,7 +28,7 @@ export function useCheckIn(id: string): UseMutationResult<CheckInReply, Error, C
     onSuccess: ({ event }) => {
       feelSuccess()
       amendItem(cacheKeys.events, event)
-      reload(cacheKeys.events, cacheKeys.points)
     },
+    onSettled: () => reload(cacheKeys.events, cacheKeys.points),
   })
 }

@@ -15,6 +15,7 @@ export const events = defineTexts({
     registered: '申し込み済み',
     attended: '参加済み',
     thanks: 'ご参加ありがとうございます。',
+    calledOff: { badge: '中止', title: 'このイベントは中止になりました', noReason: 'くわしくは市にお問い合わせください。' },
     full: '満員',
     fullAdvice: '定員に達したため、申し込みは締め切られました。空きが出ると、また申し込めます。',
     checkInTimes: '当日は会場で受付をしてください。受付は {{opens}} から、開催日の終わりまでです。',
@@ -30,8 +31,6 @@ export const events = defineTexts({
       codeHint: 'QRコードの下にある{{length}}文字でも受付ができます。',
       submit: 'コードで受付をする',
       done: '受付が済みました',
-      awarded_one: '{{points}}ポイントがつきました。',
-      awarded_other: '{{points}}ポイントがつきました。',
     },
   },
   en: {
@@ -48,6 +47,7 @@ export const events = defineTexts({
     registered: 'Registered',
     attended: 'Attended',
     thanks: 'Thank you for taking part.',
+    calledOff: { badge: 'Cancelled', title: 'This event is cancelled', noReason: 'Please contact the city for details.' },
     full: 'Full',
     fullAdvice: 'Every place is taken, so registration has closed. It opens again if someone cancels.',
     checkInTimes: 'Please check in at the venue, from {{opens}} until the end of the event day.',
@@ -63,8 +63,6 @@ export const events = defineTexts({
       codeHint: 'The {{length}} characters under the QR code work too.',
       submit: 'Check in with the code',
       done: 'You are checked in',
-      awarded_one: 'You earned {{points}} point.',
-      awarded_other: 'You earned {{points}} points.',
     },
   },
 })

@@ -21,8 +21,6 @@ export const surveys = defineTexts({
     submit: '回答を送信する',
     thanks: 'ご回答ありがとうございました',
     received: '回答は届いています。',
-    awarded_one: '{{points}}ポイントがつきました。',
-    awarded_other: '{{points}}ポイントがつきました。',
   },
   en: {
     title: 'Surveys',
@@ -44,7 +42,5 @@ export const surveys = defineTexts({
     submit: 'Send my answers',
     thanks: 'Thank you for answering',
     received: 'Your answers have arrived.',
-    awarded_one: 'You earned {{points}} point.',
-    awarded_other: 'You earned {{points}} points.',
   },
 })

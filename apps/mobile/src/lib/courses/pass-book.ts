@@ -16,6 +16,10 @@ const passSchema = z.object({
 })
 type Pass = z.infer<typeof passSchema>
 
+function hitOf({ stopId, unsentFix }: Pass): Hit[] {
+  return unsentFix ? [{ stopId, ...unsentFix }] : []
+}
+
 interface PassBookOptions {
   database: Database
   session: Pick<Session, 'store'>
@@ -23,7 +27,7 @@ interface PassBookOptions {
   onChange: () => void
 }
 
-/** The checkpoints passed with this phone. They are written here first, so that a restart or a dead spot loses none. */
+/** The checkpoints passed with this phone, in order. Written here first, they outlast a restart or a dead spot. */
 export interface PassBook {
   read: () => Promise<Pass[]>
   /** A checkpoint that is in the book already is left as it is. */
@@ -59,15 +63,16 @@ export function createPassBook({ database, session, postHits, onChange }: PassBo
 
   return {
     read,
-    add: (courseId, stopIds, unsentFix) => change(signedIn(), passes => [
-      ...passes,
-      ...stopIds.filter(stopId => !passes.some(pass => pass.courseId === courseId && pass.stopId === stopId)).map(stopId => ({ courseId, stopId, unsentFix })),
-    ]),
+    add: (courseId, stopIds, unsentFix) => change(signedIn(), (passes) => {
+      const written = passes.filter(pass => pass.courseId === courseId).map(({ stopId }) => stopId)
+      const fresh = stopIds.filter(stopId => !written.includes(stopId))
+      return [...passes, ...fresh.map(stopId => ({ courseId, stopId, unsentFix }))]
+    }),
     async send() {
       const owner = signedIn()
       const unsent = (await read()).filter(({ unsentFix }) => unsentFix)
       for (const courseId of new Set(unsent.map(pass => pass.courseId))) {
-        const hits = unsent.flatMap(({ stopId, unsentFix, ...pass }) => pass.courseId === courseId && unsentFix ? [{ stopId, ...unsentFix }] : []).slice(0, MAX_STOPS)
+        const hits = unsent.filter(pass => pass.courseId === courseId).flatMap(hitOf).slice(0, MAX_STOPS)
         const accepted = await acceptedStops(courseId, hits)
         // A pass that the service turned down leaves the book, so its checkpoint shows as still to be visited.
         await change(owner, passes => passes.flatMap((pass) => {

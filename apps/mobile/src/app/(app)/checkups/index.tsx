@@ -1,3 +1,4 @@
+import type { Checkup } from '@health-points/rules/api/checkups'
 import type { ReactNode } from 'react'
 import { CHECKUP_POINTS } from '@health-points/rules/checkups'
 import { router } from 'expo-router'
@@ -17,8 +18,8 @@ export default function CheckupsScreen(): ReactNode {
   const { t } = useTranslation('checkups')
   const format = useFormat()
   const checkups = useCheckups()
-  const [openId, setOpenId] = useState<string>()
-  const opened = checkups.data?.find(({ id }) => id === openId)
+  const [opened, setOpened] = useState<Checkup>()
+  const listed = checkups.data?.find(({ id }) => id === opened?.id)
   return (
     <>
       <ListScreen
@@ -29,7 +30,7 @@ export default function CheckupsScreen(): ReactNode {
         keyOf={checkup => checkup.id}
         empty={<EmptyView icon="medkit-outline" title={t('none')} message={t('noneAdvice')} />}
         renderItem={checkup => (
-          <ListRow title={format.fullDay(checkup.date)} detail={checkup.venue} onPress={() => setOpenId(checkup.id)}>
+          <ListRow title={format.fullDay(checkup.date)} detail={checkup.venue} onPress={() => setOpened(checkup)}>
             <CheckupStatus checkup={checkup} />
           </ListRow>
         )}
@@ -37,7 +38,7 @@ export default function CheckupsScreen(): ReactNode {
         <Text color="secondary">{t('purpose', { points: CHECKUP_POINTS })}</Text>
         <Button icon="add" label={t('add')} onPress={() => router.push('/checkups/new')} />
       </ListScreen>
-      {opened && <CheckupSheet checkup={opened} onClose={() => setOpenId(undefined)} />}
+      {opened && <CheckupSheet checkup={listed ?? opened} isWithdrawn={!listed} onClose={() => setOpened(undefined)} />}
     </>
   )
 }

@@ -17,7 +17,9 @@ export default function CourseRoute(): ReactNode {
     return course.kind === 'real' ? <RealCourseScreen course={course} /> : <VirtualCourseScreen course={course} />
   return (
     <Screen back title={t('title')}>
-      <QueryView query={query}>{() => <EmptyView icon="map-outline" title={t('gone')} message={t('goneAdvice')} />}</QueryView>
+      <QueryView query={query}>
+        {() => <EmptyView icon="map-outline" title={t('gone')} message={t('goneAdvice')} />}
+      </QueryView>
     </Screen>
   )
 }

@@ -7,7 +7,7 @@ import { QueryView } from '@/components/ui/query-view'
 import { Screen } from '@/components/ui/screen'
 import { EmptyView } from '@/components/ui/states'
 import { useAnswerSurvey, useSurveys } from '@/hooks/queries/use-surveys'
-import { useFormat } from '@/i18n/use-format'
+import { usePaymentText } from '@/hooks/use-payment-text'
 
 function toList(): void {
   router.dismissTo('/surveys')
@@ -15,17 +15,15 @@ function toList(): void {
 
 export default function SurveyScreen(): ReactNode {
   const { t } = useTranslation('surveys')
-  const format = useFormat()
   const { id } = useLocalSearchParams<{ id: string }>()
   const surveys = useSurveys()
   const survey = surveys.data?.find(listed => listed.id === id)
   const { mutateAsync, data: reply } = useAnswerSurvey(id)
+  const message = usePaymentText(reply) ?? t('received')
 
   function body(): ReactNode {
-    if (reply || survey?.answered) {
-      const message = reply?.awarded ? t('awarded', { count: reply.awarded, points: format.number(reply.awarded) }) : t('received')
+    if (reply || survey?.answered)
       return <Done title={t('thanks')} message={message} leaveLabel={t('toList')} onLeave={toList} />
-    }
     return survey
       ? <AnswerForm survey={survey} onSubmit={mutateAsync} />
       : <EmptyView icon="chatbox-ellipses-outline" title={t('gone')} action={{ label: t('toList'), onPress: toList }} />

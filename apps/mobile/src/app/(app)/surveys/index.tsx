@@ -23,7 +23,11 @@ export default function SurveysScreen(): ReactNode {
       keyOf={survey => survey.id}
       empty={<EmptyView icon="chatbox-ellipses-outline" title={t('none')} message={t('noneAdvice')} />}
       renderItem={({ id, title, closesAt, points, answered }) => (
-        <ListRow title={title} detail={t('closes', { when: format.dayAndTime(closesAt) })} onPress={answered ? undefined : () => router.push(`/surveys/${id}`)}>
+        <ListRow
+          title={title}
+          detail={t('closes', { when: format.dayAndTime(closesAt) })}
+          onPress={answered ? undefined : () => router.push(`/surveys/${id}`)}
+        >
           <Row wrap>
             <Text bold color="accent">{t('points', { count: points, points: format.number(points) })}</Text>
             {answered && <Badge tone="success" icon="checkmark-circle" label={t('answered')} />}

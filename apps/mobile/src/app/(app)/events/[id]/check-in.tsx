@@ -9,24 +9,30 @@ import { Done } from '@/components/ui/done'
 import { Notice } from '@/components/ui/notice'
 import { Screen } from '@/components/ui/screen'
 import { LoadingView } from '@/components/ui/states'
-import { useCheckIn } from '@/hooks/queries/use-events'
+import { useCheckIn, useEvents } from '@/hooks/queries/use-events'
+import { usePaymentText } from '@/hooks/use-payment-text'
 import { usePermission } from '@/hooks/use-permission'
-import { useFormat } from '@/i18n/use-format'
 
 export default function CheckInScreen(): ReactNode {
   const { t } = useTranslation('events')
-  const format = useFormat()
   const { id } = useLocalSearchParams<{ id: string }>()
   const { granted } = usePermission('camera')
   const scan = useCheckIn(id)
   const typed = useCheckIn(id)
   const reply = scan.data ?? typed.data
+  const message = usePaymentText(reply) ?? t('thanks')
+  const isListedAsAttended = useEvents().data?.some(event => event.id === id && event.entry === 'attended')
+  const workedAfterAll = isListedAsAttended && [scan, typed].some(attempt => attempt.isError)
 
-  if (reply) {
-    const message = reply.awarded ? t('checkIn.awarded', { count: reply.awarded, points: format.number(reply.awarded) }) : t('thanks')
+  if (reply || workedAfterAll) {
     return (
       <Screen back title={t('checkIn.title')}>
-        <Done title={t('checkIn.done')} message={message} leaveLabel={t('toList')} onLeave={() => router.dismissTo('/events')} />
+        <Done
+          title={t('checkIn.done')}
+          message={message}
+          leaveLabel={t('toList')}
+          onLeave={() => router.dismissTo('/events')}
+        />
       </Screen>
     )
   }
@@ -35,7 +41,13 @@ export default function CheckInScreen(): ReactNode {
       <PermissionNotice kind="camera" effect={t('checkIn.cameraDenied')} />
       {granted && scan.isIdle && <QrScanner onScanned={text => scan.mutate({ by: 'qr', text })} />}
       {scan.isPending && <LoadingView />}
-      {scan.error && <Notice tone="danger" message={failureText(scan.error)} action={{ label: t('checkIn.scanAgain'), onPress: scan.reset }} />}
+      {scan.error && (
+        <Notice
+          tone="danger"
+          message={failureText(scan.error)}
+          action={{ label: t('checkIn.scanAgain'), onPress: scan.reset }}
+        />
+      )}
       <ManualCodeForm onSubmit={code => typed.mutateAsync({ by: 'code', code })} />
     </Screen>
   )

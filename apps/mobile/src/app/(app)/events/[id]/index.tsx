@@ -17,7 +17,13 @@ export default function EventScreen(): ReactNode {
       <QueryView query={events}>
         {() => event
           ? <EventDetails event={event} />
-          : <EmptyView icon="calendar-outline" title={t('gone')} action={{ label: t('toList'), onPress: () => router.dismissTo('/events') }} />}
+          : (
+              <EmptyView
+                icon="calendar-outline"
+                title={t('gone')}
+                action={{ label: t('toList'), onPress: () => router.dismissTo('/events') }}
+              />
+            )}
       </QueryView>
     </Screen>
   )
