@@ -13,7 +13,6 @@ import { pageQuerySchema } from '@health-points/rules/api/common'
 import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
 import { idParams } from '../../http/id-params'
 import { sendPhoto } from '../photos/store'
-import { uploadRoom } from '../photos/upload-room'
 import { decideClaim, describeClaim, findClaim, listClaims } from './claims'
 import {
   describeCheckup,
@@ -31,7 +30,6 @@ function residentRoutes(api: Api, context: Context): void {
   api.post('/checkups', {
     config,
     bodyLimit: PHOTO_BODY_LIMIT,
-    onRequest: uploadRoom(),
     schema: {
       summary: 'Submit a checkup, with its photo in base64',
       body: checkupBodySchema,
