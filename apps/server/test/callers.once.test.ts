@@ -12,7 +12,10 @@ const PUBLIC = [
   'GET /openapi.json',
   'HEAD /openapi.json',
   'POST /admin/sign-in',
+  'POST /move',
   'POST /register',
+  'POST /resume',
+  'POST /resume/preview',
   'POST /transfer-codes/claim',
 ]
 

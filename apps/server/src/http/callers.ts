@@ -4,7 +4,8 @@ import type { SignedInResident } from '../features/residents/guard'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { admitOfficer } from '../features/officers/guard'
 import { admitOperator } from '../features/redemptions/operator-guard'
-import { hasSmallBody, residentFinder, residentToken, tokenHashOf } from '../features/residents/guard'
+import { residentFinder, residentToken, tokenHashOf } from '../features/residents/guard'
+import { hasSmallBody } from './body-room'
 
 export type Caller = 'public' | 'resident' | 'officer' | 'operator'
 

@@ -18,9 +18,6 @@ export interface SignedInResident extends Profile, Pick<ResidentRow, 'id' | 'reg
   tokenHash: string
 }
 
-/** No more than Node allows a request's headers, which are read before any guard can run. */
-const SMALL_BODY_BYTES = 16 * 1024
-
 const SIGN_OUTS: Record<SignOutReason, Problem> = {
   signed_out: problem('signed_out', 'このスマートフォンは登録されていません。', 'This phone is not signed in.'),
   moved_to_new_phone: problem(
@@ -29,10 +26,6 @@ const SIGN_OUTS: Record<SignOutReason, Problem> = {
     'Your account has moved to a new phone.',
   ),
   account_deleted: problem('account_deleted', 'このアカウントは削除されました。', 'This account has been deleted.'),
-}
-
-export function hasSmallBody({ headers }: FastifyRequest): boolean {
-  return !headers['transfer-encoding'] && Number(headers['content-length'] ?? 0) <= SMALL_BODY_BYTES
 }
 
 export function residentToken(request: FastifyRequest): string {

@@ -1,6 +1,4 @@
-import type { onRequestHookHandler } from 'fastify'
 import type { Feature } from '../../context'
-import { finished } from 'node:stream/promises'
 import { syncBodySchema, syncReplySchema } from '@health-points/rules/api/sync'
 import { MINUTE_MS } from '@health-points/rules/days'
 import { mealChangeSchema } from '@health-points/rules/meals'
@@ -9,7 +7,7 @@ import { vitalDeletionSchema, vitalReadingSchema } from '@health-points/rules/vi
 import { z } from 'zod'
 import { asBuilt } from '../../http/as-built'
 import { languageOf } from '../../http/refusal'
-import { hasSmallBody, tokenHashOf } from '../residents/guard'
+import { tokenHashOf } from '../residents/guard'
 import { closeDays } from './close-days'
 import { judgeItems } from './items'
 import { syncer } from './sync'
@@ -33,20 +31,6 @@ function takingTurns(): <Result>(key: string, work: () => Promise<Result>) => Pr
   }
 }
 
-/** A resident's large body stays unread until their last one has been answered, so that nobody can fill the memory. */
-function oneLargeBodyAtATime(): onRequestHookHandler {
-  const inTurn = takingTurns()
-  return (request, reply, goOn) => {
-    if (hasSmallBody(request))
-      return goOn()
-    const answeredOrGone = Promise.allSettled([finished(reply.raw)])
-    void inTurn(request.resident.id, () => {
-      goOn()
-      return answeredOrGone
-    })
-  }
-}
-
 export const syncFeature: Feature = {
   routes(api, { db, now }) {
     const sync = syncer(db)
@@ -56,7 +40,6 @@ export const syncFeature: Feature = {
     api.post('/sync', {
       config: { caller: 'resident', findsResident: true, documentedBody },
       bodyLimit: BODY_LIMIT,
-      onRequest: oneLargeBodyAtATime(),
       serializerCompiler: asBuilt,
       schema: {
         summary: 'Save step totals, vitals and meals, and settle what is due',
