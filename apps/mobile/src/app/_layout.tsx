@@ -6,6 +6,7 @@ import { startCrashReports } from '@/api/crash-reports'
 import { ScreenStack } from '@/components/navigation/screen-stack'
 import { VersionGate } from '@/components/update/version-gate'
 import { useStage } from '@/hooks/use-stage'
+import { discardSharedFiles } from '@/lib/share'
 import { DataProvider } from '@/providers/data-provider'
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash/crash-screen'
@@ -15,7 +16,10 @@ startCrashReports()
 
 function Stages(): ReactNode {
   const stage = useStage()
-  useEffect(() => hideSplash(), [])
+  useEffect(() => {
+    hideSplash()
+    discardSharedFiles()
+  }, [])
   return (
     <ScreenStack>
       <Stack.Screen name="index" options={{ animation: 'none' }} />

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react'
+import type { Href } from 'expo-router'
+import type { ComponentProps, ReactNode } from 'react'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { AboutCard } from '@/components/more/about-card'
@@ -10,54 +11,49 @@ import { Text } from '@/components/ui/text'
 import { env } from '@/config/env'
 import { useMe } from '@/hooks/queries/use-me'
 
+function LinkRow({ to, ...row }: ComponentProps<typeof ListRow> & { to: Href }): ReactNode {
+  return <ListRow {...row} onPress={() => router.push(to)} />
+}
+
 export default function MoreRoute(): ReactNode {
-  const { t } = useTranslation(['more', 'common', 'reminders', 'steps', 'transfer'])
+  const { t } = useTranslation(['more', 'common', 'readings', 'reminders', 'steps', 'transfer'])
   const { data: resident } = useMe()
   return (
     <Screen title={t('common:tabs.more')}>
       <Card flush>
-        <ListRow
-          icon="person-outline"
-          title={t('profile.title')}
-          detail={resident?.nickname}
-          onPress={() => router.push('/more/profile')}
-        />
-        <ListRow
+        <LinkRow to="/more/profile" icon="person-outline" title={t('profile.title')} detail={resident?.nickname} />
+        <LinkRow divided to="/more/save-records" icon="download-outline" title={t('readings:file.title')} />
+        <LinkRow divided to="/more/transfer" icon="phone-portrait-outline" title={t('transfer:title')} />
+        <LinkRow
           divided
-          icon="phone-portrait-outline"
-          title={t('transfer:title')}
-          onPress={() => router.push('/more/transfer')}
+          to="/more/spare-code"
+          icon="key-outline"
+          title={t('transfer:spare.title')}
+          detail={t('transfer:spare.detail')}
+        />
+        <LinkRow
+          divided
+          to="/more/swap"
+          icon="swap-horizontal-outline"
+          title={t('transfer:swap.title')}
+          detail={t('transfer:swap.detail')}
         />
       </Card>
       <Card flush title={t('settings')}>
-        <ListRow
-          icon="notifications-outline"
-          title={t('reminders:title')}
-          onPress={() => router.push('/more/reminders')}
-        />
-        <ListRow
+        <LinkRow to="/more/reminders" icon="notifications-outline" title={t('reminders:title')} />
+        <LinkRow divided to="/more/steps" icon="footsteps-outline" title={t('steps:source.title')} />
+        <LinkRow
           divided
-          icon="footsteps-outline"
-          title={t('steps:source.title')}
-          onPress={() => router.push('/more/steps')}
-        />
-        <ListRow
-          divided
+          to="/more/permissions"
           icon="shield-checkmark-outline"
           title={t('permissions.title')}
           detail={t('permissions.detail')}
-          onPress={() => router.push('/more/permissions')}
         />
       </Card>
       <AboutCard />
       <ContactCard />
       <Card flush>
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title={t('deletion.title')}
-          onPress={() => router.push('/more/delete')}
-        />
+        <LinkRow to="/more/delete" icon="trash-outline" tone="danger" title={t('deletion.title')} />
       </Card>
       <Text variant="note" color="secondary" centered>{t('version', { version: env.version })}</Text>
     </Screen>
