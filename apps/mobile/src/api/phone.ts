@@ -10,6 +10,7 @@ import { database } from '@/lib/storage'
 import { session } from '@/stores/session-store'
 import { api } from './client'
 import { passBook } from './passes'
+import { confirmPhone } from './sign-in'
 
 export const phone = createPhone({
   database,
@@ -17,6 +18,7 @@ export const phone = createPhone({
   api,
   clock,
   notifier,
+  beforeSync: confirmPhone,
   extraSenders: [passBook.send],
   counters: stepCounters,
   newId: randomUUID,
@@ -27,7 +29,7 @@ export const phone = createPhone({
   reminderText: kind => i18n.t(`reminders:text.${kind}`),
   onSynced() {
     // A first load that is under way would not be repeated, and it may have left before the sync arrived.
-    for (const queryKey of [cacheKeys.points, cacheKeys.courses])
+    for (const queryKey of [cacheKeys.points, cacheKeys.courses, cacheKeys.notices])
       void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }))
   },
 })

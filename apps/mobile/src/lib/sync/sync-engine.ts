@@ -38,6 +38,8 @@ type After = (delayMs: number, work: () => void) => () => void
 
 export interface SyncOptions extends SendOptions {
   after: After
+  /** Rejects unless this phone may sync. Its failure counts as the sync's. */
+  beforeSync?: () => Promise<void>
   /** Other features' unsent work. One that throws is retried with the queue. */
   extraSenders: ReadonlyArray<() => Promise<void>>
   onSynced: () => void
@@ -51,7 +53,7 @@ function retryDelay(failures: number): number {
 }
 
 export function createSyncEngine(options: SyncOptions): SyncEngine {
-  const { api, session, store, now, after, extraSenders, onSynced } = options
+  const { api, session, store, now, after, beforeSync, extraSenders, onSynced } = options
   const status = createStore<SyncStatus>(() => IDLE)
   const savedSyncTime = defineSetting(store.database, 'account', 'last-synced-at', z.number())
   let failures = 0
@@ -63,6 +65,7 @@ export function createSyncEngine(options: SyncOptions): SyncEngine {
   }
 
   async function exchange(account: Account): Promise<void> {
+    await beforeSync?.()
     await sendQueue(options, account)
     const lastSyncedAt = now()
     await store.write(account, sql => savedSyncTime.write(lastSyncedAt, sql).then(() => false))
