@@ -30,7 +30,7 @@ function oneWay(root, folders, addressOf) {
   })
 }
 
-const APP_LAYERS = ['app', 'routes', 'providers', 'components', 'hooks', 'api', 'stores', 'lib']
+const APP_LAYERS = ['app', 'providers', 'components', 'hooks', 'api', 'stores', 'lib']
 
 export default antfu(
   {

@@ -29,7 +29,7 @@ async function present(page: Page, size: { width: number, height: number }, text
 }
 
 /** With SCREENSHOTS set to a folder, every checked state is saved there to be looked at. */
-async function keepPicture(page: Page, name: string) {
+export async function keepPicture(page: Page, name: string) {
   if (!process.env.SCREENSHOTS)
     return
   const language = await page.evaluate(() => navigator.language.slice(0, 2))

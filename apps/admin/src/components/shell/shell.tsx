@@ -12,9 +12,12 @@ const MENU = [
   { to: '/events', label: 'events.title' },
   { to: '/surveys', label: 'surveys.title' },
   { to: '/courses', label: 'courses.title' },
+  { to: '/notice', label: 'notice.title' },
+  { to: '/residents', label: 'members.title' },
   { to: '/teams', label: 'teams.title' },
   { to: '/redemptions', label: 'redemptions.title' },
-  { to: '/exports', label: 'reports.title' },
+  { to: '/figures', label: 'reports.figures.title' },
+  { to: '/log', label: 'reports.title' },
 ] as const
 
 export function Shell(): ReactNode {
