@@ -4,9 +4,9 @@ import { z } from 'zod'
 import { defineSetting } from './storage/settings'
 
 /** A reply may be this old when it is read. A longer trip means that the app slept, or the clock was set, meanwhile. */
-export const CLOCK_SLACK_MS = MINUTE_MS
+const CLOCK_SLACK_MS = MINUTE_MS
 
-export interface PhoneClocks {
+interface PhoneClocks {
   /** The time that the phone shows, which its owner can set. */
   wall: () => number
   /** Cannot be set, but starts anew with the app and stands still while the phone sleeps. */

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { QueryClientProvider } from '@tanstack/react-query'
+import NetInfo from '@react-native-community/netinfo'
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
 import { phone } from '@/api/phone'
 import { setBackgroundSync } from '@/lib/background-task'
-import { watchConnectivity } from '@/lib/connectivity'
 import { keepInSync } from '@/lib/keep-in-sync'
 import { cachePersistence, queryClient, recordsClient } from '@/lib/query-client'
 import { stepCounters } from '@/lib/steps/step-counters'
@@ -13,6 +14,19 @@ import { useSession } from '@/stores/session-store'
 
 const persistence = { queryClient, ...cachePersistence }
 const rereadRecords = (): void => void recordsClient.invalidateQueries()
+
+// NetInfo would otherwise poll a Google address. Configuring it drops every listener, so it must come before the first.
+NetInfo.configure({ reachabilityShouldRun: () => false })
+
+/** Feeds TanStack's two managers, which the rest of the app listens to. Returns the call that stops it. */
+function watchConnectivity(): () => void {
+  const stopNetwork = NetInfo.addEventListener(({ isConnected }) => onlineManager.setOnline(isConnected !== false))
+  const appState = AppState.addEventListener('change', state => focusManager.setFocused(state === 'active'))
+  return () => {
+    stopNetwork()
+    appState.remove()
+  }
+}
 
 async function restore(): Promise<void> {
   await phone.open()

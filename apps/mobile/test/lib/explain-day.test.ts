@@ -1,10 +1,10 @@
 import type { Day } from '@health-points/rules/days'
-import { addDays, DAY_MS } from '@health-points/rules/days'
+import type { StepDay } from '@health-points/rules/steps'
+import { addDays, DAY_MS, earningBar } from '@health-points/rules/days'
 import { MEAL_SLOTS } from '@health-points/rules/meals'
 import { describe, expect, it } from 'vitest'
 import { explain, SHARES } from '../../src/lib/records/explain-day'
 import {
-  accept,
   downloadedWeight,
   NO_HISTORY,
   noReply,
@@ -16,19 +16,28 @@ import {
   weight,
 } from './support/scripted-phone'
 
+const UNCOUNTED = { fromEarlierPhone: false, counted: false }
+
 async function walker(walked: Record<Day, number>, standing: object = {}) {
   const { script, handset } = await scriptedPhone(platformWith(walked))
   const reply = signInReply('ume')
-  await handset.session.signIn({ ...reply, user: { ...reply.user, ...standing } })
+  const user = { ...reply.user, ...standing }
+  await handset.session.signIn({ ...reply, user })
+  script.sync = async ({ body }) => {
+    const barred = (body.steps as StepDay[]).filter(({ date }) => earningBar(date, user, script.nowMs))
+    return ok({ balance: 0, refused: [], totals: barred.map(total => ({ ...total, ...UNCOUNTED })) })
+  }
   const { records, refreshNow } = handset.phone
   return {
     script,
     records,
     refreshNow,
     serviceHolds(steps: number, fields: object = {}) {
-      const readAt = new Date(script.nowMs).toISOString()
+      const readAt = `${TODAY}T00:00:00.000Z`
       const total = { date: TODAY, steps, source: 'platform', readAt, fromEarlierPhone: false, counted: true }
-      script.history = async () => ok({ ...NO_HISTORY, steps: [{ ...total, ...fields }] })
+      const totals = [{ ...total, ...fields }]
+      script.history = async () => ok({ ...NO_HISTORY, steps: totals })
+      script.sync = async () => ok({ balance: 0, refused: [], totals })
     },
     async logEverything(day: Day) {
       await Promise.all(MEAL_SLOTS.map(slot => records.setMeal(day, slot, true)))
@@ -66,8 +75,9 @@ describe('a day’s steps', () => {
     expect((await why())[0]).toBe('5,reached,12000')
     script.nowMs += 8 * DAY_MS
     expect((await why())[0]).toBe('0,lateRise,12000,300')
-    script.sync = accept
+    serviceHolds(300)
     await refreshNow()
+    expect((await records.dayLog(TODAY)).steps?.unsent).toBe(false)
     expect([(await why())[0], await records.stepsOn(TODAY)]).toEqual(['0,lateRise,12000,300', 300])
   })
 
@@ -87,7 +97,6 @@ describe('a day’s steps', () => {
     await refreshNow()
     serviceHolds(12_000)
     script.nowMs += 8 * DAY_MS
-    script.sync = accept
     await refreshNow()
     expect((await why())[0]).toBe('5,reached,12000')
   })

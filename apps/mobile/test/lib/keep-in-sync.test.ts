@@ -1,10 +1,11 @@
 import type { Access, StepCounter } from '../../src/lib/steps/step-counter'
-import { addDays, DAY_MS, endOfDay } from '@health-points/rules/days'
+import { addDays, DAY_MS, dayOf, endOfDay, MINUTE_MS } from '@health-points/rules/days'
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { expect, it, onTestFinished, vi } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { clock } from '../../src/lib/clock'
 import { keepInSync } from '../../src/lib/keep-in-sync'
 import { watchDay } from '../../src/lib/watch-day'
-import { scriptedPhone, TODAY } from './support/scripted-phone'
+import { accept, ok, platformWith, scriptedPhone, sentAt, TODAY } from './support/scripted-phone'
 
 function setClock(now: number) {
   vi.useFakeTimers({ now })
@@ -42,6 +43,38 @@ it('syncs at the start, on foreground, on reconnect and at midnight, until stopp
     syncs.push(handset.syncs)
   }
   expect(syncs).toEqual([1, 2, 3, 4, 4, 4, 4])
+})
+
+describe('a phone whose clock is fast', () => {
+  const MIDNIGHT = endOfDay(TODAY)
+  const TOMORROW = addDays(TODAY, 1)
+
+  it('syncs once the service’s midnight has passed, not only at its own', async () => {
+    const { handset, script } = await scriptedPhone()
+    const serviceDays: string[] = []
+    script.sync = async () => {
+      const serviceMs = Date.now() - 3000
+      serviceDays.push(dayOf(serviceMs))
+      clock.startTrip()(serviceMs)
+      return accept()
+    }
+    setClock(MIDNIGHT - 10_000)
+    onTestFinished(keepInSync(handset.phone, undefined))
+    await vi.advanceTimersByTimeAsync(12_000)
+    expect(serviceDays).toEqual([TODAY])
+    await vi.advanceTimersByTimeAsync(1000)
+    expect(serviceDays).toEqual([TODAY, TOMORROW])
+  })
+
+  it('by 10 minutes at 23:55 has today’s steps after one reply, and no refusal to show', async () => {
+    const { handset, script } = await scriptedPhone(platformWith({ [TODAY]: 8100, [TOMORROW]: 40 }))
+    const refused = [{ key: TOMORROW, code: 'future_date', message: 'A future date cannot be recorded.' }]
+    script.nowMs = MIDNIGHT + 5 * MINUTE_MS
+    script.sync = async () => sentAt(MIDNIGHT - 5 * MINUTE_MS, ok({ balance: 0, refused }))
+    await handset.phone.flushQueue()
+    const { records } = (await handset.launch()).phone
+    expect([await records.stepsOn(dayOf(handset.clock.now())), await records.refusals()]).toEqual([8100, []])
+  })
 })
 
 it('listens to the pedometer only once it is allowed, and shows steps as they are walked', async () => {

@@ -4,8 +4,9 @@ import type { Day } from '@health-points/rules/days'
 import type { StepDay } from '@health-points/rules/steps'
 import type { VitalReading, VitalType } from '@health-points/rules/vitals'
 import type { UseQueryResult } from '@tanstack/react-query'
+import type { DayLog } from '@/lib/records/day-log'
 import type { Entry } from '@/lib/records/entry'
-import type { DayLog, Refusal } from '@/lib/records/record-reads'
+import type { Refusal } from '@/lib/records/record-reads'
 import { useQuery } from '@tanstack/react-query'
 import { useIsFocused } from 'expo-router'
 import { records } from '@/api/phone'
@@ -15,11 +16,6 @@ import { database } from '@/lib/storage'
 
 function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>, subscribed = true): UseQueryResult<Data> {
   return useQuery({ queryKey, queryFn, subscribed }, recordsClient)
-}
-
-/** Resolves once the screens hold the last write, whose own reload it joins. */
-export function recordsReloaded(): Promise<void> {
-  return recordsClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false })
 }
 
 /** Home and Records both show it. The hidden one catches up when it is opened, which halves the work of a save. */

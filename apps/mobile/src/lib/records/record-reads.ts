@@ -14,8 +14,6 @@ import { toDayLog, toDayMeals } from './day-log'
 import { keyOf } from './entry'
 import { selectEntries } from './entry-table'
 
-export type { DayLog, Marked } from './day-log'
-
 export interface Refusal {
   key: string
   entry: Entry

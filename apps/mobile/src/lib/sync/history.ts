@@ -1,7 +1,7 @@
-import type { HistoryPage } from '@health-points/rules/api/records'
+import type { HistoryPage, StoredTotal } from '@health-points/rules/api/records'
 import type { Day } from '@health-points/rules/days'
 import type { Api } from '../http'
-import type { Entry, MealEntry } from '../records/entry'
+import type { Entry, MealEntry, StepEntry } from '../records/entry'
 import type { Revision, Versions } from '../records/entry-table'
 import type { RecordStore } from '../records/record-store'
 import type { Account } from '../session'
@@ -23,7 +23,7 @@ export function historyCursor(database: Database): Setting<string | null> {
   return defineSetting(database, 'account', 'history-cursor', z.string().nullable())
 }
 
-function stepEntry({ fromEarlierPhone, counted, ...item }: HistoryPage['steps'][number]): Entry {
+export function stepEntry({ fromEarlierPhone, counted, ...item }: StoredTotal): StepEntry {
   return { kind: 'steps', item, fromEarlierPhone, counted }
 }
 

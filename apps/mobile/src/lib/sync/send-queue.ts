@@ -6,13 +6,13 @@ import type { RecordStore } from '../records/record-store'
 import type { Account, Session } from '../session'
 import type { Sql } from '../storage/connection'
 import { syncReplySchema } from '@health-points/rules/api/sync'
-import { believedEntryTime, earningBar, FUTURE_DATE, isOpenForPoints } from '@health-points/rules/days'
-import { CLOCK_SLACK_MS } from '../clock'
+import { believedEntryTime, FUTURE_DATE } from '@health-points/rules/days'
+import { replacesTotal } from '@health-points/rules/steps'
 import { isRefusal } from '../http'
-import { isDeletion, keyOf, stampOf } from '../records/entry'
+import { isDeletion, keyOf, stampOf, totalOf } from '../records/entry'
 import { reviseEntries, selectEntries } from '../records/entry-table'
 import { isFinalTotal } from '../records/record-writes'
-import { historyCursor } from './history'
+import { historyCursor, stepEntry } from './history'
 
 /** Well under the API's limit, so that a batch fits in the timeout on a weak signal. */
 const BATCH_SIZE = 200
@@ -27,6 +27,8 @@ export interface SendOptions {
 interface Outcome {
   entry: Entry
   refusal?: { code: string, message: string }
+  /** The day's total on the service, when it is not simply the one that was sent. */
+  stored?: StepEntry
 }
 
 /** Whose entries the service has answered for, and when. */
@@ -51,31 +53,25 @@ function bodyOf(batch: Entry[]): SyncBody {
   return body
 }
 
-function totalAfter(accepted: Entry | undefined, sent: StepEntry, { account, atMs }: Receipt): StepEntry {
-  if (!earningBar(sent.item.date, account, atMs))
-    return sent
-  if (accepted?.kind === 'steps' && isFinalTotal(accepted, account, atMs))
-    return { ...accepted, laterSteps: Math.max(sent.item.steps, accepted.laterSteps ?? 0) }
-  // The service may hold a final total that the phone has not heard of, so this one is remembered too.
-  return { ...sent, counted: false, laterSteps: sent.item.steps }
+/** The total that the service kept in place of the sent one, which is remembered if it lost only by being late. */
+function keptTotal(stored: StepEntry, sent: StepEntry, { account, atMs }: Receipt): StepEntry {
+  const cameTooLate = isFinalTotal(stored, account, atMs) && replacesTotal(totalOf(stored), totalOf(sent))
+  return cameTooLate ? { ...stored, laterSteps: sent.item.steps } : stored
 }
 
-function settled({ accepted, unsent }: Versions, { entry, refusal }: Outcome, receipt: Receipt): Versions {
+function settled({ accepted, unsent }: Versions, { entry, refusal, stored }: Outcome, receipt: Receipt): Versions {
   // A change made while this one was in flight has a later stamp, and keeps its place in the queue.
   const waiting = unsent && stampOf(unsent) > stampOf(entry) ? unsent : undefined
   if (refusal)
     return { accepted, unsent: waiting }
-  if (isDeletion(entry))
-    return { unsent: waiting }
-  return { accepted: entry.kind === 'steps' ? totalAfter(accepted, entry, receipt) : entry, unsent: waiting }
+  if (stored && entry.kind === 'steps')
+    return { accepted: keptTotal(stored, entry, receipt), unsent: waiting }
+  return { accepted: isDeletion(entry) ? undefined : entry, unsent: waiting }
 }
 
-/** After a refused change, or anything that came too late, only the service knows what it holds and counts. */
-function leavesDoubt({ entry, refusal }: Outcome, { account, atMs }: Receipt): boolean {
-  const latestMs = atMs + CLOCK_SLACK_MS
-  if (entry.kind === 'steps')
-    return !isOpenForPoints(entry.item.date, account.registeredOn, latestMs)
-  return refusal !== undefined || believedEntryTime(stampOf(entry), latestMs) > stampOf(entry)
+/** After a change that was refused, or too old to be believed, only the service knows what it holds and counts. */
+function leavesDoubt({ entry, refusal }: Outcome, { atMs }: Receipt): boolean {
+  return entry.kind !== 'steps' && (refusal !== undefined || believedEntryTime(stampOf(entry), atMs) > stampOf(entry))
 }
 
 /** Steps that a fast clock put on tomorrow are no news to the resident: they are read again when it comes. */
@@ -101,11 +97,12 @@ export async function sendQueue({ api, session, store, now }: SendOptions, accou
   async function post(batch: Entry[]): Promise<Outcome[]> {
     // Checked in the same tick as the token is read: one account's entries never leave under another's name.
     session.require(account)
-    const { refused } = await api.post('/sync', syncReplySchema, bodyOf(batch))
+    const { refused, totals = [] } = await api.post('/sync', syncReplySchema, bodyOf(batch))
     const refusals = new Map(refused.map(refusal => [refusal.key, refusal]))
+    const storedTotals = new Map(totals.map(total => [total.date, stepEntry(total)]))
     return batch.map((entry) => {
       const key = entry.kind === 'steps' ? entry.item.date : entry.item.id
-      return { entry, refusal: refusals.get(key) }
+      return { entry, refusal: refusals.get(key), stored: storedTotals.get(key) }
     })
   }
 

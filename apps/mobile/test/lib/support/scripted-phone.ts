@@ -33,15 +33,18 @@ export function downloadedWeight(value1: number, day = TODAY) {
   return { ...reading, id: randomUUID(), updatedAt: reading.measuredAt }
 }
 
-/** A health platform that holds these totals. */
-export function platformWith(walked: Record<Day, number>): () => StepCounters {
-  const platform: StepCounter = {
+export function counterOf(stepsOn: (day: Day) => number | undefined): StepCounter {
+  return {
     access: async () => 'granted',
     request: async () => {},
     openSettings: async () => {},
-    read: async (days, report) => days.forEach(day => report(day, walked[day] ?? 0)),
+    read: async (days, report) => days.forEach(day => report(day, stepsOn(day) ?? 0)),
   }
-  return () => ({ platform })
+}
+
+/** A health platform that holds these totals. */
+export function platformWith(walked: Record<Day, number>) {
+  return () => ({ platform: counterOf(day => walked[day]) })
 }
 
 export function signInReply(id: string) {
