@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
-import { judgeMeal, mealPoints } from '../src/meals'
+import { judgeMealChange, mealPoints } from '../src/meals'
 import { daypartOf, judgeVital } from '../src/vitals'
 
 const id = '6f1c1c1e-58a7-4c0b-9d52-0a4f4f6b1a11'
@@ -45,7 +45,7 @@ describe('a vital', () => {
   })
 
   it('is refused, never thrown on, whatever arrives', () => {
-    fc.assert(fc.property(fc.jsonValue(), input => !judgeVital(input, now).ok && !judgeMeal(input, now).ok))
+    fc.assert(fc.property(fc.jsonValue(), input => !judgeVital(input, now).ok && !judgeMealChange(input, now).ok))
   })
 })
 
@@ -56,7 +56,7 @@ describe('meals', () => {
 
   it('keep a note\'s lines, and refuse NUL and tomorrow', () => {
     const lunch = { id, date: '2027-10-01', slot: 'lunch', eaten: true, updatedAt: at }
-    const meal = fields => judgeMeal({ ...lunch, ...fields }, now)
+    const meal = fields => judgeMealChange({ ...lunch, ...fields }, now)
     expect(meal({ note: 'そば\nみかん' }).value.note).toBe('そば\nみかん')
     expect([meal({ note: '\0' }), meal({ date: '2027-10-02' })].map(judged => judged.problem.code))
       .toEqual(['unusable_character', 'future_date'])

@@ -8,6 +8,7 @@ import { ReadingRows } from '@/components/records/readings-card'
 import { SimulatedPedometer } from '@/components/steps/simulated-pedometer'
 import { StepGuidance } from '@/components/steps/step-guidance'
 import { StepSourceNote } from '@/components/steps/step-source-note'
+import { SpareCodeOffer } from '@/components/transfer/spare-code-offer'
 import { Card } from '@/components/ui/card'
 import { useStepStatus } from '@/hooks/use-step-status'
 import { PointsCard } from './points-card'
@@ -31,6 +32,7 @@ export function TodayCards({ today, log, onOpen }: TodayCardsProps): ReactNode {
       <StepsCard today={today} steps={log.steps?.steps} countsSteps={countsSteps} earns={!log.bar} />
       <StepGuidance />
       <PointsCard today={today} earned={log.points} />
+      <SpareCodeOffer />
       <StillToEarn log={log} countsSteps={countsSteps} />
       {hasReadings && <Card flush title={t('readings')}><ReadingRows log={log} onOpen={onOpen} /></Card>}
       <ActiveRouteCard />

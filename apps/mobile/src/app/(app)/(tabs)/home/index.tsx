@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { refreshNow } from '@/api/phone'
 import { TodayCards } from '@/components/home/today-cards'
+import { CityNotices } from '@/components/notices/city-notices'
 import { AddReading } from '@/components/records/add-reading'
 import { ReadingSheet } from '@/components/records/reading-sheet'
 import { RefusedEntries } from '@/components/records/refused-entries'
@@ -39,6 +40,7 @@ export default function HomeRoute(): ReactNode {
       {/* First, so that no notice can push it off the first screenful. */}
       <AddReading day={today} onOpen={setDraft} />
       {justSaved && <JustSaved reading={justSaved} />}
+      <CityNotices />
       <MovingNotice />
       <RefusedEntries />
       <Stored query={dayLog}>{log => <TodayCards today={today} log={log} onOpen={setDraft} />}</Stored>
