@@ -18,7 +18,7 @@ async function readYearGroups(tx: Db, firstDay: Day): Promise<YearGroup[]> {
   const nextMonth = firstOfMonth(firstDay, 1)
   const { rows } = await tx.execute<YearGroup>(sql`
     select birth_year as "birthYear", sex, count(*) as participants, count(walked.days) as walkers,
-      coalesce(sum(walked.steps), 0) as steps, coalesce(sum(walked.days), 0) as days
+      coalesce(sum(walked.steps), 0)::bigint as steps, coalesce(sum(walked.days), 0)::bigint as days
     from residents left join (
       select resident_id, sum(steps) as steps, count(*) as days from step_days
       where counted and date >= ${firstDay} and date < ${nextMonth} group by resident_id
