@@ -16,7 +16,7 @@ async function confirm(page: Page, name: string) {
   await expect(page.getByRole('dialog')).toBeHidden()
 }
 
-test('a resident reads out their number, and is credited once through a lost reply', async ({ page, consolePage }) => {
+test('a resident reads out their number, and is credited once through a lost reply', async ({ page, city, consolePage }) => {
   await register(page)
   await openTab(page, 'more')
   const memberNumber = (await page.getByText(/^\d{6}$/).textContent())!
@@ -43,6 +43,7 @@ test('a resident reads out their number, and is credited once through a lost rep
   await expect(fact(consolePage, 'ポイント残高')).toHaveText('120')
   await confirm(consolePage, 'ランキングから外す')
 
+  await city.goTo(0, '11:00')
   await openPoints(page, '120')
   await expect(page.getByText('健康教室の参加')).toBeVisible()
   await openTab(page, 'ranking')

@@ -6,6 +6,13 @@ import { ServiceProcess } from './service-process'
 /** A Tuesday in the middle of a month and of a fiscal year. */
 const FIRST_MORNING = instantAt('2027-10-12', '10:00')
 
+interface CityOptions {
+  samples: boolean
+  env: Record<string, string>
+  command?: string
+  dataFolder?: string
+}
+
 /** One test's own service, with a clock that it shares with the test's browsers. */
 export class City {
   url = ''
@@ -13,8 +20,9 @@ export class City {
   readonly #browsers = new Set<BrowserContext>()
   readonly #service: ServiceProcess
 
-  constructor(samples: boolean, env: Record<string, string>, command?: string) {
-    const args = ['local', '--in-memory', '--port', '0', ...samples ? [] : ['--empty']]
+  constructor({ samples, env, command, dataFolder }: CityOptions) {
+    const storage = dataFolder ? ['--data', dataFolder] : ['--in-memory']
+    const args = ['local', ...storage, '--port', '0', ...samples ? [] : ['--empty']]
     this.#service = new ServiceProcess({ args, env, command, aheadMs: this.#aheadMs })
   }
 

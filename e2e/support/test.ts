@@ -9,6 +9,8 @@ interface Fixtures {
   serviceEnv: Record<string, string>
   /** Option: another copy of the command than the checkout's own. */
   command: string | undefined
+  /** Option: a data folder to open, instead of a database in memory. */
+  dataFolder: string | undefined
   city: City
   /** Opens a further device, with storage of its own: a phone unless the options say otherwise. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>
@@ -20,9 +22,10 @@ export const test = base.extend<Fixtures>({
   samples: [false, { option: true }],
   serviceEnv: [{}, { option: true }],
   command: [undefined, { option: true }],
+  dataFolder: [undefined, { option: true }],
 
-  city: async ({ samples, serviceEnv, command }, provide) => {
-    const city = new City(samples, serviceEnv, command)
+  city: async ({ samples, serviceEnv, command, dataFolder }, provide) => {
+    const city = new City({ samples, env: serviceEnv, command, dataFolder })
     await city.open()
     await provide(city)
     await city.close()
