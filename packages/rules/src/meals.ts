@@ -37,8 +37,3 @@ export function judgeMealChange(input: unknown, nowMs: number): Judged<MealChang
   const judged = judge(mealChangeSchema, input)
   return judged.ok && isFuture(judged.value.date, nowMs) ? { ok: false, problem: FUTURE_DATE, field: 'date' } : judged
 }
-
-export function judgeMeal(input: unknown, nowMs: number): Judged<Meal> {
-  const judged = judgeMealChange(input, nowMs)
-  return judged.ok ? judge(mealSchema, input) : judged
-}
