@@ -11,9 +11,11 @@ export interface Launch {
   args: string[]
   /** How far the service's clock runs ahead of this machine's. */
   aheadMs?: number
-  env?: Record<string, string>
+  /** A setting given as undefined is not inherited. */
+  env?: NodeJS.ProcessEnv
   command?: string
   cwd?: string
+  nodeFlags?: string[]
 }
 
 /** The built `health-points` command, in a process of its own. */
@@ -25,11 +27,11 @@ export class ServiceProcess {
   readonly exited: Promise<number | null>
   readonly #child: ChildProcess
 
-  constructor({ args, aheadMs = 0, env, command = BUILT_COMMAND, cwd }: Launch) {
+  constructor({ args, aheadMs = 0, env, command = BUILT_COMMAND, cwd, nodeFlags = [] }: Launch) {
     const { DATABASE_URL: _developersOwn, ...inherited } = process.env
     this.#child = fork(command, args, {
       cwd,
-      execArgv: ['--import', MOVABLE_CLOCK],
+      execArgv: [...nodeFlags, '--import', MOVABLE_CLOCK],
       env: { ...inherited, ...env, CLOCK_AHEAD_MS: String(aheadMs) },
       silent: true,
     })

@@ -1,9 +1,13 @@
 import type { Feature } from '../src/context'
+import type { TestPhone } from './support/phone'
+import { randomUUID } from 'node:crypto'
 import { DAY_MS, MINUTE_MS } from '@health-points/rules/days'
-import { sql } from 'drizzle-orm'
+import { inArray, sql } from 'drizzle-orm'
 import { beforeEach, expect, it } from 'vitest'
 import { FEATURES } from '../src/features'
+import { residents } from '../src/features/residents/tables'
 import { forEachBatch, forEachItem } from '../src/jobs/carry-on'
+import { registeredPhone } from './support/phone'
 import { serviceForFile } from './support/service-for-file'
 
 let batches: string[][] = []
@@ -69,4 +73,39 @@ it('does not wait out an outage once for every item', async () => {
   })
   await expect(run).rejects.toThrow('refused')
   expect(tried).toEqual([1])
+})
+
+async function redeemAll(phone: TestPhone) {
+  await phone.grant(100)
+  await phone.ok('POST', '/redemptions', { requestId: randomUUID(), points: 100 })
+}
+
+it.each<[string, (phone: TestPhone) => Promise<unknown>, number | 'gone']>([
+  ['purge-deleted-accounts', phone => phone.ok('DELETE', '/me'), 'gone'],
+  ['close-days', phone => phone.walk(0, 8100), 3],
+  ['expire-link-codes', redeemAll, 100],
+])('%s serves every resident but the one whose row cannot be written', async (job, act, balance) => {
+  const phones = [await registeredPhone(city), await registeredPhone(city), await registeredPhone(city)]
+  for (const phone of phones)
+    await act(phone)
+  async function balances() {
+    const ids = phones.map(phone => phone.id)
+    const rows = await city.db.select().from(residents).where(inArray(residents.id, ids))
+    return ids.map(id => rows.find(row => row.id === id)?.balance ?? 'gone')
+  }
+  await city.db.execute(sql`
+    create function jam() returns trigger language plpgsql as 'begin raise data_corrupted; end'`)
+  await city.db.execute(sql.raw(`
+    create trigger jam before update or delete on residents
+    for each row when (old.id = '${phones[0]!.id}') execute function jam()`))
+
+  city.goTo(8)
+  await expect(city.runDueJobs()).rejects.toThrow('1 of the job\'s items failed')
+  expect(await balances()).toEqual([0, balance, balance])
+  expect(JSON.parse(city.logged[0]!)).toMatchObject({ msg: 'job item failed', job })
+  expect(await monitored()).toEqual([503, [job]])
+
+  await city.db.execute(sql`drop function jam cascade`)
+  await city.runDueJobs()
+  expect(await balances()).toEqual([balance, balance, balance])
 })

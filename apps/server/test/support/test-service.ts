@@ -1,12 +1,14 @@
 import type { Day } from '@health-points/rules/days'
 import type { InjectOptions } from 'fastify'
 import type { Service, ServiceOptions } from '../../src/service'
+import { rm } from 'node:fs/promises'
 import { fileURLToPath } from 'node:url'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { addDays, dayOf, instantAt } from '@health-points/rules/days'
 import { openEmbedded } from '../../src/db/embedded'
 import { openPostgres } from '../../src/db/postgres'
 import { createService } from '../../src/service'
+import { emptyDataFolder } from './embedded'
 
 export const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url))
 export const OPERATOR_KEY = 'a-test-key-for-the-local-point-app'
@@ -28,7 +30,7 @@ export interface Reply {
 }
 
 export interface TestServiceOptions extends Partial<Omit<ServiceOptions, 'database' | 'now'>> {
-  /** Without one, the in-memory embedded database. */
+  /** Without one, an empty embedded database. */
   databaseUrl?: string
 }
 
@@ -38,10 +40,12 @@ export class TestService {
   /** What the service has logged. */
   logged: string[] = []
   service!: Service
+  private folder?: string
 
   async start({ databaseUrl, ...options }: TestServiceOptions = {}) {
+    this.folder = databaseUrl ? undefined : await emptyDataFolder()
     this.service = await createService({
-      database: await (databaseUrl ? openPostgres(databaseUrl, MIGRATIONS) : openEmbedded(undefined, MIGRATIONS)),
+      database: await (databaseUrl ? openPostgres(databaseUrl, MIGRATIONS) : openEmbedded(this.folder, MIGRATIONS)),
       mode: databaseUrl ? 'serve' : 'local',
       now: () => this.nowMs,
       operatorKey: OPERATOR_KEY,
@@ -51,8 +55,10 @@ export class TestService {
     return this
   }
 
-  stop() {
-    return this.service.close()
+  async stop() {
+    await this.service.close()
+    if (this.folder)
+      await rm(this.folder, { recursive: true })
   }
 
   get context() {
