@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 import type { Caller } from './support/api'
+import { randomUUID } from 'node:crypto'
+import { groupCode } from '@health-points/rules/codes'
 import { common } from '../apps/mobile/src/i18n/texts/common'
 import { farewell } from '../apps/mobile/src/i18n/texts/farewell'
 import { more } from '../apps/mobile/src/i18n/texts/more'
@@ -8,7 +10,15 @@ import { permissions } from '../apps/mobile/src/i18n/texts/permissions'
 import { reminders } from '../apps/mobile/src/i18n/texts/reminders'
 import { steps } from '../apps/mobile/src/i18n/texts/steps'
 import { terms } from '../apps/mobile/src/i18n/texts/terms'
-import { attendEvent, CONNECTION_NEEDED, loseNextReply, openPoints, press } from './support/account'
+import {
+  attendEvent,
+  confirm,
+  CONNECTION_NEEDED,
+  loseNextReply,
+  loseSignalDuring,
+  openPoints,
+  press,
+} from './support/account'
 import { expectSoundLayout } from './support/layout'
 import { test } from './support/officer'
 import { openTab, register } from './support/onboarding'
@@ -24,11 +34,12 @@ async function joinCodeOf(officer: Caller, kind: 'company' | 'group', name: stri
 
 async function confirmDeletion(page: Page) {
   await press(page, deletion.submit)
-  await page.getByRole('alertdialog').getByRole('button', { name: deletion.confirm }).click()
+  await confirm(page, deletion.confirm)
 }
 
 test('the profile is edited, a company left and a group swapped, and nothing typed is lost on the way', async ({ page, officer }) => {
-  const [spare = '', ...groupCodes] = await Promise.all([...'桜松竹梅'].map(name => joinCodeOf(officer, 'group', `${name}の会`)))
+  const groups = [...'桜松竹梅'].map(name => joinCodeOf(officer, 'group', `${name}の会`))
+  const [spare = '', ...groupCodes] = await Promise.all(groups)
   const resident = await register(page, { companyCode: await joinCodeOf(officer, 'company', '港製作所'), groupCodes })
   const groupBox = page.getByLabel(fields.groupCode.replace('{{number}}', '1'))
   await openTab(page, 'more')
@@ -59,14 +70,33 @@ test('the profile is edited, a company left and a group swapped, and nothing typ
   await expect(page.getByRole('button', { name: profile.title })).toContainText('𠮷田')
 })
 
-test('deletion names the balance, needs a yes and a connection, and signs out', async ({ page, city, officer }) => {
+test('another company\'s code replaces the company only after a yes', async ({ page, officer }) => {
+  const resident = await register(page, { companyCode: await joinCodeOf(officer, 'company', '港製作所') })
+  const company = async () => (await resident.ok('GET', '/me')).company.name
+  await openTab(page, 'more')
+  await press(page, profile.title)
+  await page.getByLabel(fields.companyCode).fill(await joinCodeOf(officer, 'company', '山商店'))
+  await press(page, common.ja.save)
+  await expect(page.getByRole('alertdialog')).toContainText('港製作所')
+  await confirm(page, common.ja.cancel)
+  await press(page, common.ja.save)
+  expect(await company()).toBe('港製作所')
+  await confirm(page, profile.replaceCompany.confirm)
+  await expect(page.getByText(profile.saved)).toBeVisible()
+  expect(await company()).toBe('山商店')
+})
+
+test('deletion names all that is at stake, needs a yes and a connection, and outlasts a lost reply', async ({ page, city, officer }) => {
   const resident = await register(page)
-  await attendEvent(resident, officer, { atMs: city.now, points: 1250 })
-  await openPoints(page, '1,250')
+  await attendEvent(resident, officer, { atMs: city.now, points: 505 })
+  const { linkCode } = await resident.ok('POST', '/redemptions', { requestId: randomUUID(), points: 300 })
+  await openPoints(page, '205')
   await openTab(page, 'more')
   await press(page, deletion.title)
+  await expect(page.getByRole('main').getByText(groupCode(linkCode))).toBeVisible()
+  await expectSoundLayout(page, 'deletion-with-codes')
   await press(page, deletion.submit)
-  await expect(page.getByRole('alertdialog')).toContainText('1,250ポイント')
+  await expect(page.getByRole('alertdialog')).toContainText(/205ポイント.*1件の300ポイント.*505ポイント/)
   await press(page, common.ja.cancel)
   const reconnect = await cutNetwork(page)
   await confirmDeletion(page)
@@ -74,21 +104,23 @@ test('deletion names the balance, needs a yes and a connection, and signs out', 
   expect((await resident.call('GET', '/me')).status).toBe(200)
 
   await reconnect()
+  await loseNextReply(page, 'DELETE', '/me')
   await confirmDeletion(page)
   await expect(page.getByText(farewell.ja.account_deleted.title)).toBeVisible()
   expect((await resident.call('GET', '/me')).body.error.code).toBe('account_deleted')
 })
 
-test('a deletion whose reply is lost still wipes the phone, unsent entries included', async ({ page }) => {
+test('a deletion during which the signal goes still wipes the phone, unsent entries included', async ({ page }) => {
   await register(page)
   await page.route('**/api/v1/sync', route => route.abort())
   await logReading(page, 'weight', { weight: '65' })
   await openTab(page, 'more')
   await press(page, deletion.title)
-  await loseNextReply(page, 'DELETE', '/me')
+  const { reconnect } = await loseSignalDuring(page, 'DELETE', '/me')
   await confirmDeletion(page)
   await expect(page.getByRole('alert').getByText(CONNECTION_NEEDED)).toBeVisible()
 
+  await reconnect()
   await page.unroute('**/api/v1/sync')
   await page.reload()
   await expect(page.getByText(farewell.ja.account_deleted.title)).toBeVisible()
@@ -124,7 +156,8 @@ for (const language of ['ja', 'en'] as const) {
 
     test('More and its screens are accessible and fit a small screen', async ({ page, officer }) => {
       const texts = more[language]
-      const [companyCode, group] = [await joinCodeOf(officer, 'company', '株式会社みなと製作所 第二工場'), await joinCodeOf(officer, 'group', '朝の散歩会')]
+      const companyCode = await joinCodeOf(officer, 'company', '株式会社みなと製作所 第二工場')
+      const group = await joinCodeOf(officer, 'group', '朝の散歩会')
       await register(page, { nickname: 'W'.repeat(20), companyCode, groupCodes: [group] })
       await openTab(page, 'more')
       await expectSoundLayout(page, 'more')

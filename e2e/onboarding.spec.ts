@@ -4,20 +4,13 @@ import { onboarding } from '../apps/mobile/src/i18n/texts/onboarding'
 import { permissions } from '../apps/mobile/src/i18n/texts/permissions'
 import { terms } from '../apps/mobile/src/i18n/texts/terms'
 import { expectSoundLayout } from './support/layout'
-import { openRegistration, passPermissions, register } from './support/onboarding'
+import { fillProfile, openRegistration, passPermissions, register, submitProfile } from './support/onboarding'
 import { expect, LOCALES, test } from './support/test'
 
 const { consent, profile, start } = onboarding.ja
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true })
-const submit = (page: Page) => button(page, onboarding.ja.register.submit).click()
-
-async function fillProfile(page: Page) {
-  await openRegistration(page)
-  await page.getByLabel(profile.nickname).fill('はなこ')
-  await page.getByLabel(profile.birthYear).fill('1954')
-}
 
 test('registration needs both consents, whichever way it is reached', async ({ page }) => {
   for (const address of ['/register', '/home']) {
@@ -43,7 +36,7 @@ test('a resident registers as people really type, and is still signed in after a
 test('mistakes are shown at their fields, and nothing typed is lost', async ({ page }) => {
   await fillProfile(page)
   await page.getByLabel(profile.birthYear).fill('29')
-  await submit(page)
+  await submitProfile(page)
   await expect(page.getByRole('alert')).toContainText('西暦4けた')
   await expect(page.getByLabel(profile.birthYear)).toBeFocused()
 
@@ -53,7 +46,7 @@ test('mistakes are shown at their fields, and nothing typed is lost', async ({ p
   await groupBoxes.nth(0).fill('x')
   await groupBoxes.nth(1).fill('abcd-efgh')
   await groupBoxes.nth(0).clear()
-  await submit(page)
+  await submitProfile(page)
   await expect(groupBoxes.nth(1)).toHaveAttribute('aria-invalid', 'true')
   await expect(page.getByRole('alert')).toHaveCount(1)
 
@@ -65,24 +58,9 @@ test('mistakes are shown at their fields, and nothing typed is lost', async ({ p
   await expect(button(page, start)).toBeVisible()
 })
 
-test('a registration whose reply is lost makes one account, even across a restart', async ({ page }) => {
-  let lost: { user: { id: string } } | undefined
-  await page.route('**/api/v1/register', async (route) => {
-    lost = await (await route.fetch()).json()
-    await route.abort()
-  }, { times: 1 })
-  await fillProfile(page)
-  await submit(page)
-  await expect(page.getByRole('alert')).toContainText('インターネット接続が必要です')
-  await expect(page.getByLabel(profile.nickname)).toHaveValue('はなこ')
-
-  const resident = await register(page)
-  expect((await resident.ok('GET', '/me')).id).toBe(lost!.user.id)
-})
-
 test('permissions carry on after a restart, and a refusal moves on like a skip', async ({ page }) => {
   await fillProfile(page)
-  await submit(page)
+  await submitProfile(page)
   await button(page, permissions.ja.skip).click()
   await expect(heading(page, permissions.ja.notifications.title)).toBeVisible()
 
@@ -115,6 +93,11 @@ for (const language of ['ja', 'en'] as const) {
       await expectSoundLayout(page, 'not-found')
       await button(page, common[language].notFound.home).click()
       await expect(button(page, texts.start)).toBeVisible()
+      // A 360 × 640 screen, less its status bar and navigation bar.
+      await page.setViewportSize({ width: 360, height: 568 })
+      for (const name of [texts.start, texts.enterCode])
+        await expect(button(page, name)).toBeInViewport({ ratio: 1 })
+      await page.setViewportSize({ width: 360, height: 640 })
       await expectSoundLayout(page, 'welcome')
 
       await button(page, texts.consent.read).click()

@@ -10,7 +10,10 @@ export class Caller {
   async call(method: string, path: string, body?: unknown) {
     const reply = await fetch(this.url + API_PREFIX + path, {
       method,
-      headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...(this.token && { authorization: `Bearer ${this.token}` }) },
+      headers: {
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+      },
       body: JSON.stringify(body),
       signal: AbortSignal.timeout(30_000),
     })
@@ -28,7 +31,8 @@ export class Caller {
 }
 
 export async function registerByApi(url: string, fields = {}) {
-  const body = { requestId: randomUUID(), nickname: 'うめ', birthYear: 1950, termsAccepted: true, device: { id: randomUUID(), ...HANDSET }, ...fields }
+  const device = { id: randomUUID(), ...HANDSET }
+  const body = { requestId: randomUUID(), nickname: 'うめ', birthYear: 1950, termsAccepted: true, device, ...fields }
   const { token } = await new Caller(url).ok('POST', '/register', body)
   return new Caller(url, token)
 }

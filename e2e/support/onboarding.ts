@@ -46,18 +46,29 @@ export async function passPermissions(page: Page, allow: Topic[] = ['steps']) {
   await expect(page.getByRole('tablist')).toBeVisible()
 }
 
-/** Registers through the screens, in the page's language, and ends on Home. It returns the same resident's API caller. */
-export async function register(page: Page, { nickname = 'はなこ', birthYear = '1954', companyCode = '', groupCodes = [], allow }: Newcomer = {}) {
+/** From a first start to the registration form, filled in. */
+export async function fillProfile(page: Page, newcomer: Newcomer = {}) {
+  const { nickname = 'はなこ', birthYear = '1954', companyCode = '', groupCodes = [] } = newcomer
   await openRegistration(page)
-  const { profile, register } = onboarding[await languageOf(page)]
+  const { profile } = onboarding[await languageOf(page)]
   await page.getByLabel(profile.nickname).fill(nickname)
   await page.getByLabel(profile.birthYear).fill(birthYear)
   await page.getByLabel(profile.companyCode).fill(companyCode)
   for (const [index, code] of groupCodes.entries())
     await page.getByLabel(profile.groupCode.replace('{{number}}', String(index + 1))).fill(code)
+}
+
+export async function submitProfile(page: Page) {
+  const name = onboarding[await languageOf(page)].register.submit
+  await page.getByRole('button', { name, exact: true }).click()
+}
+
+/** Registers through the screens, in the page's language, and ends on Home. It returns the resident's API caller. */
+export async function register(page: Page, newcomer: Newcomer = {}) {
+  await fillProfile(page, newcomer)
   const reply = page.waitForResponse('**/api/v1/register')
-  await page.getByRole('button', { name: register.submit, exact: true }).click()
+  await submitProfile(page)
   const { token } = await (await reply).json() as { token: string }
-  await passPermissions(page, allow)
+  await passPermissions(page, newcomer.allow)
   return new Caller(new URL(page.url()).origin, token)
 }

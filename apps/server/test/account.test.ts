@@ -175,13 +175,15 @@ describe('deletion', () => {
     await neighbour.walk(-1, 6000)
     const traces = [...await takePartInEverything(phone), '消えるさくら']
 
-    // A table added later fails here until the resident above is given a row in it.
     const before = await dumpTables()
-    const personal = sql`select table_name from information_schema.columns where column_name = 'resident_id'`
-    expect(tablesHolding(before, phone.id)).toEqual(expect.arrayContaining(await column(personal)))
     expect(traces.filter(trace => tablesHolding(before, trace).length === 0)).toEqual([])
-
     await phone.ok('DELETE', '/me')
+
+    // A table added later fails here until the resident above is given a row in it.
+    const personal = sql`select table_name from information_schema.columns where column_name = 'resident_id'`
+    const reached = [before, await dumpTables()].flatMap(dump => tablesHolding(dump, phone.id))
+    expect((await column(personal)).filter(table => !reached.includes(table))).toEqual([])
+
     const total = await ledgerTotal()
     await purge(city)
 

@@ -1,23 +1,16 @@
+import type { Db } from '../src/db/database'
 import { createHmac, randomUUID } from 'node:crypto'
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { sql } from 'drizzle-orm'
-import { afterAll, beforeAll, expect, it } from 'vitest'
-import { openEmbedded } from '../src/db/embedded'
+import { expect, it } from 'vitest'
 import { residents } from '../src/features/residents/tables'
 import { hashSecret } from '../src/secrets'
-import { createService } from '../src/service'
+import { upgradedServiceForFile } from './support/first-release'
 import { registeredPhone, TestPhone } from './support/phone'
 import { outcomeOf } from './support/programmes'
-import { MIGRATIONS, TestService } from './support/test-service'
 
 // The first release made a device id for each install, stored it as given, and let accounts share it.
 
-const FIRST_RELEASE_MIGRATIONS = 2
-
-const city = new TestService()
-const folder = mkdtempSync(join(tmpdir(), 'health-points-former-ids-'))
+const city = upgradedServiceForFile(saveOldAccounts)
 
 function oldAccount(install: TestPhone, reply: 'received' | 'lost') {
   const [id, requestId, salt] = [randomUUID(), randomUUID(), randomUUID()]
@@ -40,31 +33,15 @@ function updatedApp({ token, install }: ReturnType<typeof oldAccount>, phone = n
   return { phone, ids: { id: phone.device.id, formerId: install.device.id } }
 }
 
-beforeAll(async () => {
-  const migrations = join(folder, 'migrations')
-  cpSync(MIGRATIONS, migrations, { recursive: true })
-  const journalFile = join(migrations, 'meta/_journal.json')
-  const journal = JSON.parse(readFileSync(journalFile, 'utf8'))
-  journal.entries.length = FIRST_RELEASE_MIGRATIONS
-  writeFileSync(journalFile, JSON.stringify(journal))
-
-  const old = await openEmbedded(folder, migrations)
+async function saveOldAccounts(db: Db) {
   for (const { id, requestId, install, token, salt } of Object.values(accounts)) {
-    await old.db.execute(sql`
+    await db.execute(sql`
       insert into residents
         (id, nickname, birth_year, registered_on, created_at, registration, device_id, token_hash, token_salt)
       values (${id}, 'うめ', 1954, '2028-01-01', '2028-01-01',
         ${hashSecret(requestId)}, ${install.device.id}, ${hashSecret(token)}, ${salt})`)
   }
-  await old.close()
-  const database = await openEmbedded(folder, MIGRATIONS)
-  city.service = await createService({ database, mode: 'local', now: () => city.nowMs })
-})
-
-afterAll(async () => {
-  await city.stop()
-  rmSync(folder, { recursive: true })
-})
+}
 
 it('hashes the stored ids', async () => {
   expect(JSON.stringify(await city.db.select().from(residents))).not.toContain(shared.device.id)
