@@ -6,7 +6,6 @@ import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { defineRequest } from '../lost-replies'
 import { createDatabase, SecondTabError } from './database'
-import { createSendOnce } from './send-once'
 import { defineSetting } from './settings'
 
 async function connect(): Promise<Sqlite> {
@@ -21,8 +20,6 @@ async function connect(): Promise<Sqlite> {
 }
 
 export const database = createDatabase(connect)
-
-export const sendOnce = createSendOnce(database, randomUUID)
 
 export function installSetting<Value>(name: string, schema: z.ZodType<Value>): Setting<Value> {
   return defineSetting(database, 'install', name, schema)

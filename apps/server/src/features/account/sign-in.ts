@@ -39,11 +39,12 @@ async function earlierReply(tx: Db, phone: Phone, request: SignInRequest): Promi
 async function issueToken(tx: Db, resident: ResidentRow, request: SignInRequest, nowMs: number): Promise<string> {
   const tokenSalt = newToken()
   const token = tokenFor(tokenSalt, request)
-  const isFirst = resident.tokenHash === null
+  const signInRequest = hashSecret(request.requestId)
+  const isFirst = signInRequest === resident.registration
   await tx.update(residents).set({
     tokenSalt,
     tokenHash: hashSecret(token),
-    signInRequest: hashSecret(request.requestId),
+    signInRequest,
     signedInAt: new Date(nowMs),
     phoneSerial: isFirst ? resident.phoneSerial : resident.phoneSerial % MAX_PHONE_SERIAL + 1,
   }).where(eq(residents.id, resident.id))

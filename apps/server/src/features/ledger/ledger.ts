@@ -34,7 +34,7 @@ export async function addEntries(tx: Db, entries: Entry[]): Promise<void> {
   await insertEntries(tx, JSON.stringify(entries))
 }
 
-type Item = Required<Pick<Entry, 'residentId' | 'reason' | 'refId'>>
+export type Item = Required<Pick<Entry, 'residentId' | 'reason' | 'refId'>>
 
 interface Payment {
   /** What the resident has been paid for the item. */

@@ -9,7 +9,7 @@ import { addRedemption, stepEntries, totalOf, walksAround } from './person'
 
 // Every pair makes one nickname, which no one could take for a real person's name.
 const MANNERS = ['てくてく', 'のんびり', 'すたすた', 'にこにこ', 'ぽかぽか', 'はやおき', 'よりみち', 'ゆうやけ', 'そよかぜ', 'わくわく', 'ひだまり', 'あおぞら']
-const ANIMALS = ['うさぎ', 'かめ', 'たぬき', 'きつね', 'りす', 'ねこ', 'しば', 'すずめ', 'つばめ', 'かえる', 'くま', 'しか', 'ひつじ', 'やぎ', 'らっこ', 'めだか', 'とんぼ', 'かもめ', 'こあら', 'ぱんだ']
+const ANIMALS = 'うさぎ かめ たぬき きつね りす ねこ しば すずめ つばめ かえる くま しか ひつじ やぎ らっこ めだか とんぼ かもめ こあら ぱんだ'.split(' ')
 
 export interface SampleTeams {
   companyId: string
@@ -22,8 +22,9 @@ export function makeCrowd(today: Day, { companyId, groupIds }: SampleTeams, roll
   const closedDays = daysBetween(registeredOn, addDays(today, -1))
   return MANNERS.flatMap(manner => ANIMALS.map((animal) => {
     const id = randomUUID()
+    const earlier = walksAround(roll(2500, 11_000), closedDays, roll)
     // Today's total is short of the first point, so no day is left to close.
-    const walks = [...walksAround(roll(2500, 11_000), closedDays, roll), { date: today, steps: roll(200, STEP_GOAL - 1) }]
+    const walks = [...earlier, { date: today, steps: roll(200, STEP_GOAL - 1) }]
     const person: Person = {
       resident: {
         id,

@@ -38,7 +38,11 @@ export function totalOf(entries: Entry[]): number {
 /** Sends the smallest amount to the local point app on the evening of `day`. */
 export function addRedemption(person: Person, day: Day, status: 'issued' | 'claimed'): void {
   const [id, residentId, atMs] = [randomUUID(), person.resident.id, instantAt(day, '19:30')]
-  const times = { createdAt: new Date(atMs), expiresAt: new Date(atMs + LINK_CODE_LIFE_MS), claimedAt: status === 'claimed' ? new Date(instantAt(day, '19:40')) : null }
+  const times = {
+    createdAt: new Date(atMs),
+    expiresAt: new Date(atMs + LINK_CODE_LIFE_MS),
+    claimedAt: status === 'claimed' ? new Date(instantAt(day, '19:40')) : null,
+  }
   person.redemptions.push({ id, residentId, points: REDEMPTION_UNIT, linkCode: newLinkCode(), status, ...times })
   person.entries.push({ residentId, reason: 'transfer', refId: id, day, amount: -REDEMPTION_UNIT })
 }

@@ -15,15 +15,20 @@ const COMPANY = 'サンプル工業'
 const GROUPS = ['朝さんぽの会（サンプル）', '川沿いウォーク（サンプル）', 'ラジオ体操の会（サンプル）']
 const SEED = 4000
 
+function membershipsOf({ resident, groupIds }: Person): Array<typeof groupMembers.$inferInsert> {
+  return groupIds.map(groupId => ({ residentId: resident.id, groupId }))
+}
+
 async function savePeople(tx: Db, people: Person[], nowMs: number): Promise<void> {
   await tx.insert(residents).values(people.map(({ resident }) => ({ ...resident, sample: true })))
-  await tx.insert(groupMembers).values(people.flatMap(({ resident, groupIds }) => groupIds.map(groupId => ({ residentId: resident.id, groupId }))))
-  // As JSON, because these are more values than a statement can have parameters.
-  const walks = JSON.stringify(people.flatMap(({ resident, walks }) => walks.map(walk => ({ id: resident.id, ...walk }))))
+  await tx.insert(groupMembers).values(people.flatMap(membershipsOf))
+  const walks = people.flatMap(({ resident, walks }) => walks.map(walk => ({ id: resident.id, ...walk })))
   const now = new Date(nowMs).toISOString()
+  // As JSON, because these are more values than a statement can have parameters.
   await tx.execute(sql`
     insert into step_days (resident_id, date, steps, source, read_at, synced_at)
-    select id, date, steps, 'platform', ${now}, ${now} from json_to_recordset(${walks}::text::json) as walk(id uuid, date date, steps int)`)
+    select id, date, steps, 'platform', ${now}, ${now}
+    from json_to_recordset(${JSON.stringify(walks)}::text::json) as walk(id uuid, date date, steps int)`)
   await tx.insert(redemptions).values(people.flatMap(person => person.redemptions))
   await addEntries(tx, people.flatMap(person => person.entries))
 }
