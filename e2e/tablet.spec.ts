@@ -6,7 +6,10 @@ import { expectSoundLayout } from './support/layout'
 import { register } from './support/onboarding'
 import { expect, LOCALES, test } from './support/test'
 
-const MAC_SAFARI = 'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Safari/605.1.15'
+const MAC_SAFARI = [
+  'Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7)',
+  'AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.0 Safari/605.1.15',
+].join(' ')
 
 function device(userAgent: string, width: number, height: number, hasTouch = true): BrowserContextOptions {
   return { userAgent, viewport: { width, height }, screen: { width, height }, hasTouch }
@@ -60,7 +63,14 @@ test('the notice checks again by itself when the screen changes', async ({ newDe
   await expect(notice(page)).toBeVisible()
 
   const browser = await page.context().newCDPSession(page)
-  await browser.send('Emulation.setDeviceMetricsOverride', { width: 390, height: 844, screenWidth: 390, screenHeight: 844, deviceScaleFactor: 1, mobile: false })
+  await browser.send('Emulation.setDeviceMetricsOverride', {
+    width: 390,
+    height: 844,
+    screenWidth: 390,
+    screenHeight: 844,
+    deviceScaleFactor: 1,
+    mobile: false,
+  })
   await expect(page.getByRole('button', { name: onboarding.ja.start })).toBeVisible()
 })
 

@@ -35,7 +35,8 @@ async function renderIcons(): Promise<void> {
   // Android tints this one and reads only its opacity, so the bird's dark parts become holes.
   const onBlack = await sharp(icon('adaptive-foreground')).flatten({ background: '#000' }).toBuffer()
   const opacity = await sharp(onBlack).greyscale().linear(8, -1100).toColourspace('b-w').toBuffer()
-  await sharp({ create: { width: ICON_SIZE, height: ICON_SIZE, channels: 3, background: '#fff' } }).joinChannel(opacity).png().toFile(icon('adaptive-monochrome'))
+  const white = sharp({ create: { width: ICON_SIZE, height: ICON_SIZE, channels: 3, background: '#fff' } })
+  await white.joinChannel(opacity).png().toFile(icon('adaptive-monochrome'))
 }
 
 void Promise.all([renderIcons(), ...['spring', 'summer', 'autumn', 'winter'].map(renderScenery)])

@@ -1,6 +1,13 @@
 import type { DeviceSignals } from './device'
 
-export type BlockReason = 'not_handheld' | 'ipad' | 'reported_tablet' | 'tablet_model' | 'tablet_shape' | 'no_telephony' | 'tablet_browser'
+export type BlockReason
+  = | 'not_handheld'
+    | 'ipad'
+    | 'reported_tablet'
+    | 'tablet_model'
+    | 'tablet_shape'
+    | 'no_telephony'
+    | 'tablet_browser'
 export type PassReason = 'iphone' | 'phone_flag' | 'phone_shape' | 'phone_size' | 'browser' | 'no_sign_of_tablet'
 export type DeviceVerdict = { supported: true, reason: PassReason } | { supported: false, reason: BlockReason }
 
@@ -69,7 +76,11 @@ function judgeApple({ modelId, type }: DeviceSignals): DeviceVerdict {
   return type === 'tablet' ? block('reported_tablet') : pass('no_sign_of_tablet')
 }
 
-function judgeAndroidShape({ shortSide, ratio }: Shape, namedAsTablet: boolean, lacksTelephony: boolean): DeviceVerdict {
+function judgeAndroidShape(
+  { shortSide, ratio }: Shape,
+  namedAsTablet: boolean,
+  lacksTelephony: boolean,
+): DeviceVerdict {
   const narrow = shortSide < PHONE_WIDTH_DP
   if (ratio >= TALL_PHONE_RATIO || (narrow && ratio >= WIDESCREEN_RATIO))
     return pass('phone_shape')

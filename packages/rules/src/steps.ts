@@ -50,6 +50,22 @@ export function judgeStepDay(input: unknown, nowMs: number): Judged<StepDay> {
   return judged.ok && isFuture(judged.value.date, nowMs) ? { ok: false, problem: FUTURE_DATE, field: 'date' } : judged
 }
 
+interface PlatformDay {
+  /** The platform's own total, merged from all its records. */
+  total: number
+  typed: number
+  /** The sum of measured records from each app and device. */
+  measured: number[]
+}
+
+/**
+ * A platform's total without the steps that were typed into it. Merging may already have left those out, so
+ * subtracting never goes below what one device measured.
+ */
+export function walkedSteps({ total, typed, measured }: PlatformDay): number {
+  return Math.min(total, Math.max(0, total - typed, ...measured))
+}
+
 export interface StepTotal {
   steps: number
   source: StepSource

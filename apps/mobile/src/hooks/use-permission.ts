@@ -1,5 +1,6 @@
 import type { PermissionKind, PermissionState } from '@/lib/permissions/permissions'
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppState, Linking, Platform } from 'react-native'
 import { create } from 'zustand'
 import { readPermission, requestPermission } from '@/lib/permissions/permissions'
@@ -38,4 +39,13 @@ export function usePermission(kind: PermissionKind): Permission {
     return false
   }
   return { state, granted: state === 'granted', ask }
+}
+
+/** Apple's guideline 5.1.1(iv): a screen before the system's dialog may neither say "Allow" nor offer "Later". */
+export const ONLY_THE_DIALOG_ASKS = Platform.OS === 'ios'
+
+/** The label of a button that opens the system's dialog. */
+export function useAskLabel(allowLabel: string): string {
+  const { t } = useTranslation('permissions')
+  return ONLY_THE_DIALOG_ASKS ? t('next') : allowLabel
 }

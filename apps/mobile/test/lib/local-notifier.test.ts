@@ -16,5 +16,8 @@ it.each([
   [{ atMs: 1_800_000_000_000 }, { type: 'date', date: 1_800_000_000_000 }],
 ])('hands %j to the system as %j', async (at, trigger) => {
   await notifier.scheduleReminder(at, 'Time to record')
-  expect(scheduleNotificationAsync).toHaveBeenLastCalledWith({ content: { body: 'Time to record' }, trigger: { ...trigger, channelId: 'reminders' } })
+  expect(scheduleNotificationAsync).toHaveBeenLastCalledWith({
+    content: { body: 'Time to record' },
+    trigger: { ...trigger, channelId: 'reminders' },
+  })
 })

@@ -2,7 +2,9 @@ import { addDays, DAY_MS, instantAt } from '@health-points/rules/days'
 import { expect, it, vi } from 'vitest'
 import { noReply, scriptedPhone, TODAY } from './support/scripted-phone'
 
-const warningOn = (offset: number) => ({ at: { atMs: instantAt(addDays(TODAY, offset), '18:00') }, text: 'beforeExpiry' })
+function warningOn(offset: number) {
+  return { at: { atMs: instantAt(addDays(TODAY, offset), '18:00') }, text: 'beforeExpiry' }
+}
 
 it('schedules a daily reminder at the chosen time, and remembers the choice', async () => {
   const { handset } = await scriptedPhone()
@@ -15,7 +17,8 @@ it('warns before the first unsynced day stops earning, and puts that off only wh
   const { handset: { phone, notifier }, script } = await scriptedPhone()
   const accept = script.sync
   await phone.reminders.choose({ daily: false })
-  for (const [daysLater, sync, expected] of [[0, accept, 6], [3, noReply, 6], [4, noReply, 7], [0, accept, 13]] as const) {
+  const tries = [[0, accept, 6], [3, noReply, 6], [4, noReply, 7], [0, accept, 13]] as const
+  for (const [daysLater, sync, expected] of tries) {
     Object.assign(script, { nowMs: script.nowMs + daysLater * DAY_MS, sync })
     await phone.refreshNow()
     expect(notifier.scheduled).toEqual([warningOn(expected)])

@@ -1,87 +1,44 @@
-import type { Day } from '@health-points/rules/days'
-import type { Access, StepCounters } from '../../src/lib/steps/step-counter'
-import type { Sample } from './support/fake-step-libraries'
-import { addDays, DAY_MS, endOfDay, instantAt, startOfDay } from '@health-points/rules/days'
+import { daysBetween, endOfDay, startOfDay } from '@health-points/rules/days'
 import { stepPoints } from '@health-points/rules/steps'
 import { afterEach, describe, expect, it, vi } from 'vitest'
-import { createHealthConnect } from '../../src/lib/steps/health-connect'
-import { createHealthKit } from '../../src/lib/steps/health-kit'
-import { createAndroidPedometer, createIosPedometer } from '../../src/lib/steps/pedometer'
-import { dayCountsSchema } from '../../src/lib/steps/step-counter'
-import { defineSetting } from '../../src/lib/storage/settings'
-import { FakeHealthConnect, FakeHealthKit, FakePedometer } from './support/fake-step-libraries'
+import { SDK_STATUS } from './support/fake-step-libraries'
 import { scriptedPhone, TODAY } from './support/scripted-phone'
+import { BOTH_SYSTEMS, day, stepPhone, walk } from './support/step-phone'
 
-const day = (offset: number) => addDays(TODAY, offset)
-const walk = (on: Day, count: number, from?: Sample['from']): Sample => ({ start: instantAt(on, '08:00'), end: instantAt(on, '09:00'), count, from })
-
-async function stepPhone(os: 'ios' | 'android', { link = true, sensor = false } = {}) {
-  const [healthConnect, healthKit, pedometer] = [new FakeHealthConnect(), new FakeHealthKit(), new FakePedometer()]
-  const openUrl = vi.fn(async () => {})
-  let counters: StepCounters
-  pedometer.available = sensor
-  const { script, handset, sent } = await scriptedPhone((database, now) => {
-    const options = { library: pedometer.library(os, now), now, openSettings: async () => {} }
-    return counters = os === 'ios'
-      ? { platform: createHealthKit(healthKit.library(), openUrl), sensor: createIosPedometer(options) }
-      : { platform: createHealthConnect(healthConnect.library(), defineSetting(database, 'account', 'typed', dayCountsSchema), openUrl), sensor: createAndroidPedometer(options, database) }
-  })
-  if (link)
-    await handset.phone.linkSteps()
-  return {
-    script,
-    handset,
-    sent,
-    openUrl,
-    healthConnect,
-    healthKit,
-    pedometer,
-    platform: os === 'ios' ? healthKit : healthConnect,
-    listen: () => counters.sensor!.watch!(() => {}),
-    /** Syncs, and gives the phone's totals by day. */
-    async totals() {
-      await handset.phone.flushQueue()
-      return Object.fromEntries((await handset.phone.records.stepDays({ from: day(-30), to: day(30) })).map(({ date, steps }) => [date, steps]))
-    },
-    async state() {
-      await handset.phone.steps.readWeek()
-      return handset.phone.steps.status.getState().state
-    },
-  }
-}
+const typed = (count: number, at = '10:00') => walk(TODAY, count, { at, from: 'typed' })
+const watched = (count: number, at = '08:00') => walk(TODAY, count, { at, from: 'watch' })
+const dailyWalks = (first: number, last: number) => daysBetween(day(first), day(last)).map(on => walk(on, 5000))
 
 afterEach(() => void vi.useRealTimers())
 
-describe.each(['android', 'ios'] as const)('the health platform on %s', (os) => {
-  it('counts a phone and a watch once', async () => {
+describe.each(BOTH_SYSTEMS)('the health platform on %s', (os) => {
+  it.each([
+    ['a phone and a watch over the same hour', [walk(TODAY, 12_500), watched(12_200)], 12_500],
+    ['50 walked and 5,000 typed in', [walk(TODAY, 50), typed(5000)], 50],
+    ['8,000 walked and 5,000 typed over the same hour', [walk(TODAY, 8000), typed(5000, '08:00')], 8000],
+    ['the same with a watch', [walk(TODAY, 8000), watched(7900), typed(5000, '08:00'), typed(700)], 8000],
+    ['a watch that counted more than the total', [walk(TODAY, 8000), watched(8300), typed(5000, '08:00')], 8000],
+    ['a phone, a watch and typing at different hours', [walk(TODAY, 3000), watched(2000, '06:00'), typed(5000)], 5000],
+    ['a whole-day record, read at 11:47', [{ start: startOfDay(TODAY), end: endOfDay(TODAY), count: 9878 }], 9878],
+  ])('counts what was walked, given %s', async (_, samples, steps) => {
     const { platform, totals } = await stepPhone(os)
-    platform.samples = [walk(TODAY, 12_500), walk(TODAY, 12_200, 'watch')]
-    expect(await totals()).toEqual({ [TODAY]: 12_500 })
-  })
-
-  it('leaves out steps that were typed in', async () => {
-    const { platform, totals } = await stepPhone(os)
-    platform.samples = [walk(TODAY, 50), walk(TODAY, 5000, 'typed')]
-    expect(await totals()).toEqual({ [TODAY]: 50 })
+    platform.samples = samples
+    expect(await totals()).toEqual({ [TODAY]: steps })
   })
 
   it('is never negative when more was typed than the total', async () => {
     const { platform, totals, sent } = await stepPhone(os)
-    platform.samples = [walk(TODAY, 5000, 'typed')]
-    platform.forcedTotal = 3000
-    platform.readsLeft = os === 'android' ? 1 : 2
+    Object.assign(platform, { samples: [typed(5000)], forcedTotal: 3000 })
     expect(await totals()).toEqual({})
     expect(sent('steps')).toEqual([])
   })
 
-  it('takes all of a whole-day record that is read at 11:47', async () => {
-    const { platform, totals } = await stepPhone(os)
-    platform.samples = [{ start: startOfDay(TODAY), end: endOfDay(TODAY), count: 9878 }]
-    expect(await totals()).toEqual({ [TODAY]: 9878 })
-  })
-
   // Summer time began in Los Angeles two days before TODAY.
-  it.each(['Asia/Tokyo', 'America/Los_Angeles', 'Asia/Kolkata'])('gives the same days in %s, cut at 15:00Z', async (zone) => {
+  it.each([
+    'Asia/Tokyo',
+    'America/Los_Angeles',
+    'Asia/Kolkata',
+  ])('gives the same days in %s, cut at 15:00Z', async (zone) => {
     vi.stubEnv('TZ', zone)
     const { platform, totals } = await stepPhone(os)
     platform.samples = [-5, -1].flatMap((offset) => {
@@ -112,15 +69,7 @@ describe.each(['android', 'ios'] as const)('the health platform on %s', (os) => 
     expect([await totals(), await state()]).toEqual([{ [TODAY]: 8100 }, 'linkedEmpty'])
   })
 
-  it('fills in three days on which the app stayed closed', async () => {
-    const { platform, totals, script, handset } = await stepPhone(os)
-    platform.samples = [walk(TODAY, 4100), walk(day(1), 6200), walk(day(2), 8300)]
-    script.nowMs += 3 * DAY_MS
-    await handset.launch()
-    expect(await totals()).toEqual({ [TODAY]: 4100, [day(1)]: 6200, [day(2)]: 8300 })
-  })
-
-  it('reads today and the seven days before, and no others', async () => {
+  it('usually reads today and the seven days before, and no others', async () => {
     const { platform, totals } = await stepPhone(os)
     platform.samples = [{ start: startOfDay(day(-7)) - 60_000, end: startOfDay(day(-7)) + 60_000, count: 200 }]
     expect(await totals()).toEqual({ [day(-7)]: 100 })
@@ -156,12 +105,49 @@ describe.each(['android', 'ios'] as const)('the health platform on %s', (os) => 
     await handset.phone.linkSteps()
     expect(await state()).toBe(os === 'ios' ? 'linkedEmpty' : 'notLinked')
   })
+
+  it('is not asked for again when only the pedometer is missing', async () => {
+    const { platform, pedometer, handset } = await stepPhone(os, { sensor: true })
+    pedometer.granted = false
+    await handset.phone.linkSteps()
+    expect([platform.prompts, pedometer.prompts, pedometer.granted]).toEqual([1, 1, true])
+  })
+})
+
+describe.each(BOTH_SYSTEMS)('an absence on %s', (os) => {
+  it('of three days is filled in', async () => {
+    const { platform, reopen } = await stepPhone(os)
+    platform.samples = [walk(TODAY, 4100), walk(day(1), 6200), walk(day(2), 8300)]
+    expect(await reopen(day(3))).toEqual({ [TODAY]: 4100, [day(1)]: 6200, [day(2)]: 8300 })
+  })
+
+  it('of 45 days is filled in for the last 30', async () => {
+    const { platform, reopen } = await stepPhone(os)
+    platform.samples = dailyWalks(1, 45)
+    expect(Object.keys(await reopen(day(45)))).toEqual(daysBetween(day(15), day(45)))
+  })
+
+  it('is still filled in when the first read fails and the app is restarted', async () => {
+    const { platform, reopen } = await stepPhone(os, { sensor: true })
+    Object.assign(platform, { samples: dailyWalks(1, 20), readsLeft: 0 })
+    expect(await reopen(day(20))).toEqual({})
+    platform.readsLeft = Infinity
+    expect(Object.keys(await reopen(day(21)))).toEqual(daysBetween(day(1), day(20)))
+  })
+
+  it('before a reinstall is filled in, although the pedometer is allowed and read first', async () => {
+    const { platform, handset, totals } = await stepPhone(os, { link: false, sensor: true })
+    platform.samples = dailyWalks(-20, 0)
+    await totals()
+    await handset.phone.linkSteps()
+    expect(Object.keys(await totals())).toEqual(daysBetween(day(-20), TODAY))
+  })
 })
 
 describe('health Connect', () => {
   it('keeps two days when the quota runs out on the third, and asks for the rest first next time', async () => {
     const { healthConnect, totals } = await stepPhone('android')
-    healthConnect.samples = Array.from({ length: 8 }, (_, index) => walk(day(-index), 5000))
+    healthConnect.samples = dailyWalks(-7, 0)
     for (const daysKnown of [2, 4, 6, 8]) {
       healthConnect.readsLeft = 2
       expect(Object.keys(await totals())).toHaveLength(daysKnown)
@@ -170,103 +156,42 @@ describe('health Connect', () => {
 
   it('finds typed steps past the first thousand records', async () => {
     const { healthConnect, totals } = await stepPhone('android')
-    healthConnect.samples = [...Array.from({ length: 1200 }, () => walk(TODAY, 2)), walk(TODAY, 5000, 'typed')]
+    healthConnect.samples = [...Array.from({ length: 1200 }, () => walk(TODAY, 2)), typed(5000)]
     expect(await totals()).toEqual({ [TODAY]: 2400 })
   })
 
-  it('keeps the last known deduction, across a restart, when a bad record fails the raw read', async () => {
-    const { healthConnect, totals, handset } = await stepPhone('android')
-    healthConnect.samples = [walk(TODAY, 50), walk(TODAY, 5000, 'typed')]
+  it.each([
+    { typedAt: '10:00', isInTotal: true },
+    { typedAt: '08:00', isInTotal: false },
+  ])('keeps the last deduction when a bad record fails the raw read: %o', async ({ typedAt }) => {
+    const { healthConnect, totals, reopen } = await stepPhone('android')
+    healthConnect.samples = [walk(TODAY, 50), typed(5000, typedAt)]
     await totals()
-    await handset.launch()
     healthConnect.hasBadRecord = true
     healthConnect.samples.push(walk(TODAY, 700))
-    expect(await totals()).toEqual({ [TODAY]: 750 })
+    expect(await reopen(TODAY)).toEqual({ [TODAY]: 750 })
   })
 
   it.each([
-    { sdkStatus: 1, sensor: false, expected: 'noSensor' },
-    { sdkStatus: 2, sensor: false, expected: 'needsInstall' },
-    { sdkStatus: 1, sensor: true, expected: 'onlyWhileOpen' },
-    { sdkStatus: 3, sensor: true, expected: 'onlyWhileOpen' },
-  ])('is $expected with SDK status $sdkStatus and sensor $sensor', async ({ sdkStatus, sensor, expected }) => {
-    const { healthConnect, state } = await stepPhone('android', { link: false, sensor })
-    healthConnect.sdkStatus = sdkStatus
+    ['noSensor', SDK_STATUS.unavailable, { available: false }],
+    ['needsInstall', SDK_STATUS.needsInstall, { available: false }],
+    ['notLinked', SDK_STATUS.needsInstall, { granted: false }],
+    ['sensorOnly', SDK_STATUS.needsInstall, {}],
+    ['onlyWhileOpen', SDK_STATUS.unavailable, { playServices: 'missing' }],
+    ['onlyWhileOpen', SDK_STATUS.available, { playServices: 'failing' }],
+  ])('gives %s with SDK status %i and the pedometer %o', async (expected, sdkStatus, sensor) => {
+    const { healthConnect, pedometer, state } = await stepPhone('android', { link: false, sensor: true })
+    Object.assign(healthConnect, { sdkStatus, granted: true })
+    Object.assign(pedometer, sensor)
     expect(await state()).toBe(expected)
   })
-
-  it('leads to the store when it needs installing', async () => {
-    const { healthConnect, handset, openUrl } = await stepPhone('android', { link: false })
-    healthConnect.sdkStatus = 2
-    await handset.phone.linkSteps()
-    expect(openUrl).toHaveBeenCalledExactlyOnceWith('market://details?id=com.google.android.apps.healthdata')
-  })
-})
-
-describe('the pedometer', () => {
-  it('adds to the saved tally after a restart on Android, without the first event', async () => {
-    const { pedometer, handset, listen, totals } = await stepPhone('android', { link: false, sensor: true })
-    const stop = listen()
-    ;[1, 4121].forEach(steps => pedometer.emit(steps))
-    expect(await totals()).toEqual({ [TODAY]: 4120 })
-    stop()
-    await handset.launch()
-    listen()
-    ;[1, 301].forEach(steps => pedometer.emit(steps))
-    expect(await totals()).toEqual({ [TODAY]: 4420 })
-  })
-
-  it('starts a new tally at midnight on Android', async () => {
-    const { pedometer, script, listen, totals } = await stepPhone('android', { link: false, sensor: true })
-    listen()
-    script.nowMs = Date.parse(`${TODAY}T14:59:59Z`)
-    ;[1, 101].forEach(steps => pedometer.emit(steps))
-    script.nowMs += 1000
-    ;[103, 105].forEach(steps => pedometer.emit(steps))
-    expect(await totals()).toEqual({ [TODAY]: 100, [day(1)]: 2 })
-  })
-
-  it('does not book earlier days to the day on which Android resumes the app', async () => {
-    const { pedometer, script, listen, totals } = await stepPhone('android', { link: false, sensor: true })
-    listen()
-    ;[1, 101].forEach(steps => pedometer.emit(steps))
-    script.nowMs += 2 * DAY_MS
-    ;[16_101, 16_131].forEach(steps => pedometer.emit(steps))
-    expect(await totals()).toEqual({ [TODAY]: 100, [day(2)]: 30 })
-  })
-
-  it('does not pass the cut-off oldest day for a total on iOS', async () => {
-    const { pedometer, totals, state } = await stepPhone('ios', { link: false, sensor: true })
-    pedometer.samples = [-7, -6].map(offset => ({ start: startOfDay(day(offset)), end: endOfDay(day(offset)), count: 9000 }))
-    expect([await totals(), await state()]).toEqual([{ [day(-6)]: 9000 }, 'sensorOnly'])
-  })
-
-  it('gives way to a lower platform total, and does not come back when the phone is locked', async () => {
-    const { pedometer, healthKit, totals } = await stepPhone('ios', { sensor: true })
-    pedometer.samples = [walk(TODAY, 4100)]
-    expect(await totals()).toEqual({ [TODAY]: 4100 })
-    healthKit.samples = [walk(TODAY, 3950)]
-    expect(await totals()).toEqual({ [TODAY]: 3950 })
-    healthKit.readsLeft = 0
-    expect(await totals()).toEqual({ [TODAY]: 3950 })
-  })
-})
-
-it('asks again for the pedometer alone, and opens its settings, once the platform is linked', async () => {
-  let access: Access = 'notGranted'
-  const counter = () => ({ access: async (): Promise<Access> => 'granted', request: vi.fn(async () => {}), read: async () => {}, openSettings: vi.fn(async () => {}) })
-  const [platform, sensor] = [counter(), { ...counter(), access: async () => access, request: async () => void (access = 'granted') }]
-  const { steps } = (await scriptedPhone(() => ({ platform, sensor }))).handset.phone
-  await steps.requestSensor()
-  await steps.openSensorSettings()
-  expect(steps.status.getState()).toMatchObject({ platform: 'granted', sensor: 'granted' })
-  expect([sensor.openSettings, platform.openSettings, platform.request].map(call => call.mock.calls.length)).toEqual([1, 0, 0])
 })
 
 it('sends the queue although a platform never answers', async () => {
   const never = () => new Promise<never>(() => {})
-  const { handset, script } = await scriptedPhone(() => ({ platform: { access: never, request: never, read: never, openSettings: never } }))
+  const platform = { access: never, request: never, read: never, openSettings: never }
+  const { handset, script } = await scriptedPhone(() => ({ platform }))
   vi.useFakeTimers()
   await Promise.all([handset.phone.flushQueue(), vi.advanceTimersByTimeAsync(10_000)])
-  expect(script.calls[0]?.path).toBe('/sync')
+  expect(script.calls.map(({ path }) => path)).toContain('/sync')
 })

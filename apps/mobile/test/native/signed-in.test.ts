@@ -3,6 +3,9 @@ import { beforeEach, expect, it, jest } from '@jest/globals'
 import { PHONE } from './support/hardware'
 import { launch, RESIDENT } from './support/launch'
 
+const BUGSNAG_KEY = '0'.repeat(32)
+const LONGER_THAN_ANY_RETRY_MS = 60_000
+
 const mockFault: { thrown?: unknown } = {}
 
 // Any screen can be made to fail through the frame that they all share.
@@ -18,16 +21,15 @@ beforeEach(() => {
   mockFault.thrown = undefined
 })
 
-async function crashHome(bugsnagKey?: string) {
-  const app = await launch(PHONE, { bugsnagKey })
+async function crashHome(app: Awaited<ReturnType<typeof launch>>) {
   await app.see('New registration')
   const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {})
   mockFault.thrown = new Error('Cannot draw 128/82 with note "felt dizzy" for はなこ')
   await app.signIn()
   await app.see('This screen could not be shown')
-  await jest.advanceTimersByTimeAsync(1000)
+  await app.wait(1000)
   errorLog.mockRestore()
-  return { ...app, reports: app.around.requests.filter(({ url }) => url?.includes('bugsnag')).map(({ body }) => JSON.stringify(body)) }
+  return app.around.requests.filter(({ url }) => url?.includes('bugsnag')).map(({ body }) => JSON.stringify(body))
 }
 
 it('the five native tabs and their screens mount with no network', async () => {
@@ -39,17 +41,42 @@ it('the five native tabs and their screens mount with no network', async () => {
 })
 
 it('a screen that fails can be opened again, and with no key nothing is reported', async () => {
-  const { screen, press, reports } = await crashHome()
+  const app = await launch(PHONE)
+  const reports = await crashHome(app)
   mockFault.thrown = undefined
-  await press('button', 'Open again')
-  expect(await screen.findByRole('heading', { name: 'Records' })).toBeTruthy()
-  expect(reports).toEqual([])
+  await app.press('button', 'Open again')
+  expect(await app.screen.findByRole('heading', { name: 'Records' })).toBeTruthy()
+  expect([reports, app.around.loaded.has('@bugsnag/expo')]).toEqual([[], false])
 })
 
 it('a crash report carries the user id, and no readings, notes, token or device id', async () => {
-  const { reports: [body = ''] } = await crashHome('0'.repeat(32))
+  const [body = ''] = await crashHome(await launch(PHONE, { bugsnagKey: BUGSNAG_KEY }))
   const [event] = JSON.parse(body).events
   expect(event.exceptions[0].message).toBe('Cannot draw * with note * for *')
-  expect([event.user, event.breadcrumbs, event.metaData, event.device.id]).toEqual([{ id: RESIDENT.id }, [], {}, undefined])
+  expect([event.user, event.app.version]).toEqual([{ id: RESIDENT.id }, '1.2.3'])
+  expect([event.breadcrumbs, event.metaData, event.device.id]).toEqual([[], {}, undefined])
   expect(body).not.toMatch(/128\/82|dizzy|はなこ|secret-token/)
+})
+
+it('a crash report that cannot be sent is tried once, and not kept', async () => {
+  const { see, wait } = await launch(PHONE, { bugsnagKey: BUGSNAG_KEY })
+  await see('New registration')
+  const keep = jest.spyOn(require('@bugsnag/delivery-expo/queue').prototype, 'enqueue')
+  jest.mocked(fetch).mockRejectedValue(new TypeError('Network request failed'))
+  require('@/api/crash-reports').reportCrash(new Error('Broken'))
+  await wait(LONGER_THAN_ANY_RETRY_MS)
+  expect(fetch).toHaveBeenCalledTimes(1)
+  expect(keep).not.toHaveBeenCalled()
+})
+
+it('the app starts although Bugsnag cannot, as when the keychain refuses it', async () => {
+  const keychain = new Map<string, string>()
+  const read = jest.spyOn(keychain, 'get').mockImplementation((key) => {
+    if (key.includes('bugsnag'))
+      throw new Error('User interaction is not allowed')
+    return undefined
+  })
+  const { see } = await launch(PHONE, { bugsnagKey: BUGSNAG_KEY, keychain })
+  await see('New registration')
+  expect(read).toHaveBeenCalledWith(expect.stringContaining('bugsnag'))
 })

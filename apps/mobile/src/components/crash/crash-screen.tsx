@@ -8,6 +8,11 @@ import { Page, PageScroll } from '@/components/ui/page'
 import { EmptyView } from '@/components/ui/states'
 import { SecondTabError } from '@/lib/storage/database'
 
+const LOOKS = {
+  secondTab: { icon: 'browsers-outline' },
+  crash: { icon: 'construct-outline', tone: 'warning' },
+} as const
+
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation()
   const inSecondTab = error instanceof SecondTabError
@@ -16,12 +21,17 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     if (!inSecondTab)
       reportCrash(error)
   }, [error, inSecondTab])
+  const cause = inSecondTab ? 'secondTab' : 'crash'
+  const restart = (): void => inSecondTab ? location.reload() : void retry()
   return (
     <Page>
       <PageScroll>
-        {inSecondTab
-          ? <EmptyView icon="browsers-outline" title={t('secondTab.title')} message={t('secondTab.message')} action={{ label: t('crash.restart'), onPress: () => location.reload() }} />
-          : <EmptyView icon="construct-outline" tone="warning" title={t('crash.title')} message={t('crash.message')} action={{ label: t('crash.restart'), onPress: () => void retry() }} />}
+        <EmptyView
+          {...LOOKS[cause]}
+          title={t(`${cause}.title`)}
+          message={t(`${cause}.message`)}
+          action={{ label: t('crash.restart'), onPress: restart }}
+        />
       </PageScroll>
     </Page>
   )

@@ -35,7 +35,11 @@ export function DeviceGate({ children }: { children: ReactNode }): ReactNode {
     return children
   return (
     <SafeAreaProvider>
-      <UnsupportedDevice reason={check.verdict.reason} signals={check.signals} onCheckAgain={() => checkDevice().then(setCheck)} />
+      <UnsupportedDevice
+        reason={check.verdict.reason}
+        signals={check.signals}
+        onCheckAgain={() => checkDevice().then(setCheck)}
+      />
     </SafeAreaProvider>
   )
 }

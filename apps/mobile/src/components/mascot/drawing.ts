@@ -14,15 +14,25 @@ const BODY = 'M100 26C140 26 164 56 167 98C170 140 144 166 100 166C56 166 30 140
 const TUFT = 'M92 30C86 22 88 14 94 11C95 17 98 20 101 22C103 15 109 12 115 14C110 19 109 25 109 30Z'
 const WING = 'M46 100C26 102 12 122 12 146Q19 149 24 143Q30 149 36 141Q45 143 54 120Z'
 const SHOE = 'M64 186C62 177 70 174 77 172L79 168H92C95 174 95 180 94 186Z'
+const LEG_AND_SOLE = 'M83 160H89V172H83ZM63 186H95V190H63Z'
+const CROWN = 'M33 98C36 56 60 26 100 26C140 26 164 56 167 98'
+const BROW = 'C160 76 146 62 129 62C115 62 105 71 100 82C95 71 85 62 71 62C54 62 40 76 33 98Z'
+const RAISED = 'translate(3 6) rotate(102 44 106)'
 const MIRRORED = 'translate(200 0) scale(-1 1)'
 
 const pair = (left: string): string => `${left}<g transform="${MIRRORED}">${left}</g>`
-const wings = (markup: string, cheering: boolean): string => pair(cheering ? `<g transform="translate(3 6) rotate(102 44 106)">${markup}</g>` : markup)
+
+function wings(left: string, cheering: boolean): string {
+  return pair(cheering ? `<g transform="${RAISED}">${left}</g>` : left)
+}
 
 /** The outline alone, which keeps the bird clear of any photo behind it. */
 function silhouette(cheering: boolean): string {
   return `<g fill="#fff" stroke="#fff" stroke-width="9" stroke-linejoin="round">
-    <path d="${BODY}"/><path d="${TUFT}"/>${wings(`<path d="${WING}"/>`, cheering)}${pair(`<path d="${SHOE}"/><path d="M83 160H89V172H83ZM63 186H95V190H63Z"/>`)}
+    <path d="${BODY}"/>
+    <path d="${TUFT}"/>
+    ${wings(`<path d="${WING}"/>`, cheering)}
+    ${pair(`<path d="${SHOE}"/><path d="${LEG_AND_SOLE}"/>`)}
   </g>`
 }
 
@@ -34,13 +44,15 @@ const FEET = pair(`
 
 const FEATHERS = `
   <path d="${WING}" fill="${BROWN}"/>
-  <path d="M31 117Q24 126 22 135M39 122Q35 127 33 133" fill="none" stroke="${TAN}" stroke-width="3.5" stroke-linecap="round"/>`
+  <path d="M31 117Q24 126 22 135M39 122Q35 127 33 133"
+    fill="none" stroke="${TAN}" stroke-width="3.5" stroke-linecap="round"/>`
 
 const PLUMAGE = `
   <path d="${TUFT}" fill="${BROWN}"/>
   <path d="${BODY}" fill="${CREAM}"/>
-  <path d="M36 126C44 152 67 166 100 166C133 166 156 152 164 126C150 146 128 155 100 155C72 155 50 146 36 126Z" fill="#F3DFC0"/>
-  <path d="M33 98C36 56 60 26 100 26C140 26 164 56 167 98C160 76 146 62 129 62C115 62 105 71 100 82C95 71 85 62 71 62C54 62 40 76 33 98Z" fill="${BROWN}"/>
+  <path d="M36 126C44 152 67 166 100 166C133 166 156 152 164 126C150 146 128 155 100 155C72 155 50 146 36 126Z"
+    fill="#F3DFC0"/>
+  <path d="${CROWN}${BROW}" fill="${BROWN}"/>
   <path d="M66 46Q74 39 85 37" fill="none" stroke="${TAN}" stroke-width="4" stroke-linecap="round"/>
   ${pair(`<ellipse cx="58" cy="100" rx="10" ry="7.5" fill="#F7A996"/>`)}
   <path d="M33 107Q100 126 167 107Q167 115 164 122Q100 143 36 122Q33 115 33 107Z" fill="${BLUE}"/>
@@ -68,6 +80,7 @@ const SPARKLES = `<g fill="#FFC933" stroke="#fff" stroke-width="2.5" stroke-line
 </g>`
 
 export function mascotSvg(cheering: boolean): string {
-  const parts = [silhouette(cheering), FEET, wings(FEATHERS, cheering), PLUMAGE, cheering ? CHEERING_FACE + SPARKLES : CALM_FACE]
+  const face = cheering ? CHEERING_FACE + SPARKLES : CALM_FACE
+  const parts = [silhouette(cheering), FEET, wings(FEATHERS, cheering), PLUMAGE, face]
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 200 200">${parts.join('')}</svg>`
 }

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react'
-import { useEffect } from 'react'
-import Animated, { Easing, useAnimatedStyle, useReducedMotion, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import { useEffect, useState } from 'react'
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 import { SvgXml } from 'react-native-svg'
 import { mascotSvg } from './drawing'
 
@@ -10,24 +18,50 @@ interface MascotProps {
 }
 
 // An even count ends where it began. Motion that stops by itself neither distracts nor drains the battery.
-const SWAYS = 8
+const BEATS = 8
+/** `lift` is a share of the mascot's height. */
+const SWAY = { beatMs: 1100, lift: 0.01, degrees: -4 }
+const HOP = { beatMs: 450, lift: 0.05, degrees: 0 }
+const GREETING_MS = 4 * HOP.beatMs
 
+function useGreeting(): [isGreeting: boolean, greet: () => void] {
+  const [isGreeting, setIsGreeting] = useState(false)
+  useEffect(() => {
+    if (!isGreeting)
+      return
+    const timer = setTimeout(setIsGreeting, GREETING_MS, false)
+    return () => clearTimeout(timer)
+  }, [isGreeting])
+  return [isGreeting, () => setIsGreeting(true)]
+}
+
+/** A tap makes it cheer for a moment. With reduced motion it changes its pose and does not move. */
 export function Mascot({ size, cheering = false }: MascotProps): ReactElement {
   const still = useReducedMotion()
+  const [isGreeting, greet] = useGreeting()
+  const cheers = cheering || isGreeting
+  const { beatMs, lift, degrees } = cheers ? HOP : SWAY
   const phase = useSharedValue(0)
   useEffect(() => {
     if (still)
       return
+    const beat = withTiming(1, { duration: beatMs, easing: Easing.inOut(Easing.sin) })
     phase.set(0)
-    phase.set(withRepeat(withTiming(1, { duration: cheering ? 450 : 1100, easing: Easing.inOut(Easing.sin) }), SWAYS, true))
-  }, [cheering, phase, still])
+    phase.set(withRepeat(beat, BEATS, true))
+  }, [beatMs, isGreeting, phase, still])
   const motion = useAnimatedStyle(() => ({
-    transform: [{ translateY: -phase.get() * size * (cheering ? 0.05 : 0.01) }, { rotate: `${phase.get() * (cheering ? 0 : -4)}deg` }],
+    transform: [{ translateY: -phase.get() * lift * size }, { rotate: `${phase.get() * degrees}deg` }],
   }))
 
+  const square = { width: size, height: size }
   return (
-    <Animated.View aria-hidden style={[{ width: size, height: size, transformOrigin: 'bottom' }, motion]}>
-      <SvgXml xml={mascotSvg(cheering)} width={size} height={size} />
-    </Animated.View>
+    <GestureHandlerRootView aria-hidden style={square}>
+      {/* In a browser, a drag that begins on the mascot still scrolls the page. */}
+      <GestureDetector gesture={Gesture.Tap().runOnJS(true).onStart(greet)} touchAction="pan-y">
+        <Animated.View style={[square, { transformOrigin: 'bottom' }, motion]}>
+          <SvgXml xml={mascotSvg(cheers)} {...square} />
+        </Animated.View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   )
 }

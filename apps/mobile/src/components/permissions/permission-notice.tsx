@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
-import { usePermission } from '@/hooks/use-permission'
+import { useAskLabel, usePermission } from '@/hooks/use-permission'
 
 interface PermissionNoticeProps {
   kind: PermissionKind
@@ -12,16 +12,22 @@ interface PermissionNoticeProps {
   effect?: string
 }
 
-/** Says that a permission is off and what follows from it, and turns it on. It shows nothing while the permission is granted. */
+/** Says that a permission is off and what follows from it, and turns it on. It shows nothing once that is done. */
 export function PermissionNotice({ kind, effect }: PermissionNoticeProps): ReactNode {
   const { t } = useTranslation('permissions')
   const { state, ask } = usePermission(kind)
+  const askLabel = useAskLabel(t(`${kind}.allow`))
   if (state === undefined || state === 'granted')
     return null
   const inBrowser = Platform.OS === 'web'
-  const label = state === 'blocked' && !inBrowser ? t('openSettings') : t(`${kind}.allow`)
+  const label = state === 'blocked' && !inBrowser ? t('openSettings') : askLabel
   return (
-    <Notice tone="warning" title={t(`${kind}.off`)} message={effect ?? t(`${kind}.effect`)} action={{ label, onPress: () => void ask() }}>
+    <Notice
+      tone="warning"
+      title={t(`${kind}.off`)}
+      message={effect ?? t(`${kind}.effect`)}
+      action={{ label, onPress: () => void ask() }}
+    >
       {state === 'blocked' && <Text variant="note">{t(inBrowser ? 'inBrowserSettings' : 'inPhoneSettings')}</Text>}
     </Notice>
   )

@@ -5,23 +5,46 @@ import { linkSteps, phone } from '@/api/phone'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
-import { useStepStatus } from '@/hooks/use-step-status'
-import { SensorRemedy } from './sensor-remedy'
-import { usePlatformName } from './use-platform-name'
+import { useAskLabel } from '@/hooks/use-permission'
+import { usePlatformName, useStepStatus } from '@/hooks/use-step-status'
 
-/** The step that can improve matters. Once the system has been asked, it may never show its dialog again. */
-function Remedy(): ReactNode {
+const SOURCE_OF = { openAppSettings: 'sensor', openPlatform: 'platform', install: 'platform' } as const
+
+function SettingsButton({ to }: { to: keyof typeof SOURCE_OF }): ReactNode {
+  const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
+  const label = t(to, { platform: usePlatformName() })
+  const settings = useMutation({ mutationFn: phone.steps.openSettings })
+  return <Button compact variant="outlined" label={label} onPress={() => settings.mutate(SOURCE_OF[to])} />
+}
+
+/** Once the system has been asked, it may never show its dialog again, so the settings are offered after a try. */
+function AskAgain(): ReactNode {
   const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
   const { platform, sensor } = useStepStatus()
+  const label = useAskLabel(t(platform === 'granted' ? 'allowSensor' : 'link'))
   const link = useMutation({ mutationFn: linkSteps })
-  const settings = useMutation({ mutationFn: phone.steps.openSettings })
-  const askable = platform === 'notGranted' || platform === 'needsInstall' || (platform === 'unavailable' && sensor === 'notGranted')
-  const offersSettings = platform === 'granted' || (askable && !link.isIdle && platform !== 'needsInstall')
+  const tried = link.isSuccess || link.isError
   return (
     <>
-      {askable && <Button compact variant="outlined" label={t(platform === 'needsInstall' ? 'install' : 'link')} busy={link.isPending} onPress={() => link.mutate()} />}
-      {askable && offersSettings && <Text variant="note">{t('noDialog')}</Text>}
-      {offersSettings && <Button compact variant="outlined" label={t('openSettings')} onPress={() => settings.mutate()} />}
+      <Button compact variant="outlined" label={label} busy={link.isPending} onPress={() => link.mutate()} />
+      {tried && <Text variant="note">{t('noDialog')}</Text>}
+      {tried && sensor === 'notGranted' && <SettingsButton to="openAppSettings" />}
+      {tried && platform === 'notGranted' && <SettingsButton to="openPlatform" />}
+    </>
+  )
+}
+
+/** A button for each thing that would bring more steps in. */
+export function StepRemedies(): ReactNode {
+  const { state, platform, sensor } = useStepStatus()
+  const isEmpty = platform === 'granted' && state !== 'linked'
+  // A phone with a pedometer needs no other app, so that is asked for first.
+  const isWorthInstalling = platform === 'needsInstall' && sensor !== 'notGranted'
+  return (
+    <>
+      {(platform === 'notGranted' || sensor === 'notGranted') && <AskAgain />}
+      {isEmpty && <SettingsButton to="openPlatform" />}
+      {isWorthInstalling && <SettingsButton to="install" />}
     </>
   )
 }
@@ -31,18 +54,17 @@ export function StepGuidance({ thorough = false }: { thorough?: boolean }): Reac
   const { t } = useTranslation('steps', { keyPrefix: 'guidance' })
   const names = { platform: usePlatformName() }
   const { state, platform } = useStepStatus()
-  const noPlatform = platform === 'unavailable'
-  if (state === 'checking' || state === 'linked' || (state === 'sensorOnly' && (noPlatform || !thorough)))
+  const hasPlatform = platform !== 'unavailable'
+  if (state === 'checking' || state === 'linked' || (state === 'sensorOnly' && !(hasPlatform && thorough)))
     return null
   return (
     <Notice
       tone={state === 'sensorOnly' ? 'accent' : 'warning'}
       title={t(`${state}.title`, names)}
-      message={t(state === 'onlyWhileOpen' && noPlatform ? 'noPlatform' : `${state}.message`, names)}
+      message={t(`${state}.message`, names)}
     >
-      <Remedy />
-      {/* The status screen has it under its own list. */}
-      {!thorough && <SensorRemedy />}
+      {state === 'onlyWhileOpen' && hasPlatform && <Text variant="note">{t('otherApp', names)}</Text>}
+      <StepRemedies />
     </Notice>
   )
 }

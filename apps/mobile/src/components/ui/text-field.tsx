@@ -4,7 +4,7 @@ import type { TextInputProps } from 'react-native'
 import type { FieldWords } from './field'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { Platform, StyleSheet, TextInput, View } from 'react-native'
 import { useColors } from '@/theme/colors'
 import { size, space } from '@/theme/scales'
 import { useTypeStyle } from '@/theme/text-scale'
@@ -16,10 +16,18 @@ const KEYPADS = {
   text: {},
   decimal: { inputMode: 'decimal', autoCorrect: false },
   whole: { inputMode: 'numeric', autoCorrect: false },
-  code: { keyboardType: 'ascii-capable', autoCapitalize: 'characters', autoCorrect: false, spellCheck: false },
+  code: {
+    // Android ignores `ascii-capable`. Its password keyboard is the one that a Japanese IME opens with Latin letters.
+    keyboardType: Platform.OS === 'android' ? 'visible-password' : 'ascii-capable',
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    spellCheck: false,
+  },
 } satisfies Record<string, TextInputProps>
 
-interface TextFieldProps<Values extends FieldValues, Parsed> extends Omit<FieldWords, 'error'>, Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'onBlur' | 'onFocus'> {
+type InputProps = Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'onBlur' | 'onFocus'>
+
+interface TextFieldProps<Values extends FieldValues, Parsed> extends Omit<FieldWords, 'error'>, InputProps {
   control: Control<Values, unknown, Parsed>
   name: FieldPath<Values>
   unit?: string
@@ -27,14 +35,31 @@ interface TextFieldProps<Values extends FieldValues, Parsed> extends Omit<FieldW
 }
 
 const styles = StyleSheet.create({
-  // The box around the input shows the focus.
-  input: { flex: 1, minWidth: 0, minHeight: size.button, paddingHorizontal: 0, paddingVertical: space.sm, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.button,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
+    // The box around the input shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { minHeight: 2 * size.button, textAlignVertical: 'top' },
   unit: { flexShrink: 0 },
 })
 
 /** A box bound to react-hook-form. It holds the text exactly as typed; the form's schema reads it. */
-export function TextField<Values extends FieldValues, Parsed>({ control, name, label, hint, optional, unit, keypad = 'text', ...props }: TextFieldProps<Values, Parsed>): ReactNode {
+export function TextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+  optional,
+  unit,
+  keypad = 'text',
+  ...props
+}: TextFieldProps<Values, Parsed>): ReactNode {
   const { field: { ref, value, onChange, onBlur }, fieldState: { error, invalid } } = useController({ control, name })
   const [focused, setFocused] = useState(false)
   const colors = useColors()

@@ -6,8 +6,9 @@ export const permissions = defineTexts({
     inPhoneSettings: 'スマートフォンの「設定」で、このアプリに許可してください。',
     inBrowserSettings: 'ブラウザのサイト設定で許可してください。',
     progress: 'はじめの設定 {{step}} / {{steps}}',
+    next: '次へ',
     skip: 'あとで設定する',
-    ifSkipped: '許可しない場合',
+    ifDeclined: '許可しない場合',
     changeLater: 'あとから「その他」でいつでも変えられます。',
     steps: {
       title: '歩数の読み取り',
@@ -42,8 +43,9 @@ export const permissions = defineTexts({
     inPhoneSettings: 'Allow it for this app in your phone\'s settings.',
     inBrowserSettings: 'Allow it in your browser\'s site settings.',
     progress: 'Setting up: {{step}} of {{steps}}',
+    next: 'Next',
     skip: 'Skip for now',
-    ifSkipped: 'If you skip this',
+    ifDeclined: 'If you decline',
     changeLater: 'You can change this at any time under More.',
     steps: {
       title: 'Reading your steps',

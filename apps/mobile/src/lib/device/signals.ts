@@ -11,7 +11,13 @@ type Signal = Exclude<keyof DeviceSignals, 'os'>
 
 function readType(): DeviceSignals['type'] {
   const { PHONE, TABLET, DESKTOP, TV, UNKNOWN } = ExpoDevice.DeviceType
-  const names = { [PHONE]: 'phone', [TABLET]: 'tablet', [DESKTOP]: 'desktop', [TV]: 'tv', [UNKNOWN]: 'unknown' } as const
+  const names = {
+    [PHONE]: 'phone',
+    [TABLET]: 'tablet',
+    [DESKTOP]: 'desktop',
+    [TV]: 'tv',
+    [UNKNOWN]: 'unknown',
+  } as const
   return names[ExpoDevice.deviceType ?? UNKNOWN]
 }
 
@@ -21,9 +27,14 @@ async function readFeatures(): Promise<string[] | null> {
   return all.length > 0 ? all.filter(flag => FEATURE_FLAGS.includes(flag)) : null
 }
 
+function readBrowser(): DeviceSignals['browser'] {
+  return { userAgent: navigator.userAgent, touchPoints: navigator.maxTouchPoints }
+}
+
 /** A signal that fails, hangs or would be refused by the service counts as missing, and spoils no other. */
 async function read<Name extends Signal>(name: Name, source: () => unknown): Promise<DeviceSignals[Name] | null> {
-  return await within(SIGNAL_LIMIT_MS, async () => deviceSignalsSchema.shape[name].parse(await source()) as DeviceSignals[Name]) ?? null
+  const schema = deviceSignalsSchema.shape[name]
+  return await within(SIGNAL_LIMIT_MS, async () => schema.parse(await source()) as DeviceSignals[Name]) ?? null
 }
 
 export async function readSignals(): Promise<DeviceSignals> {
@@ -35,7 +46,7 @@ export async function readSignals(): Promise<DeviceSignals> {
     read('modelName', () => ExpoDevice.modelName),
     read('screen', () => Dimensions.get('screen')),
     os === 'android' ? read('features', readFeatures) : null,
-    os === 'web' ? read('browser', () => ({ userAgent: navigator.userAgent, touchPoints: navigator.maxTouchPoints })) : null,
+    os === 'web' ? read('browser', readBrowser) : null,
   ])
   return { os, type, brand, modelId, modelName, screen, features, browser }
 }

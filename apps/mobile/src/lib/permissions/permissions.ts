@@ -9,8 +9,14 @@ export type PermissionKind = 'notifications' | 'location' | 'camera'
 export type PermissionState = 'granted' | 'askable' | 'blocked'
 
 const PLATFORM: Record<PermissionKind, Record<'read' | 'request', () => Promise<PermissionResponse>>> = {
-  notifications: { read: () => Notifications.getPermissionsAsync(), request: () => Notifications.requestPermissionsAsync() },
-  location: { read: () => Location.getForegroundPermissionsAsync(), request: () => Location.requestForegroundPermissionsAsync() },
+  notifications: {
+    read: () => Notifications.getPermissionsAsync(),
+    request: () => Notifications.requestPermissionsAsync(),
+  },
+  location: {
+    read: () => Location.getForegroundPermissionsAsync(),
+    request: () => Location.requestForegroundPermissionsAsync(),
+  },
   camera: { read: () => Camera.getCameraPermissionsAsync(), request: () => Camera.requestCameraPermissionsAsync() },
 }
 

@@ -9,7 +9,12 @@ function triggerOf(at: ReminderTime): Notifications.SchedulableNotificationTrigg
   if ('atMs' in at)
     return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at.atMs, channelId }
   // The system repeats it, so it keeps coming however long the app stays closed.
-  return { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour: Number(at.everyDayAt.slice(0, 2)), minute: Number(at.everyDayAt.slice(3)), channelId }
+  return {
+    type: Notifications.SchedulableTriggerInputTypes.DAILY,
+    hour: Number(at.everyDayAt.slice(0, 2)),
+    minute: Number(at.everyDayAt.slice(3)),
+    channelId,
+  }
 }
 
 export const notifier: Notifier = {
@@ -17,7 +22,10 @@ export const notifier: Notifier = {
   requestPermission: async () => await requestPermission('notifications') === 'granted',
   async scheduleReminder(at, text) {
     // Android lists the channel by name in its settings; on iOS this does nothing.
-    await Notifications.setNotificationChannelAsync(channelId, { name: i18n.t('reminders:title'), importance: Notifications.AndroidImportance.DEFAULT })
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name: i18n.t('reminders:title'),
+      importance: Notifications.AndroidImportance.DEFAULT,
+    })
     await Notifications.scheduleNotificationAsync({ content: { body: text }, trigger: triggerOf(at) })
   },
   cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),

@@ -41,7 +41,8 @@ function nextWarning(lastSyncedAt: number, nowMs: number): number {
   return finalAt(day) - WARNING_LEAD_MS
 }
 
-export function createReminders({ database, session, notifier, now, reminderText }: ReminderOptions, lastSyncedAt: () => number | null): Reminders {
+export function createReminders(options: ReminderOptions, lastSyncedAt: () => number | null): Reminders {
+  const { database, session, notifier, now, reminderText } = options
   const choices = createStore(() => DEFAULT_CHOICES)
   const savedChoices = defineSetting(database, 'account', 'reminders', choicesSchema)
   let scheduled: string | undefined
@@ -71,7 +72,10 @@ export function createReminders({ database, session, notifier, now, reminderText
     choices,
     update,
     async choose(change) {
-      await database.transaction(async sql => savedChoices.write({ ...DEFAULT_CHOICES, ...await savedChoices.read(sql), ...change }, sql))
+      await database.transaction(async (sql) => {
+        const before = await savedChoices.read(sql) ?? DEFAULT_CHOICES
+        await savedChoices.write({ ...before, ...change }, sql)
+      })
       if (change.daily || change.beforeExpiry)
         await notifier.requestPermission()
       await update()

@@ -1,76 +1,121 @@
 import type { Day } from '@health-points/rules/days'
 import type * as Library from 'react-native-health-connect'
-import type { Access, DayCounts, StepCounter } from './step-counter'
+import type { Database } from '../storage/database'
+import type { Access, StepCounter } from './step-counter'
 import { endOfDay, startOfDay } from '@health-points/rules/days'
-import { withCount } from './step-counter'
+import { walkedSteps } from '@health-points/rules/steps'
+import { defineSetting } from '../storage/settings'
+import { dayCountsSchema, withCount } from './step-counter'
 
-export type HealthConnect = Pick<typeof Library, 'getSdkStatus' | 'initialize' | 'getGrantedPermissions' | 'requestPermission' | 'aggregateRecord' | 'readRecords' | 'openHealthConnectSettings'>
+export type HealthConnect = Pick<
+  typeof Library,
+  | 'getSdkStatus'
+  | 'initialize'
+  | 'getGrantedPermissions'
+  | 'requestPermission'
+  | 'aggregateRecord'
+  | 'readRecords'
+  | 'openHealthConnectSettings'
+>
+
+interface HealthConnectOptions {
+  library: HealthConnect
+  database: Database
+  openUrl: (url: string) => Promise<unknown>
+}
+
+type StepRecord = Library.RecordResult<'Steps'>
 
 const NEEDS_INSTALL = 2
 const AVAILABLE = 3
 const MANUAL_ENTRY = 3
-const STORE_PAGE = 'market://details?id=com.google.android.apps.healthdata'
+const STORE_PAGE = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata'
 
-/** Today's range too ends at midnight: Samsung Health writes one record for the whole day, which is shared out by overlap. */
+/** Today too ends at midnight: Samsung Health writes one record for the whole day, which is shared out by overlap. */
 function rangeOf(day: Day): Library.ReadRecordsOptions['timeRangeFilter'] {
-  return { operator: 'between', startTime: new Date(startOfDay(day)).toISOString(), endTime: new Date(endOfDay(day)).toISOString() }
+  return {
+    operator: 'between',
+    startTime: new Date(startOfDay(day)).toISOString(),
+    endTime: new Date(endOfDay(day)).toISOString(),
+  }
 }
 
-function shareOn(day: Day, record: Library.RecordResult<'Steps'>): number {
-  const [start, end] = [Date.parse(record.startTime), Date.parse(record.endTime)]
+async function recordsOn(day: Day, library: HealthConnect): Promise<StepRecord[]> {
+  const records: StepRecord[] = []
+  let pageToken: string | undefined
+  do {
+    const page = await library.readRecords('Steps', { timeRangeFilter: rangeOf(day), ...(pageToken && { pageToken }) })
+    records.push(...page.records)
+    pageToken = page.pageToken
+  } while (pageToken)
+  return records
+}
+
+function shareOn(day: Day, { startTime, endTime, count }: StepRecord): number {
+  const [start, end] = [Date.parse(startTime), Date.parse(endTime)]
   const overlap = Math.min(end, endOfDay(day)) - Math.max(start, startOfDay(day))
-  return end > start ? record.count * Math.max(0, overlap) / (end - start) : record.count
+  return end > start ? count * Math.max(0, overlap) / (end - start) : count
 }
 
-export function createHealthConnect(library: HealthConnect, typedSteps: DayCounts, openUrl: (url: string) => Promise<unknown>): StepCounter {
+function walkedOn(day: Day, total: number, records: StepRecord[]): number {
+  let typed = 0
+  const measured = new Map<string, number>()
+  for (const record of records) {
+    const { recordingMethod, dataOrigin, device } = record.metadata ?? {}
+    const recorder = [dataOrigin, device?.type, device?.manufacturer, device?.model].join()
+    if (recordingMethod === MANUAL_ENTRY)
+      typed += shareOn(day, record)
+    else
+      measured.set(recorder, (measured.get(recorder) ?? 0) + shareOn(day, record))
+  }
+  return walkedSteps({ total, typed, measured: [...measured.values()] })
+}
+
+export function createHealthConnect({ library, database, openUrl }: HealthConnectOptions): StepCounter {
+  const deductions = defineSetting(database, 'account', 'typed-steps', dayCountsSchema)
+
   async function access(): Promise<Access> {
     const status = await library.getSdkStatus()
     if (status !== AVAILABLE)
       return status === NEEDS_INSTALL ? 'needsInstall' : 'unavailable'
     // Needed once in every process, background ones too.
     await library.initialize()
-    const granted = await library.getGrantedPermissions()
-    return granted.some(({ accessType, recordType }) => accessType === 'read' && recordType === 'Steps') ? 'granted' : 'notGranted'
-  }
-
-  async function readTyped(day: Day): Promise<number> {
-    let typed = 0
-    let pageToken: string | undefined
-    do {
-      const page = await library.readRecords('Steps', { timeRangeFilter: rangeOf(day), ...(pageToken && { pageToken }) })
-      for (const record of page.records)
-        typed += record.metadata?.recordingMethod === MANUAL_ENTRY ? shareOn(day, record) : 0
-      pageToken = page.pageToken
-    } while (pageToken)
-    return typed
+    const grants = await library.getGrantedPermissions()
+    const mayRead = grants.some(({ accessType, recordType }) => accessType === 'read' && recordType === 'Steps')
+    return mayRead ? 'granted' : 'notGranted'
   }
 
   /** One bad record fails the whole raw read, and then the day's last known deduction stands. */
-  async function deduction(day: Day): Promise<number> {
-    const known = await typedSteps.read()
+  async function deductionOn(day: Day, total: number): Promise<number> {
+    const known = await deductions.read()
     const before = known?.[day] ?? 0
-    const typed = await readTyped(day).catch(() => before)
-    if (typed !== before)
-      await typedSteps.write(withCount(known, day, typed))
-    return typed
+    const records = await recordsOn(day, library).catch(() => undefined)
+    const deduction = records ? total - walkedOn(day, total, records) : before
+    if (deduction !== before)
+      await deductions.write(withCount(known, day, deduction))
+    return deduction
   }
 
   return {
     access,
     async request() {
-      if (await access() === 'needsInstall')
-        return void await openUrl(STORE_PAGE)
-      // Asked apart: older versions do not know background reading, and one unknown permission can cancel the whole dialog.
+      // Asked apart: older versions do not know background reading, and that can cancel the whole dialog.
       const granted = await library.requestPermission([{ accessType: 'read', recordType: 'Steps' }])
       if (granted.length)
         await library.requestPermission([{ accessType: 'read', recordType: 'BackgroundAccessPermission' }])
     },
-    openSettings: async () => library.openHealthConnectSettings(),
+    async openSettings() {
+      if (await library.getSdkStatus() === NEEDS_INSTALL)
+        await openUrl(STORE_PAGE)
+      else
+        library.openHealthConnectSettings()
+    },
     async read(days, report) {
-      // One aggregate a day: the grouping calls cut days by the phone's zone, and raw records count phone and watch twice.
+      // The grouping calls cut days by the phone's zone, and raw records count phone and watch twice.
       for (const day of days) {
-        const { COUNT_TOTAL: total } = await library.aggregateRecord({ recordType: 'Steps', timeRangeFilter: rangeOf(day) })
-        report(day, total && total - await deduction(day))
+        const aggregate = await library.aggregateRecord({ recordType: 'Steps', timeRangeFilter: rangeOf(day) })
+        const total = aggregate.COUNT_TOTAL
+        report(day, total && total - await deductionOn(day, total))
       }
     },
   }

@@ -1,7 +1,9 @@
 import type { Day } from '@health-points/rules/days'
-import type { Setting } from '../storage/settings'
-import { addDays, REVISION_DAYS } from '@health-points/rules/days'
+import { addDays } from '@health-points/rules/days'
 import { z } from 'zod'
+
+/** How far back steps are read after an absence. */
+export const CATCH_UP_DAYS = 30
 
 /** On iOS `granted` only means "asked": HealthKit hides a denial, which then looks like no data. */
 export type Access = 'unavailable' | 'needsInstall' | 'notGranted' | 'granted'
@@ -12,13 +14,14 @@ export interface StepCounter {
   access: () => Promise<Access>
   /** Prompts, so only for the foreground. */
   request: () => Promise<void>
-  /** Opens the place where a refusal can be undone. */
+  /** Opens the place where a refusal can be undone, or the counter be installed. */
   openSettings: () => Promise<void>
   /** Reports each day's walked total as it is known, so that a failure halfway keeps the days before it. */
   read: (days: Day[], report: (day: Day, steps: number) => void) => Promise<void>
   /** Calls back while the resident walks. Returns the call that stops it. */
   watch?: (onSteps: () => void) => () => void
-  countsOnlyWhileOpen?: boolean
+  /** As of the last read. */
+  countsOnlyWhileOpen?: () => boolean
 }
 
 export interface StepCounters {
@@ -27,10 +30,10 @@ export interface StepCounters {
 }
 
 export const dayCountsSchema = z.record(z.string(), z.number())
-export type DayCounts = Setting<Record<Day, number>>
+export type DayCounts = Record<Day, number>
 
 /** Sets one day's count, and forgets the days that will never be read again. */
-export function withCount(counts: Record<Day, number> | undefined, day: Day, count: number): Record<Day, number> {
-  const oldest = addDays(day, -REVISION_DAYS)
+export function withCount(counts: DayCounts | undefined, day: Day, count: number): DayCounts {
+  const oldest = addDays(day, -CATCH_UP_DAYS)
   return Object.fromEntries(Object.entries({ ...counts, [day]: count }).filter(([kept]) => kept >= oldest))
 }

@@ -1,17 +1,18 @@
 import type { Day } from '@health-points/rules/days'
-import type { StepSource } from '@health-points/rules/steps'
 import type { StoreApi } from 'zustand/vanilla'
 import type { RecordStore } from '../records/record-store'
 import type { StepRead } from '../records/record-writes'
 import type { Access, StepCounter, StepCounters } from './step-counter'
 import type { StepState } from './step-state'
 import { addDays, dayOf, daysBetween, REVISION_DAYS } from '@health-points/rules/days'
+import { standingSource } from '@health-points/rules/steps'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { within } from '../device/within'
 import { oneAtATime } from '../one-at-a-time'
 import { saveStepReads } from '../records/record-writes'
 import { defineSetting } from '../storage/settings'
+import { CATCH_UP_DAYS } from './step-counter'
 import { stepStateOf } from './step-state'
 
 /** A platform that never answers must not hold up the queue. */
@@ -24,18 +25,15 @@ export interface StepStatus {
   lastReadAt: number | null
 }
 
+/** Every read also takes the days of an absence, and those that an earlier read missed. A failure replaces nothing. */
 export interface StepReader {
   status: StoreApi<StepStatus>
-  /** Reads today and the 7 days before into the queue. A source that fails replaces nothing and is tried again next time. */
+  /** Reads today and the 7 days before into the queue. */
   readWeek: () => Promise<void>
-  /** Reads today, and any day that an earlier read missed. */
   readToday: () => Promise<void>
   /** Asks for each permission that is missing, one dialog at a time. */
   request: () => Promise<void>
-  openSettings: () => Promise<void>
-  /** Asks for the pedometer alone, whatever the platform's state, and reads the steps. */
-  requestSensor: () => Promise<void>
-  openSensorSettings: () => Promise<void>
+  openSettings: (source: keyof StepCounters) => Promise<void>
   reset: () => void
 }
 
@@ -50,93 +48,120 @@ interface Reading {
   /** Undefined when even that could not be learnt. */
   access?: Access
   totals: Map<Day, number>
+  /** Newest first. A source that is not allowed misses every day, and so catches up once it is. */
+  missed: Day[]
 }
 
+const lastReadSchema = z.object({
+  at: z.number().nullable(),
+  platformHasSteps: z.boolean(),
+  platformMissed: z.array(z.string()).default([]),
+  sensorMissed: z.array(z.string()).default([]),
+})
+type LastRead = z.infer<typeof lastReadSchema>
+
+const NEVER_READ: LastRead = { at: null, platformHasSteps: false, platformMissed: [], sensorMissed: [] }
 const UNKNOWN: StepStatus = { state: 'checking', platform: 'unavailable', sensor: 'unavailable', lastReadAt: null }
-const lastReadSchema = z.object({ at: z.number().nullable(), platformHasSteps: z.boolean() })
+
+function daysSince(first: Day, today: Day): Day[] {
+  const oldest = addDays(today, -CATCH_UP_DAYS)
+  return daysBetween(first > oldest ? first : oldest, today)
+}
+
+/** Missed days go first, so that a quota that always runs out cannot starve the same ones. */
+function daysToRead(missed: Day[], wanted: Day[], today: Day): Day[] {
+  const oldest = addDays(today, -CATCH_UP_DAYS)
+  return [...new Set([...missed.filter(day => day >= oldest && day <= today), ...wanted])]
+}
 
 async function readCounter(counter: StepCounter | undefined, days: Day[]): Promise<Reading> {
-  const reading: Reading = { totals: new Map() }
+  const found: Omit<Reading, 'missed'> = { totals: new Map() }
   await within(PATIENCE_MS, async () => {
-    reading.access = await counter?.access() ?? 'unavailable'
+    found.access = await counter?.access() ?? 'unavailable'
     // Querying HealthKit before asking can crash.
-    if (reading.access === 'granted')
-      await counter?.read(days, (day, steps) => reading.totals.set(day, Math.max(0, Math.floor(steps))))
+    if (found.access === 'granted')
+      await counter?.read(days, (day, steps) => found.totals.set(day, Math.max(0, Math.floor(steps))))
   })
-  return { ...reading, totals: new Map(reading.totals) }
+  const totals = new Map(found.totals)
+  const missed = days.filter(day => !totals.has(day)).sort().reverse()
+  return { access: found.access, totals, missed }
 }
 
-function bestReads(days: Day[], readings: Record<StepSource, Reading>): StepRead[] {
-  return days.flatMap((date) => {
-    const source = readings.platform.totals.get(date) ? 'platform' : 'sensor'
-    const steps = readings[source].totals.get(date)
-    return steps ? [{ date, steps, source } as const] : []
+function standingReads(platform: Reading, sensor: Reading): StepRead[] {
+  const days = new Set([...platform.totals.keys(), ...sensor.totals.keys()])
+  const reads = [...days].map((date) => {
+    const counts = { platform: platform.totals.get(date) ?? 0, sensor: sensor.totals.get(date) ?? 0 }
+    const source = standingSource(counts)
+    return { date, source, steps: counts[source] }
   })
+  return reads.filter(({ steps }) => steps > 0)
 }
 
-function missedDays(days: Day[], readings: Reading[]): Day[] {
-  return days.filter(day => readings.some(({ access = 'granted', totals }) => access === 'granted' && !totals.has(day)))
+function lastReadAfter(before: LastRead, platform: Reading, sensor: Reading, nowMs: number): LastRead {
+  const gaveSteps = [...platform.totals.values()].some(Boolean)
+  const gaveWholeWeek = platform.totals.size > REVISION_DAYS
+  return {
+    at: platform.totals.size + sensor.totals.size > 0 ? nowMs : before.at,
+    platformHasSteps: gaveSteps || (before.platformHasSteps && !gaveWholeWeek),
+    platformMissed: platform.missed,
+    sensorMissed: sensor.missed,
+  }
+}
+
+async function requestIfMissing(counter: StepCounter | undefined): Promise<void> {
+  if (await counter?.access() === 'notGranted')
+    await counter?.request()
 }
 
 export function createStepReader({ counters, store, now, onQueued }: ReaderOptions): StepReader {
   const status = createStore<StepStatus>(() => UNKNOWN)
   const lastRead = defineSetting(store.database, 'account', 'last-step-read', lastReadSchema)
-  let missed: Day[] = []
   let wantsWeek = false
 
   const read = oneAtATime(async () => {
     const account = store.account()
+    const before = await lastRead.read() ?? NEVER_READ
     const today = dayOf(now())
-    const week = daysBetween(addDays(today, -REVISION_DAYS), today)
-    // Missed days go first, so that a quota that always runs out cannot starve the same ones.
-    const days = [...new Set([...missed.filter(day => week.includes(day)), today, ...(wantsWeek ? week : [])])]
+    const week = wantsWeek ? daysBetween(addDays(today, -REVISION_DAYS), today) : []
     wantsWeek = false
-    const [platform, sensor] = await Promise.all([readCounter(counters.platform, days), readCounter(counters.sensor, days)])
-    missed = missedDays(days, [platform, sensor])
-    if (await saveStepReads(store, account, bestReads(days, { platform, sensor }), now()))
+    // A reinstalled app, or one on a new phone, does not know when the account's steps were last read.
+    const absence = daysSince(before.at === null ? account.registeredOn : dayOf(before.at), today)
+    const wanted = [today, ...week, ...absence]
+
+    const [platform, sensor] = await Promise.all([
+      readCounter(counters.platform, daysToRead(before.platformMissed, wanted, today)),
+      readCounter(counters.sensor, daysToRead(before.sensorMissed, wanted, today)),
+    ])
+    if (await saveStepReads(store, account, standingReads(platform, sensor), now()))
       onQueued()
 
-    const before = await lastRead.read() ?? { at: null, platformHasSteps: false }
-    const at = platform.totals.size + sensor.totals.size ? now() : before.at
-    const platformHasSteps = [...platform.totals.values()].some(Boolean) || (before.platformHasSteps && platform.totals.size < week.length)
-    await store.write(account, sql => lastRead.write({ at, platformHasSteps }, sql).then(() => false))
-    showStatus({ platform, sensor }, platformHasSteps, at)
+    const after = lastReadAfter(before, platform, sensor, now())
+    await store.write(account, sql => lastRead.write(after, sql).then(() => false))
+    showStatus(platform.access, sensor.access, after)
   })
 
-  function showStatus(readings: Record<StepSource, Reading>, platformHasSteps: boolean, lastReadAt: number | null): void {
-    const platform = readings.platform.access ?? (platformHasSteps ? 'granted' : 'notGranted')
-    const sensor = readings.sensor.access ?? status.getState().sensor
-    const state = stepStateOf({ platform, sensor, platformHasSteps, sensorOnlyWhileOpen: counters.sensor?.countsOnlyWhileOpen ?? false })
-    status.setState({ state, platform, sensor, lastReadAt })
-  }
-
-  function readWeek(): Promise<void> {
-    wantsWeek = true
-    return read()
+  function showStatus(platformAccess: Access | undefined, sensorAccess: Access | undefined, last: LastRead): void {
+    const { platformHasSteps } = last
+    const platform = platformAccess ?? (platformHasSteps ? 'granted' : 'notGranted')
+    const sensor = sensorAccess ?? status.getState().sensor
+    const sensorOnlyWhileOpen = counters.sensor?.countsOnlyWhileOpen?.() ?? false
+    const state = stepStateOf({ platform, sensor, platformHasSteps, sensorOnlyWhileOpen })
+    status.setState({ state, platform, sensor, lastReadAt: last.at })
   }
 
   return {
     status,
-    readWeek,
+    readWeek() {
+      wantsWeek = true
+      return read()
+    },
     readToday: read,
     request: oneAtATime(async () => {
-      for (const counter of [counters.sensor, counters.platform]) {
-        // A prompt that fails leaves the state as it was, and the screen goes on offering it.
-        await counter?.access().then(access => access === 'notGranted' || access === 'needsInstall' ? counter.request() : undefined).catch(() => {})
-      }
+      // A prompt that fails leaves the state as it was, and the screen goes on offering it.
+      for (const counter of [counters.sensor, counters.platform])
+        await requestIfMissing(counter).catch(() => {})
     }),
-    async openSettings() {
-      const { platform } = status.getState()
-      await (platform === 'granted' || platform === 'notGranted' ? counters.platform : counters.sensor)?.openSettings()
-    },
-    async requestSensor() {
-      await counters.sensor?.request()
-      await readWeek()
-    },
-    openSensorSettings: async () => counters.sensor?.openSettings(),
-    reset() {
-      missed = []
-      status.setState(UNKNOWN)
-    },
+    openSettings: async source => counters[source]?.openSettings(),
+    reset: () => status.setState(UNKNOWN),
   }
 }

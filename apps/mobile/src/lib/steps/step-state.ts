@@ -2,12 +2,20 @@ import type { Access } from './step-counter'
 
 /**
  * - `linked`: the health platform gives steps.
- * - `linkedEmpty`: it is linked but has given none this week.
  * - `sensorOnly`: the pedometer counts all day, without the platform.
- * - `onlyWhileOpen`: the pedometer counts, but only while the app is open.
+ * - `onlyWhileOpen`: the pedometer counts, but only while the app is open, as on Android without Play services.
+ * - `linkedEmpty`: the platform is the only source, and has given no steps this week.
  * - `notLinked`, `needsInstall`, `noSensor`: nothing is counted.
  */
-export type StepState = 'checking' | 'linked' | 'linkedEmpty' | 'sensorOnly' | 'onlyWhileOpen' | 'notLinked' | 'needsInstall' | 'noSensor'
+export type StepState
+  = | 'checking'
+    | 'linked'
+    | 'sensorOnly'
+    | 'onlyWhileOpen'
+    | 'linkedEmpty'
+    | 'notLinked'
+    | 'needsInstall'
+    | 'noSensor'
 
 interface Findings {
   platform: Access
@@ -19,13 +27,11 @@ interface Findings {
 export function stepStateOf({ platform, sensor, platformHasSteps, sensorOnlyWhileOpen }: Findings): StepState {
   if (platform === 'granted' && platformHasSteps)
     return 'linked'
-  if (sensor === 'granted' && !sensorOnlyWhileOpen)
-    return 'sensorOnly'
+  if (sensor === 'granted')
+    return sensorOnlyWhileOpen ? 'onlyWhileOpen' : 'sensorOnly'
   if (platform === 'granted')
     return 'linkedEmpty'
-  if (sensor === 'granted')
-    return 'onlyWhileOpen'
-  if (platform === 'needsInstall')
-    return 'needsInstall'
-  return platform === 'notGranted' || sensor === 'notGranted' ? 'notLinked' : 'noSensor'
+  if (platform === 'notGranted' || sensor === 'notGranted')
+    return 'notLinked'
+  return platform === 'needsInstall' ? 'needsInstall' : 'noSensor'
 }

@@ -2,10 +2,11 @@ import type * as TestingLibrary from '@testing-library/react-native'
 import type { Hardware } from './hardware'
 import type { Surroundings } from './native-modules'
 import { afterEach, jest } from '@jest/globals'
+import { FakeHealthConnect, FakeHealthKit, FakePedometer } from '../../lib/support/fake-step-libraries'
 import { openSqlite } from '../../lib/support/sql-js'
 import { mockNativeModules } from './native-modules'
 
-type Setting = Partial<Omit<Surroundings, 'hardware' | 'loaded' | 'requests' | 'tasks'>>
+type Setting = Partial<Omit<Surroundings, 'hardware' | 'loaded' | 'dialogs' | 'requests' | 'tasks'>>
 
 const SOON = { timeout: 10_000 }
 
@@ -18,6 +19,12 @@ export const RESIDENT = {
   heightCm: null,
   company: null,
   groups: [],
+}
+
+/** A health platform and a pedometer, neither of which has been allowed yet. */
+export function unaskedStepSources(): Surroundings['steps'] {
+  const pedometer = Object.assign(new FakePedometer(), { granted: false })
+  return { healthConnect: new FakeHealthConnect(), healthKit: new FakeHealthKit(), pedometer }
 }
 
 let stop = async () => {}
@@ -34,11 +41,13 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
     disk: await openSqlite(),
     keychain: new Map(),
     androidId: '0123456789abcdef',
+    steps: unaskedStepSources(),
     language: 'en-GB',
     link: null,
     replies: {},
     ...setting,
     loaded: new Set(),
+    dialogs: [],
     requests: [],
     tasks: new Map(),
   }
@@ -66,6 +75,14 @@ export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   return { around, become, Root: register.mock.lastCall![1]() }
 }
 
+function setAppState(state: 'active' | 'background') {
+  const { AppState } = require('react-native') as typeof import('react-native')
+  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+    if (event === 'change')
+      listener(state)
+  }
+}
+
 /** Starts the app from its real entry file and shows it. */
 export async function launch(hardware: Hardware, setting: Setting = {}) {
   const { around, become, Root } = await startProcess(hardware, setting)
@@ -87,11 +104,18 @@ export async function launch(hardware: Hardware, setting: Setting = {}) {
     },
     see: (text: string | RegExp) => screen.findByText(text, {}, SOON),
     wait: (ms: number) => library.act(() => jest.advanceTimersByTimeAsync(ms)),
-    /** Signs a resident in, as registering and going through the permissions would. */
-    signIn: () => library.act(async () => {
+    /** Signs a resident in, as registering would, and goes on to Home unless the permissions are to be asked. */
+    signIn: ({ askPermissions = false } = {}) => library.act(async () => {
       const { session, signIn } = require('@/stores/session-store') as typeof import('@/stores/session-store')
       await signIn({ token: 'secret-token', user: RESIDENT })
-      await session.finishPermissions()
+      if (!askPermissions)
+        await session.finishPermissions()
+    }),
+    /** Leaves the app and comes back to it. No timer runs meanwhile, as on a sleeping phone. */
+    resume: (atMs = Date.now()) => library.act(async () => {
+      setAppState('background')
+      jest.setSystemTime(atMs)
+      setAppState('active')
     }),
     /** Folds, turns or docks the device. */
     become: (next: Hardware) => library.act(async () => become(next)),

@@ -1,9 +1,11 @@
+import type { FakeHealthConnect, FakeHealthKit, FakePedometer } from '../../lib/support/fake-step-libraries'
 import type { Hardware } from './hardware'
 import type { Sqlite } from '@/lib/storage/connection'
 import { createHash, randomBytes, randomUUID } from 'node:crypto'
 import path from 'node:path'
 import { jest } from '@jest/globals'
 import { AxiosError } from 'axios'
+import { Platform } from 'react-native'
 
 type StandIns = Record<string, () => unknown>
 
@@ -14,6 +16,7 @@ export interface Surroundings {
   /** The secure store. Like the Android id, it outlives a reinstall and stays on its phone. */
   keychain: Map<string, string>
   androidId: string
+  steps: { healthConnect: FakeHealthConnect, healthKit: FakeHealthKit, pedometer: FakePedometer }
   language: string
   link: string | null
   bugsnagKey?: string
@@ -21,6 +24,8 @@ export interface Surroundings {
   replies: Record<string, { status: number, data: unknown }>
   /** Each library that can route, prompt, sense or report, once it has been loaded. */
   loaded: Set<string>
+  /** The permission dialogs shown, other than those for steps. The resident declines them all. */
+  dialogs: string[]
   requests: { url?: string, body: unknown }[]
   tasks: Map<string, () => Promise<unknown>>
 }
@@ -74,6 +79,7 @@ function quietLibraries(around: Surroundings): StandIns {
   const locales = [{ languageTag: around.language }]
   return {
     'axios': () => scriptedAxios(around),
+    'expo': () => withStepRecording(around),
     'expo-application': () => ({ getAndroidId: () => around.androidId }),
     'expo-background-task': () => ({
       BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -126,28 +132,58 @@ function quietLibraries(around: Surroundings): StandIns {
   }
 }
 
-function watchedLibraries(): StandIns {
+function pedometerOf({ steps }: Surroundings) {
+  return steps.pedometer.library(Platform.OS, () => Date.now())
+}
+
+/** The app's own Kotlin module, with the calls that it declares. */
+function withStepRecording(around: Surroundings) {
+  const expo = jest.requireActual<typeof import('expo')>('expo')
+  const api = pedometerOf(around)
+  const stepRecording = {
+    isAvailable: api.isRecordingAvailableAsync,
+    subscribe: api.subscribeRecordingAsync,
+    async countSteps(startMs: number, endMs: number) {
+      return (await api.getStepCountAsync(new Date(startMs), new Date(endMs))).steps
+    },
+  }
+  const find = (name: string) => name === 'StepRecording' ? stepRecording : expo.requireNativeModule(name)
+  return { ...expo, requireNativeModule: find }
+}
+
+function watchedLibraries(around: Surroundings): StandIns {
+  const declined = (dialog: string) => async () => {
+    around.dialogs.push(dialog)
+    return { granted: false, canAskAgain: false }
+  }
   return {
     '@bugsnag/expo': () => jest.requireActual('@bugsnag/expo'),
-    '@kingstinct/react-native-healthkit': () => ({ isHealthDataAvailable: () => false }),
+    '@kingstinct/react-native-healthkit': () => around.steps.healthKit.library(),
     '@react-native-community/netinfo': () => require('@react-native-community/netinfo/jest/netinfo-mock'),
-    'expo-camera': () => ({ Camera: { getCameraPermissionsAsync: granted } }),
-    'expo-location': () => ({ getForegroundPermissionsAsync: granted }),
+    'expo-camera': () => ({
+      Camera: { getCameraPermissionsAsync: granted, requestCameraPermissionsAsync: declined('camera') },
+    }),
+    'expo-location': () => ({
+      getForegroundPermissionsAsync: granted,
+      requestForegroundPermissionsAsync: declined('location'),
+    }),
     'expo-notifications': () => ({
       getPermissionsAsync: async () => ({ granted: false }),
+      requestPermissionsAsync: declined('notifications'),
       cancelAllScheduledNotificationsAsync: async () => {},
     }),
     'expo-router': () => jest.requireActual('expo-router'),
-    'expo-sensors': () => ({ Pedometer: { isAvailableAsync: async () => false } }),
-    'react-native-health-connect': () => ({ getSdkStatus: async () => 1 }),
+    'expo-sensors': () => ({ Pedometer: pedometerOf(around) }),
+    'react-native-health-connect': () => around.steps.healthConnect.library(),
   }
 }
 
 /** Stands in for the native side of every library. All of the app's own code, and the router, are real. */
 export function mockNativeModules(around: Surroundings) {
+  require('react-native-gesture-handler/jestSetup')
   for (const [name, standIn] of Object.entries(quietLibraries(around)))
     jest.doMock(name, standIn)
-  for (const [name, standIn] of Object.entries(watchedLibraries())) {
+  for (const [name, standIn] of Object.entries(watchedLibraries(around))) {
     jest.doMock(name, () => {
       around.loaded.add(name)
       return standIn()

@@ -1,12 +1,14 @@
-import { expect, it } from '@jest/globals'
+import { expect, it } from 'vitest'
 import { formats } from '@/i18n/formats'
 import * as namespaces from '@/i18n/namespaces'
 
 const { ja, en } = formats
 
 it('writes days as each language does', () => {
-  expect([ja.day, ja.fullDay, ja.shortDay, ja.month].map(write => write('2026-10-09'))).toEqual(['10月9日(金)', '2026年10月9日(金)', '10/9', '2026年10月'])
-  expect([en.day, en.fullDay, en.shortMonth, en.month].map(write => write('2026-10-09'))).toEqual(['9 Oct', 'Fri 9 Oct 2026', 'Oct', 'Oct 2026'])
+  expect([ja.day, ja.fullDay, ja.shortDay, ja.month].map(write => write('2026-10-09')))
+    .toEqual(['10月9日(金)', '2026年10月9日(金)', '10/9', '2026年10月'])
+  expect([en.day, en.fullDay, en.shortMonth, en.month].map(write => write('2026-10-09')))
+    .toEqual(['9 Oct', 'Fri 9 Oct 2026', 'Oct', 'Oct 2026'])
 })
 
 it('turns the day at midnight in Japan', () => {
@@ -15,7 +17,8 @@ it('turns the day at midnight in Japan', () => {
 })
 
 it('groups thousands, keeps decimals and shows signs', () => {
-  expect([ja.number(999), ja.number(1_234_567), ja.number(1036, 1), ja.signed(3), ja.signed(0), ja.signed(-1200)]).toEqual(['999', '1,234,567', '1,036.0', '+3', '0', '−1,200'])
+  expect([ja.number(999), ja.number(1_234_567), ja.number(1036, 1), ja.signed(3), ja.signed(0), ja.signed(-1200)])
+    .toEqual(['999', '1,234,567', '1,036.0', '+3', '0', '−1,200'])
 })
 
 /** Each key with the values that its text takes. A count may be spelt out, as in "one point". */
