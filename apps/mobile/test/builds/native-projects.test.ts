@@ -1,72 +1,148 @@
+import { execFileSync } from 'node:child_process'
 import { cpSync, readFileSync, symlinkSync } from 'node:fs'
 import path from 'node:path'
 import plist from '@expo/plist'
 import configPlugins from 'expo/config-plugins.js'
-import { beforeAll, describe, expect, it } from 'vitest'
+import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest'
+import appConfig from '../../app.config'
 import { expo } from '../../scripts/expo.mjs'
 import { filesIn, RELEASE_SETTINGS, scratchFolder } from './folders'
 
 const APP = path.join(import.meta.dirname, '../..')
 const copy = scratchFolder()
 
-function generated(ending: string) {
-  const file = ['ios', 'android'].flatMap(platform => filesIn(path.join(copy, platform))).find(name => name.endsWith(path.normalize(ending)))
-  return readFileSync(file!, 'utf8')
+function textOf(ending: string, folders = ['ios', 'android']) {
+  const files = folders.flatMap(folder => filesIn(path.resolve(copy, folder)))
+  return readFileSync(files.find(name => name.endsWith(path.normalize(ending)))!, 'utf8')
 }
 
 beforeAll(() => {
-  for (const part of ['app.config.ts', 'package.json', 'locales', 'plugins', 'src/assets/icons'])
+  for (const part of ['app.config.ts', 'package.json', 'locales', 'modules', 'plugins', 'src/assets/icons'])
     cpSync(path.join(APP, part), path.join(copy, part), { recursive: true })
   symlinkSync(path.join(APP, '../../node_modules'), path.join(copy, 'node_modules'), 'junction')
-  expo(['prebuild', '--no-install', '--template', path.join(copy, 'node_modules/expo/template.tgz')], { cwd: copy, env: { ...RELEASE_SETTINGS, GOOGLE_MAPS_API_KEY: 'maps-key' } })
+  const template = path.join(copy, 'node_modules/expo/template.tgz')
+  const env = { ...RELEASE_SETTINGS, GOOGLE_MAPS_API_KEY: 'maps-key' }
+  expo(['prebuild', '--no-install', '--template', template], { cwd: copy, env })
+})
+
+describe('a release’s settings', () => {
+  afterEach(() => void vi.unstubAllEnvs())
+
+  function releaseWith(settings: Record<string, string>) {
+    for (const [name, value] of Object.entries({ NODE_ENV: 'production', ...RELEASE_SETTINGS, ...settings }))
+      vi.stubEnv(name, value)
+    return appConfig()
+  }
+
+  it.each([
+    ['APP_ID', ''],
+    ['APP_ID', 'jp.example.healthpoints'],
+    ['APP_STORE_ID', 'id123'],
+    ['CONTACT_TELEPHONE', 'ask at the desk'],
+    ['CONTACT_URL', 'city.example'],
+  ])('are refused with %s="%s"', (name, value) => {
+    expect(() => releaseWith({ [name]: value })).toThrow(`at ${name}`)
+  })
+
+  it('lead to the app’s page in each store', () => {
+    const { ios, android } = releaseWith({ APP_STORE_ID: '123' })
+    expect(ios?.appStoreUrl).toBe('https://apps.apple.com/app/id123')
+    expect(android?.playStoreUrl).toBe('https://play.google.com/store/apps/details?id=test.city.healthpoints')
+  })
 })
 
 describe('the iOS project', () => {
-  const info = () => plist.parse(generated('/Info.plist'))
+  const info = () => plist.parse(textOf('/Info.plist'))
   const purposes = () => Object.keys(info()).filter(key => key.endsWith('UsageDescription'))
 
-  it('is for iPhones, upright, whatever their sensors', () => {
-    expect(new Set(generated('project.pbxproj').match(/TARGETED_DEVICE_FAMILY = .*/g))).toEqual(new Set(['TARGETED_DEVICE_FAMILY = "1";']))
+  function buildSetting(name: string) {
+    return [...new Set(textOf('project.pbxproj').match(new RegExp(`(?<=${name} = ).*(?=;)`, 'g')))]
+  }
+
+  it('is for iPhones from iOS 16.4, upright, whatever their sensors', () => {
+    expect(buildSetting('TARGETED_DEVICE_FAMILY')).toEqual(['"1"'])
+    expect(buildSetting('IPHONEOS_DEPLOYMENT_TARGET')).toEqual(['16.4'])
     expect(info().UISupportedInterfaceOrientations).toEqual(['UIInterfaceOrientationPortrait'])
     expect(info().UIRequiredDeviceCapabilities).toEqual(['arm64'])
   })
 
+  it('starts from a scene, as the iOS 27 SDK requires', () => {
+    expect(JSON.stringify(info().UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate')
+    expect(textOf('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider')
+    expect(textOf('AppDelegate.swift')).not.toContain('startReactNative')
+  })
+
+  it('writes a source map', () => {
+    expect(buildSetting('SOURCEMAP_FILE')).toEqual(['"$(PROJECT_DIR)/main.jsbundle.map"'])
+  })
+
   it('asks for nothing beyond health, motion, camera and location in use', () => {
-    expect(purposes().sort()).toEqual(['Camera', 'HealthShare', 'HealthUpdate', 'LocationWhenInUse', 'Motion'].map(name => `NS${name}UsageDescription`))
+    const subjects = ['Camera', 'HealthShare', 'HealthUpdate', 'LocationWhenInUse', 'Motion']
+    expect(purposes().sort()).toEqual(subjects.map(name => `NS${name}UsageDescription`))
     expect(info().UIBackgroundModes.sort()).toEqual(['fetch', 'processing'])
   })
 
   it('explains each request in both languages', () => {
     for (const purpose of purposes()) {
-      expect(generated('ja.lproj/InfoPlist.strings')).toMatch(new RegExp(`${purpose}"? = ".*ま(す|せん)。"`))
-      expect(generated('en.lproj/InfoPlist.strings')).toMatch(new RegExp(`${purpose}"? = "[\\w ]+\\."`))
+      expect(textOf('ja.lproj/InfoPlist.strings')).toMatch(new RegExp(`${purpose}"? = ".*ま(す|せん)。"`))
+      expect(textOf('en.lproj/InfoPlist.strings')).toMatch(new RegExp(`${purpose}"? = "[\\w ]+\\."`))
     }
   })
 
-  it('is entitled to HealthKit, without background delivery', () => {
-    const entitlements = Object.keys(plist.parse(generated('.entitlements')))
-    expect(entitlements.filter(name => name.includes('healthkit'))).toEqual(['com.apple.developer.healthkit'])
+  it('is entitled to HealthKit, and not to its background delivery or to push', () => {
+    expect(Object.keys(plist.parse(textOf('.entitlements')))).toEqual(['com.apple.developer.healthkit'])
   })
 })
 
 describe('the Android project', () => {
-  const text = () => generated('src/main/AndroidManifest.xml')
-  const manifest = async () => (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path.join(copy, 'android/app/src/main/AndroidManifest.xml'))).manifest
+  const text = () => textOf('src/main/AndroidManifest.xml')
 
-  it('is upright, with no backup', async () => {
+  async function manifest() {
+    const file = path.join(copy, 'android/app/src/main/AndroidManifest.xml')
+    return (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest
+  }
+
+  it('is upright, with no backup and no copy to another phone', async () => {
     const [application] = (await manifest()).application!
-    expect(application!.$['android:allowBackup']).toBe('false')
     expect(application!.activity![0]!.$['android:screenOrientation']).toBe('portrait')
+    expect(application!.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    })
+    // expo-sqlite keeps its databases among the files.
+    const noFiles = [{ exclude: expect.arrayContaining([{ $: { domain: 'file', path: '.' } }]) }]
+    expect(await configPlugins.XML.parseXMLAsync(textOf('res/xml/data_extraction_rules.xml')))
+      .toEqual({ 'data-extraction-rules': { 'cloud-backup': noFiles, 'device-transfer': noFiles } })
+  })
+
+  it('links the step recording module, under the name and with the calls that the app uses', () => {
+    // The command that Gradle runs to find the modules of this project.
+    expect(textOf('settings.gradle')).toContain('useExpoModules()')
+    const autolinking = path.join(copy, 'node_modules/expo/bin/autolinking')
+    const command = [autolinking, 'resolve', '--platform', 'android', '--json']
+    const { modules } = JSON.parse(execFileSync(process.execPath, command, { cwd: copy, encoding: 'utf8' }))
+    const [project] = modules.find((found: { packageName: string }) => found.packageName === 'step-recording').projects
+
+    const classPath = project.modules[0].classifier.replaceAll('.', '/')
+    const kotlin = textOf(`${classPath}.kt`, [project.sourceDir])
+    const caller = readFileSync(path.join(APP, 'src/lib/steps/step-counters.android.ts'), 'utf8')
+    expect(caller).toContain(`('${kotlin.match(/Name\("(\w+)"\)/)![1]}')`)
+    expect(caller.match(/(?<=\bnative\.)\w+/g)).toEqual([...kotlin.match(/(?<=AsyncFunction\S*\(")\w+/g)!])
   })
 
   it('has nothing that would hide the app from a phone', async () => {
     expect(text()).not.toMatch(/compatible-screens|supports-screens|uses-configuration|android:required="true"/)
-    const optional = (await manifest())['uses-feature']!.filter(({ $ }) => $['android:required'] === 'false').map(({ $ }) => $['android:name'])
-    expect(optional).toEqual(expect.arrayContaining(['camera', 'camera.autofocus', 'location', 'location.gps', 'sensor.stepcounter'].map(name => `android.hardware.${name}`)))
+    const optional = (await manifest())['uses-feature']!
+      .filter(({ $ }) => $['android:required'] === 'false')
+      .map(({ $ }) => $['android:name'].replace('android.hardware.', ''))
+    const implied = ['camera', 'camera.autofocus', 'location', 'location.gps', 'sensor.stepcounter']
+    expect(optional).toEqual(expect.arrayContaining(implied))
   })
 
   it('asks for these permissions and no others', async () => {
-    const asked = (await manifest())['uses-permission']!.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+    const asked = (await manifest())['uses-permission']!
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
     expect(asked.sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
@@ -80,17 +156,22 @@ describe('the Android project', () => {
     ])
   })
 
-  it('meets Health Connect’s conditions, and leads its privacy link to the terms', () => {
-    expect(generated('gradle.properties')).toContain('android.minSdkVersion=26')
-    for (const action of ['androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE', 'android.intent.action.VIEW_PERMISSION_USAGE']) {
-      expect(text()).toContain(action)
-      expect(generated('MainActivity.kt')).toContain(action)
-    }
-    expect(generated('MainActivity.kt')).toMatch(/healthpoints:\/\/terms.*intent = linkToPrivacy\(intent\).*super\.onCreate/s)
+  it('is for Android 8 and later', () => {
+    expect(textOf('gradle.properties')).toContain('android.minSdkVersion=26')
+  })
+
+  it.each([
+    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+    'android.intent.action.VIEW_PERMISSION_USAGE',
+  ])('leads Health Connect’s privacy link %s to the terms', (action) => {
+    const activity = textOf('MainActivity.kt')
+    expect(text()).toContain(action)
+    expect(activity).toContain(action)
+    expect(activity).toMatch(/healthpoints:\/\/terms.*intent = linkToPrivacy\(intent\).*super\.onCreate/s)
   })
 
   it('has its Japanese name and the maps key', () => {
-    expect(generated('values-b+ja/strings.xml')).toContain('健康ポイント')
+    expect(textOf('values-b+ja/strings.xml')).toContain('健康ポイント')
     expect(text()).toContain('android:value="maps-key"')
   })
 })

@@ -32,20 +32,13 @@ async function crashHome(app: Awaited<ReturnType<typeof launch>>) {
   return app.around.requests.filter(({ url }) => url?.includes('bugsnag')).map(({ body }) => JSON.stringify(body))
 }
 
-it('the five native tabs and their screens mount with no network', async () => {
-  const { screen, see, signIn } = await launch(PHONE)
-  await see('New registration')
-  await signIn()
-  for (const name of ['Records', 'Points', 'Ranking', 'More'])
-    expect(await screen.findByRole('heading', { name })).toBeTruthy()
-})
-
-it('a screen that fails can be opened again, and with no key nothing is reported', async () => {
+it('after a screen fails, all five tabs open again with no network, and with no key nothing is reported', async () => {
   const app = await launch(PHONE)
   const reports = await crashHome(app)
   mockFault.thrown = undefined
   await app.press('button', 'Open again')
-  expect(await app.screen.findByRole('heading', { name: 'Records' })).toBeTruthy()
+  for (const name of ['Records', 'Points', 'Ranking', 'More'])
+    expect(await app.screen.findByRole('heading', { name })).toBeTruthy()
   expect([reports, app.around.loaded.has('@bugsnag/expo')]).toEqual([[], false])
 })
 

@@ -34,7 +34,10 @@ afterEach(() => stop())
 /** Starts a new process on a device, with no screen, as the system does for a background task. */
 export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   await stop()
+  // Clearing the timers also puts the clock back.
+  const nowMs = Date.now()
   jest.clearAllTimers()
+  jest.setSystemTime(nowMs)
   jest.resetModules()
   const around: Surroundings = {
     hardware,
