@@ -48,7 +48,7 @@ interface Reading {
   /** Undefined when even that could not be learnt. */
   access?: Access
   totals: Map<Day, number>
-  /** Newest first. A source that is not allowed misses every day, and so catches up once it is. */
+  /** A source that is not allowed misses every day, and so catches up once it is. */
   missed: Day[]
 }
 
@@ -83,7 +83,7 @@ async function readCounter(counter: StepCounter | undefined, days: Day[]): Promi
       await counter?.read(days, (day, steps) => found.totals.set(day, Math.max(0, Math.floor(steps))))
   })
   const totals = new Map(found.totals)
-  const missed = days.filter(day => !totals.has(day)).sort().reverse()
+  const missed = days.filter(day => !totals.has(day))
   return { access: found.access, totals, missed }
 }
 

@@ -31,13 +31,18 @@ let stop = async () => {}
 
 afterEach(() => stop())
 
+/** Clearing the timers and loading Testing Library each reset Jest's clock. */
+function keepingTheTime<Result>(work: () => Result): Result {
+  const nowMs = Date.now()
+  const result = work()
+  jest.setSystemTime(nowMs)
+  return result
+}
+
 /** Starts a new process on a device, with no screen, as the system does for a background task. */
 export async function startProcess(hardware: Hardware, setting: Setting = {}) {
   await stop()
-  // Clearing the timers also puts the clock back.
-  const nowMs = Date.now()
-  jest.clearAllTimers()
-  jest.setSystemTime(nowMs)
+  keepingTheTime(() => jest.clearAllTimers())
   jest.resetModules()
   const around: Surroundings = {
     hardware,
@@ -90,7 +95,7 @@ function setAppState(state: 'active' | 'background') {
 export async function launch(hardware: Hardware, setting: Setting = {}) {
   const { around, become, Root } = await startProcess(hardware, setting)
   // Loaded afresh, like the React that the app now runs on.
-  const library = require('@testing-library/react-native/pure') as typeof TestingLibrary
+  const library = keepingTheTime(() => require('@testing-library/react-native/pure') as typeof TestingLibrary)
   const { createElement } = require('react') as typeof import('react')
   const screen = await library.renderAsync(createElement(Root))
   stop = () => library.cleanupAsync()

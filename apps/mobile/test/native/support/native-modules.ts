@@ -58,7 +58,10 @@ function expoConstants({ bugsnagKey }: Surroundings) {
     version: '1.2.3',
     ios: { appStoreUrl: 'https://store.example/ios' },
     android: { playStoreUrl: 'https://store.example/android' },
-    extra: { bugsnag: { apiKey: bugsnagKey } },
+    extra: {
+      bugsnag: { apiKey: bugsnagKey },
+      localPointApp: { name: { ja: 'さくらペイ', en: 'Sakura Pay' }, url: 'https://pay.example/app' },
+    },
   }
   return { __esModule: true, ExecutionEnvironment: {}, default: { expoConfig } }
 }
