@@ -27,6 +27,7 @@ function packageToInstall(folder: string) {
 
 const test = base.extend({
   samples: true,
+  data: {},
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   command: [async ({}, provide) => {
     const folder = mkdtempSync(join(tmpdir(), 'health-points-package-'))

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { mkdtemp, readFile, rm } from 'node:fs/promises'
+import { mkdtemp, readFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { groupCode } from '@health-points/rules/codes'
@@ -16,15 +16,13 @@ import { cutNetwork, expect, test } from './support/test'
 const { walker } = released.callers
 const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true }).first()
 
-test.use({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  dataFolder: async ({}, provide) => {
-    const folder = await mkdtemp(join(tmpdir(), 'health-points-upgrade-'))
-    await restoreReleasedCity(migrations => openEmbedded(folder, migrations))
-    await provide(folder)
-    await rm(folder, { recursive: true })
-  },
-})
+async function releasedDataFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'health-points-upgrade-'))
+  await restoreReleasedCity(migrations => openEmbedded(folder, migrations))
+  return folder
+}
+
+test.use({ data: { makeFolder: releasedDataFolder } })
 
 /** Swaps the app's database for the first release's. The browser keeps it behind a 4 KB header that names it. */
 async function restoreReleasedPhone(page: Page) {
@@ -44,6 +42,7 @@ async function restoreReleasedPhone(page: Page) {
 }
 
 test('a phone and a service written by the first release open whole, and the phone stays signed in', async ({ page, city }) => {
+  await page.context().grantPermissions(['geolocation'])
   await restoreReleasedPhone(page)
   const reconnect = await cutNetwork(page)
 

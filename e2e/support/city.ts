@@ -1,5 +1,6 @@
 import type { BrowserContext } from '@playwright/test'
 import { addDays, dayOf, instantAt } from '@health-points/rules/days'
+import { SHORT_LIVED } from '../../apps/server/test/support/vitest-options'
 import { registerByApi } from './api'
 import { ServiceProcess } from './service-process'
 
@@ -23,7 +24,7 @@ export class City {
   constructor({ samples, env, command, dataFolder }: CityOptions) {
     const storage = dataFolder ? ['--data', dataFolder] : ['--in-memory']
     const args = ['local', ...storage, '--port', '0', ...samples ? [] : ['--empty']]
-    this.#service = new ServiceProcess({ args, env, command, aheadMs: this.#aheadMs })
+    this.#service = new ServiceProcess({ args, env, command, nodeFlags: SHORT_LIVED, aheadMs: this.#aheadMs })
   }
 
   async open() {

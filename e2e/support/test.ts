@@ -1,5 +1,7 @@
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test'
+import { rm } from 'node:fs/promises'
 import { test as base, expect } from '@playwright/test'
+import { emptyDataFolder } from '../../apps/server/test/support/embedded'
 import { City } from './city'
 
 interface Fixtures {
@@ -9,8 +11,8 @@ interface Fixtures {
   serviceEnv: Record<string, string>
   /** Option: another copy of the command than the checkout's own. */
   command: string | undefined
-  /** Option: a data folder to open, instead of a database in memory. */
-  dataFolder: string | undefined
+  /** Option: makes the folder that the service opens. Without one its database is in memory. */
+  data: { makeFolder?: () => Promise<string> }
   city: City
   /** Opens a further device, with storage of its own: a phone unless the options say otherwise. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>
@@ -22,13 +24,16 @@ export const test = base.extend<Fixtures>({
   samples: [false, { option: true }],
   serviceEnv: [{}, { option: true }],
   command: [undefined, { option: true }],
-  dataFolder: [undefined, { option: true }],
+  data: [{ makeFolder: emptyDataFolder }, { option: true }],
 
-  city: async ({ samples, serviceEnv, command, dataFolder }, provide) => {
+  city: async ({ samples, serviceEnv, command, data }, provide) => {
+    const dataFolder = await data.makeFolder?.()
     const city = new City({ samples, env: serviceEnv, command, dataFolder })
     await city.open()
     await provide(city)
     await city.close()
+    if (dataFolder)
+      await rm(dataFolder, { recursive: true })
   },
 
   baseURL: ({ city }, provide) => provide(city.url),
