@@ -1,16 +1,32 @@
 import type { Locator, Page } from '@playwright/test'
+import type { Caller } from './support/api'
+import type { City } from './support/city'
 import { readFile } from 'node:fs/promises'
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 import { common } from '../apps/mobile/src/i18n/texts/common'
 import { points } from '../apps/mobile/src/i18n/texts/points'
-import { attendEvent, CONNECTION_NEEDED, loseNextReply, openPoints, press, shownBalance, shownCode } from './support/account'
+import {
+  attendEvent,
+  CONNECTION_NEEDED,
+  loseNextReply,
+  loseSignalDuring,
+  openPoints,
+  press,
+  shownBalance,
+  shownCode,
+} from './support/account'
 import { expectSoundLayout } from './support/layout'
 import { test } from './support/officer'
 import { languageOf, openTab, register } from './support/onboarding'
 import { cutNetwork, expect, LOCALES } from './support/test'
 
-const { redeem, code, reasons } = points.ja
+const { redeem, code, reasons, transfers } = points.ja
 const LINK_CODE = /^\w{4}-\w{4}-\w{4}$/
+const RECEIVED = '10月12日(火)に受け取り済み'
+
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
+const recentCodes = (page: Page) => page.getByTestId('transfers').getByRole('button')
+const historyRow = (page: Page, amount: string) => shown(page, amount).locator('..')
 
 async function askFor(page: Page, typed: string) {
   const texts = points[await languageOf(page)].redeem
@@ -26,6 +42,22 @@ async function scan(picture: Locator) {
   return found?.text
 }
 
+async function openCodesOf(resident: Caller): Promise<string[]> {
+  const { redemptions } = await resident.ok('GET', '/redemptions')
+  return redemptions.map((open: { linkCode: string }) => open.linkCode)
+}
+
+async function claimLatestCode(resident: Caller, officer: Caller) {
+  const [linkCode] = await openCodesOf(resident)
+  await officer.ok('POST', `/admin/redemptions/${linkCode}/claim`)
+}
+
+function walk(city: City, offset: number, steps: number) {
+  return { date: city.day(offset), steps, source: 'platform', readAt: new Date(city.now).toISOString() }
+}
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
+
 test('check 10: of 250 points, 300 is refused and 200 gives a link code and leaves 50', async ({ page, city, officer }) => {
   const resident = await register(page)
   await attendEvent(resident, officer, { atMs: city.now, points: 250 })
@@ -40,60 +72,111 @@ test('check 10: of 250 points, 300 is refused and 200 gives a link code and leav
 
   await askFor(page, '２００円')
   await expect(shownCode(page)).toHaveText(LINK_CODE)
-  const [{ linkCode }] = (await resident.ok('GET', '/redemptions')).redemptions
+  const [linkCode] = await openCodesOf(resident)
   expect((await shownCode(page).textContent())?.replaceAll('-', '')).toBe(linkCode)
-  await expect(page.getByText(/10月19日\(火\) 10:\d\d まで有効/).filter({ visible: true })).toBeVisible()
+  await expect(shown(page, /10月19日\(火\) 10:\d\d まで有効/)).toBeVisible()
+  await press(page, code.copy)
+  await expect(shown(page, 'コピーしました')).toBeVisible()
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(linkCode)
   await page.emulateMedia({ colorScheme: 'dark' })
   await expect.poll(() => scan(page.getByRole('img', { name: code.qr }))).toBe(linkCode)
   await press(page, common.ja.back)
   await expect(shownBalance(page)).toHaveText('50')
-  await expect(page.getByText('−200')).toBeVisible()
+  await expect(recentCodes(page)).toContainText([transfers.states.issued])
+  await expect(historyRow(page, '−200')).toContainText(transfers.states.issued)
 
   await city.goTo(7, '11:00')
   await page.reload()
   await expect(shownBalance(page)).toHaveText('250')
-  await expect(page.getByText(reasons.returned)).toBeVisible()
-  await expect(page.getByText(code.open)).toBeHidden()
+  await expect(recentCodes(page)).toContainText([transfers.states.expired])
+  await expect(historyRow(page, '−200')).toContainText(transfers.states.expired)
+  await expect(historyRow(page, '+200')).toContainText(reasons.returned)
 })
 
-test('a lost reply and a restart debit once, and the code stays viewable offline', async ({ page, city, officer }) => {
+test('a lost reply still gives the code, which turns to received while it is on screen', async ({ page, city, officer }) => {
   const resident = await register(page)
-  await attendEvent(resident, officer, { atMs: city.now, points: 350 })
-  await openPoints(page, '350')
+  await attendEvent(resident, officer, { atMs: city.now, points: 400 })
+  await openPoints(page, '400')
   await press(page, redeem.title)
   await loseNextReply(page, 'POST', '/redemptions')
-  await askFor(page, '200')
-  await expect(page.getByRole('alert').getByText(CONNECTION_NEEDED)).toBeVisible()
-
-  await page.reload()
-  await expect(shownBalance(page)).toHaveText('150')
-  await expect(page.getByLabel(redeem.amount)).toHaveValue('200')
-  await press(page, redeem.submit)
+  await page.getByLabel(redeem.amount).fill('300')
+  await page.getByRole('button', { name: redeem.submit }).dblclick()
   await expect(shownCode(page)).toHaveText(LINK_CODE)
-  const issued = await shownCode(page).textContent()
-  expect((await resident.ok('GET', '/redemptions')).redemptions).toHaveLength(1)
+  expect(await openCodesOf(resident)).toHaveLength(1)
+
+  await claimLatestCode(resident, officer)
+  await expect(shown(page, RECEIVED)).toBeVisible()
+  await expect(page.getByRole('img', { name: code.qr })).toBeHidden()
+  await press(page, common.ja.back)
+  await expect(shownBalance(page)).toHaveText('100')
+  await expect(recentCodes(page)).toContainText([RECEIVED])
+  await expect(historyRow(page, '−300')).toContainText(RECEIVED)
+})
+
+test('a lost signal and a restart debit once, and a later request for as much is a new one', async ({ page, city, officer }) => {
+  const resident = await register(page)
+  await attendEvent(resident, officer, { atMs: city.now, points: 700 })
+  await openPoints(page, '700')
+  await press(page, redeem.title)
+  const { reconnect } = await loseSignalDuring(page, 'POST', '/redemptions')
+  await askFor(page, '300')
+  await expect(page.getByRole('alert').getByText(CONNECTION_NEEDED)).toBeVisible()
+  await page.reload()
+  await expect(shown(page, '300ポイントの申し込みの結果を、まだ確認できていません')).toBeVisible()
+  await expect(page.getByLabel(redeem.amount)).toHaveValue('300')
+
+  await reconnect()
+  await page.reload()
+  await expect(shownCode(page)).toHaveText(LINK_CODE)
+  const first = (await shownCode(page).textContent())!
+  await claimLatestCode(resident, officer)
+  await press(page, common.ja.back)
+  await expect(shownBalance(page)).toHaveText('400')
+  await press(page, redeem.title)
+  await askFor(page, '300')
+  await expect(shownCode(page)).toHaveText(LINK_CODE)
+  const second = (await shownCode(page).textContent())!
+  expect(second).not.toBe(first)
+  await press(page, common.ja.back)
+  await expect(shownBalance(page)).toHaveText('100')
 
   await cutNetwork(page)
-  await page.goto('/points')
-  await expect(shownBalance(page)).toHaveText('150')
-  await expect(page.getByText(/10月12日\(火\) 10:\d\d 時点/)).toBeVisible()
-  await press(page, '200ポイント')
-  await expect(shownCode(page)).toHaveText(issued!)
-  await press(page, common.ja.back)
+  await press(page, common.ja.refresh)
+  await expect(shown(page, transfers.stale)).toBeVisible()
+  await page.reload()
+  await expect(recentCodes(page)).toContainText([transfers.states.issued, RECEIVED])
+  await recentCodes(page).first().click()
+  await expect(shownCode(page)).toHaveText(second)
+})
+
+test('a resident is told of a list that fails, a paused city and a suspension', async ({ page, city, officer }) => {
+  await page.route('**/redemptions/recent', route => route.fulfill({ status: 502 }))
+  const resident = await register(page)
+  await attendEvent(resident, officer, { atMs: city.now, points: 100 })
+  await openPoints(page, '100')
+  await expect(shown(page, transfers.failed)).toBeVisible()
+  await page.unroute('**/redemptions/recent')
+  await press(page, common.ja.retry)
+  await expect(shown(page, transfers.failed)).toBeHidden()
+
+  await officer.ok('PUT', '/admin/ceiling', { points: 0 })
   await press(page, redeem.title)
   await askFor(page, '100')
-  await expect(page.getByRole('alert').getByText(CONNECTION_NEEDED)).toBeVisible()
-  expect((await resident.ok('GET', '/points')).balance).toBe(150)
+  await expect(page.getByRole('alert')).toContainText('市が連携コードの発行を止めています')
+  const { id } = await resident.ok('GET', '/me')
+  await officer.ok('PATCH', `/admin/residents/${id}`, { suspended: true })
+  await press(page, redeem.submit)
+  await expect(shown(page, '市が利用を停止しているため')).toBeVisible()
+  await expect(shownBalance(page)).toHaveText('100')
 })
 
 test('the history says what earned each row, and pages back to the first', async ({ page, city }) => {
   const resident = await register(page)
-  const walk = (date: string, steps: number) => ({ date, steps, source: 'platform', readAt: new Date(city.now).toISOString() })
-  await resident.ok('POST', '/sync', { steps: [walk(city.day(-1), 8100)] })
+  await resident.ok('POST', '/sync', { steps: [walk(city, -1, 8100)] })
   // Fifteen more weeks, which is more than a page.
   for (let week = 0; week < 15; week++) {
     await city.goTo(7)
-    await resident.ok('POST', '/sync', { steps: Array.from({ length: 7 }, (_, back) => walk(city.day(-1 - back), 4000)) })
+    await resident.ok('POST', '/sync', { steps: Array.from({ length: 7 }, (_, back) => walk(city, -1 - back, 4000)) })
   }
   await openPoints(page, '108')
   const first = page.getByText('8,100歩').locator('../..')
@@ -116,19 +199,24 @@ for (const language of ['ja', 'en'] as const) {
       await expect(page.getByText(texts.empty.title)).toBeVisible()
       await expectSoundLayout(page, 'points-empty')
 
-      await resident.ok('POST', '/sync', { steps: [{ date: city.day(-1), steps: 8100, source: 'platform', readAt: new Date(city.now).toISOString() }] })
+      await resident.ok('POST', '/sync', { steps: [walk(city, -1, 8100)] })
       await attendEvent(resident, officer, { atMs: city.now, points: 10_000 })
-      await openPoints(page, '10,003')
+      await resident.ok('POST', '/redemptions', { requestId: crypto.randomUUID(), points: 500 })
+      await claimLatestCode(resident, officer)
+      await openPoints(page, '9,503')
       await press(page, texts.redeem.title)
       await askFor(page, '50')
       await expect(page.getByRole('alert')).toBeVisible()
       await expectSoundLayout(page, 'redeem')
       await askFor(page, '1,000')
-      await expect(shownCode(page)).toBeVisible()
+      await press(page, texts.code.copy)
       await expectSoundLayout(page, 'link-code')
       await press(page, common[language].back)
-      await expect(shownBalance(page)).toHaveText('9,003')
+      await expect(shownBalance(page)).toHaveText('8,503')
       await expectSoundLayout(page, 'points')
+      await recentCodes(page).last().click()
+      await expect(page.getByRole('heading', { name: texts.code.title, exact: true })).toBeVisible()
+      await expectSoundLayout(page, 'link-code-received')
     })
   })
 }

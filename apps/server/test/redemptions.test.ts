@@ -127,7 +127,7 @@ describe('the daily ceiling', () => {
     await Promise.all([first.ok('PUT', '/admin/ceiling', change), first.ok('PUT', '/admin/ceiling', change)])
     expect(outcomeOf(await second.call('PUT', '/admin/ceiling', { ...change, points: 0 }))).toBe('ceiling_changed')
     for (const points of [-1, 0.5, 100_000_001])
-      expect(outcomeOf(await second.call('PUT', '/admin/ceiling', { points }))).toBe('out_of_range')
+      expect((await second.call('PUT', '/admin/ceiling', { points })).body.error.field).toBe('points')
     expect((await first.ok('GET', '/admin/log')).acts.slice(0, 2)).toMatchObject([
       { kind: 'ceiling-changed', officer: first.name, before: 90_000, after: 200_000 },
       { kind: 'ceiling-changed', after: 90_000, actedAt: new Date(city.nowMs).toISOString() },

@@ -16,11 +16,6 @@ const NOT_IN_HUNDREDS = problem(
   '100ポイント以上を、100ポイント単位で入力してください。',
   'Enter 100 points or more, in hundreds.',
 )
-const CEILING_OUT_OF_RANGE = problem(
-  'out_of_range',
-  '0〜100,000,000の整数で入力してください。',
-  'Enter a whole number from 0 to 100,000,000.',
-)
 export const OVER_BALANCE = problem('over_balance', 'ポイント残高を超えています。', 'This is more than your balance.')
 export const SUSPENDED = problem(
   'account_suspended',
@@ -37,10 +32,7 @@ export function typedRedemptionPoints(balance: number): Typed<number> {
 }
 
 /** 0 pauses redemption. */
-export const ceilingPointsSchema = z.number().refine(
-  points => Number.isInteger(points) && points >= 0 && points <= HIGHEST_CEILING,
-  refusing(CEILING_OUT_OF_RANGE),
-)
+export const ceilingPointsSchema = z.int().min(0).max(HIGHEST_CEILING)
 
 /** Whether the city can issue even the smallest code today. */
 export function ceilingState(ceiling: number, issuedToday: number): 'open' | 'paused' | 'reached' {
