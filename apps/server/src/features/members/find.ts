@@ -4,18 +4,17 @@ import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 import { REDEEMED_DAYS } from '@health-points/rules/api/members'
 import { DAY_MS, dayOf, daySchema, firstOfMonth } from '@health-points/rules/days'
-import { normalise } from '@health-points/rules/typed-input'
-import { and, desc, eq, gt, isNull, lt, max, ne, or, sql, sum } from 'drizzle-orm'
+import { and, desc, eq, gt, isNull, lt, max, ne, sql, sum } from 'drizzle-orm'
 import { z } from 'zod'
 import { onlyRow } from '../../http/id-params'
 import { pageOf, readCursor } from '../../http/paging'
 import { rankingSnapshots, rankingTotals } from '../rankings/tables'
 import { stepDays } from '../records/tables'
 import { redemptions } from '../redemptions/tables'
+import { residentsMatching } from '../residents/search'
 import { residents } from '../residents/tables'
 
 const PAGE_SIZE = 50
-const KATAKANA_OFFSET = 0x60
 const placeSchema = z.tuple([z.int32(), z.int32()])
 
 interface Selection {
@@ -52,29 +51,9 @@ function selectMembers({ db, now }: Context, { only, order, after }: Selection):
     .limit(PAGE_SIZE + 1)
 }
 
-/** On the telephone nobody can hear whether a name is in hiragana or katakana. */
-function kanaSpellings(text: string): Set<string> {
-  const shifted = (kana: string, by: number): string => String.fromCharCode(kana.charCodeAt(0) + by)
-  return new Set([
-    text,
-    text.replace(/[\u3041-\u3096]/g, hiragana => shifted(hiragana, KATAKANA_OFFSET)),
-    text.replace(/[\u30A1-\u30F6]/g, katakana => shifted(katakana, -KATAKANA_OFFSET)),
-  ])
-}
-
-function matches(search: string): SQL | undefined {
-  const text = normalise(search).toLowerCase()
-  const patterns = [...kanaSpellings(text)].map(spelling => `%${spelling.replace(/[\\%_]/g, '\\$&')}%`)
-  const digits = text.replace(/[\sー-]/g, '')
-  return or(
-    /^\d{1,9}$/.test(digits) ? eq(residents.memberNumber, Number(digits)) : undefined,
-    sql`lower(normalize(${residents.nickname}, nfkc)) like any(${sql.param(patterns)}::text[])`,
-  )
-}
-
 export async function listMembers(context: Context, filter: MemberFilter, cursor?: string): Promise<MemberList> {
   const { search, order } = filter
-  const only = search ? matches(search) : undefined
+  const only = search ? residentsMatching(search) : undefined
   const fetched = await selectMembers(context, { only, order, after: readCursor(placeSchema, cursor) })
   const { rows, next } = pageOf(fetched, PAGE_SIZE, member => [member[order], member.memberNumber])
   return { residents: rows, next }
