@@ -1,4 +1,5 @@
 import type { PointReason } from '@health-points/rules/api/points'
+import { sql } from 'drizzle-orm'
 import { bigint, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { residents } from '../residents/tables'
 
@@ -13,7 +14,11 @@ export const ledger = pgTable('ledger', {
   refId: text().notNull(),
   /** The name of the event, survey or course, or the officer's reason for an adjustment. */
   title: text(),
-}, table => [uniqueIndex('ledger_key').on(table.residentId, table.day, table.reason, table.refId)])
+}, table => [
+  uniqueIndex('ledger_key').on(table.residentId, table.day, table.reason, table.refId),
+  // Finds what was paid for an item without reading years of daily rows. A sync's rows never enter it.
+  index('ledger_items').on(table.residentId, table.refId).where(sql`${table.refId} <> ''`),
+])
 
 /** Points that the city stopped owing because their account was deleted. No row names a resident. */
 export const forfeits = pgTable('forfeits', {

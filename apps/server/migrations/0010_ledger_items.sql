@@ -1,0 +1,1 @@
+CREATE INDEX "ledger_items" ON "ledger" USING btree ("resident_id","ref_id") WHERE "ledger"."ref_id" <> '';
