@@ -28,7 +28,7 @@ export interface Held extends Purse {
   phonePaidThrough: Day | null
   /** The token is used for the first time, or a link code has expired. */
   hasMoreToSettle: boolean
-  /** The totals of the days sent and of the pending day. */
+  /** Every total since the first day sent, or since the pending day. */
   steps: StepRow[]
   /** The earlier versions of the readings sent, without their values. */
   vitals: VitalRow[]
@@ -46,11 +46,12 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
   select call.position, to_json(held) as held
   from json_to_recordset($1::text::json) as call(
     position int, "tokenHash" text, "nowMs" float8,
-    "stepDays" date[], "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]
+    "firstDay" date, "firstStepDay" date, "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]
   ),
   lateral (select * from residents where token_hash = call."tokenHash" limit 1) r,
   lateral (
-    select coalesce(json_agg(vital), '[]') as vitals, call."vitalDays" || array_agg(distinct "countedOn") as days
+    select coalesce(json_agg(vital), '[]') as vitals, min("countedOn") as first_day,
+      call."vitalDays" || array_agg(distinct "countedOn") as days
     from unnest(call."vitalIds") as sent_id, lateral (
       select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
       from vitals where resident_id = r.id and id = sent_id limit 1
@@ -65,13 +66,12 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
       ) as "hasMoreToSettle",
       array(select credit from (
         select day, reason, amount from ledger
-        where resident_id = r.id and ref_id = ''
-          and day = any(call."stepDays" || r.pending_day || call."mealDays" || touched.days)
+        where resident_id = r.id and day >= least(call."firstDay", r.pending_day, touched.first_day) and ref_id = ''
       ) credit) as rows,
       array(select total from (
         select date, steps, source, phone_serial as phone, counted,
           (date_part('epoch', read_at) * 1000)::bigint as "readAtMs"
-        from step_days where resident_id = r.id and date = any(call."stepDays" || r.pending_day)
+        from step_days where resident_id = r.id and date >= least(call."firstStepDay", r.pending_day)
       ) total) as steps,
       array(select tally from (
         select day, readings, counted
@@ -92,15 +92,18 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
   ) held`)
 
 function keysOf({ tokenHash, nowMs, items: { steps, vitals, meals } }: SyncCall, position: number): object {
-  const vitalDays = vitals.flatMap(vital => vital.deleted ? [] : dayOf(Date.parse(vital.measuredAt)))
+  const stepDays = steps.map(total => total.date).sort()
+  const vitalDays = new Set(vitals.flatMap(vital => vital.deleted ? [] : dayOf(Date.parse(vital.measuredAt))))
+  const mealDays = meals.map(meal => meal.date)
   return {
     position,
     tokenHash,
     nowMs,
-    stepDays: steps.map(total => total.date),
+    firstDay: [...stepDays, ...vitalDays, ...mealDays].sort()[0],
+    firstStepDay: stepDays[0],
     vitalIds: vitals.map(vital => vital.id),
-    vitalDays: [...new Set(vitalDays)],
-    mealDays: meals.map(meal => meal.date),
+    vitalDays: [...vitalDays],
+    mealDays,
   }
 }
 
