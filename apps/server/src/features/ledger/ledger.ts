@@ -1,7 +1,7 @@
 import type { PointReason } from '@health-points/rules/api/points'
 import type { Day } from '@health-points/rules/days'
 import type { Db } from '../../db/database'
-import { and, arrayContains, eq, inArray } from 'drizzle-orm'
+import { and, arrayContains, eq, inArray, ne } from 'drizzle-orm'
 import { prepared } from '../../db/database'
 import { lockResident } from '../residents/locks'
 import { phoneMarks, residents } from '../residents/tables'
@@ -53,7 +53,7 @@ function markOf({ reason, refId }: Omit<Item, 'residentId'>): string {
 export async function paidItemsOf(db: Db, residentId: string): Promise<string[]> {
   const paid = await db.select({ reason: ledger.reason, refId: ledger.refId })
     .from(ledger)
-    .where(and(eq(ledger.residentId, residentId), inArray(ledger.reason, ITEM_REASONS)))
+    .where(and(eq(ledger.residentId, residentId), ne(ledger.refId, ''), inArray(ledger.reason, ITEM_REASONS)))
   return paid.map(markOf)
 }
 

@@ -10,6 +10,7 @@ import { addRedemption, stepEntries, totalOf, walksAround } from './person'
 // Every pair makes one nickname, which no one could take for a real person's name.
 const MANNERS = ['てくてく', 'のんびり', 'すたすた', 'にこにこ', 'ぽかぽか', 'はやおき', 'よりみち', 'ゆうやけ', 'そよかぜ', 'わくわく', 'ひだまり', 'あおぞら']
 const ANIMALS = 'うさぎ かめ たぬき きつね りす ねこ しば すずめ つばめ かえる くま しか ひつじ やぎ らっこ めだか とんぼ かもめ こあら ぱんだ'.split(' ')
+const SEXES = ['female', 'male', 'female', 'male', null] as const
 
 export interface SampleTeams {
   companyId: string
@@ -20,7 +21,7 @@ export interface SampleTeams {
 export function makeCrowd(today: Day, { companyId, groupIds }: SampleTeams, roll: Dice): Person[] {
   const registeredOn = firstOfMonth(today, -1)
   const closedDays = daysBetween(registeredOn, addDays(today, -1))
-  return MANNERS.flatMap(manner => ANIMALS.map((animal) => {
+  return MANNERS.flatMap(manner => ANIMALS.map((animal, index) => {
     const id = randomUUID()
     const earlier = walksAround(roll(2500, 11_000), closedDays, roll)
     // Today's total is short of the first point, so no day is left to close.
@@ -30,6 +31,7 @@ export function makeCrowd(today: Day, { companyId, groupIds }: SampleTeams, roll
         id,
         nickname: manner + animal,
         birthYear: yearOf(today) - roll(25, 88),
+        sex: SEXES[index % SEXES.length],
         companyId: roll(1, 6) === 1 ? companyId : null,
         registeredOn,
         createdAt: new Date(startOfDay(registeredOn)),
