@@ -5,11 +5,13 @@ import fc from 'fast-check'
 import { expect, it } from 'vitest'
 import { registerByApi } from '../support/api'
 import { Cluster } from './cluster'
-import { emptyDatabase, NO_POSTGRES, OPERATOR_KEY, SHORT } from './setting'
+import { emptyDatabase, lacksPrograms, OPERATOR_KEY, SHORT } from './setting'
 
 const KILLS = SHORT ? 4 : 20
 const RESIDENTS = SHORT ? 12 : 40
 const WEEKS_SAVED = 30
+/** As many as one day may hold. */
+const MAX_READINGS = 50
 const EVE = '2028-06-30'
 const MORROW = addDays(EVE, 1)
 const FIRST_DAY = addDays(EVE, -7 * WEEKS_SAVED)
@@ -27,8 +29,10 @@ class Walker {
 
   constructor(readonly cluster: Cluster, readonly token: string, readonly id: string) {}
 
-  async sync(body, index?: number) {
-    const replies = index === undefined ? await this.cluster.insistOnBoth(this.token, '/sync', body) : [await this.cluster.insist(index, this.token, '/sync', body)]
+  async sync(body, twice = true) {
+    const replies = twice
+      ? await this.cluster.insistTwice(this.token, '/sync', body)
+      : [await this.cluster.insist(this.token, '/sync', body)]
     for (const reply of replies)
       expect(reply).toMatchObject({ status: 200, body: { refused: [] } })
   }
@@ -37,37 +41,46 @@ class Walker {
     return { date, steps, source: 'platform', readAt: new Date(this.cluster.now).toISOString() }
   }
 
-  async walk(more, index) {
+  async walk(more, twice) {
     const days = [...new Set([EVE, dayOf(this.cluster.now)])]
-    await this.sync({ steps: days.map(day => this.total(day, this.steps[day] + more)) }, index)
+    await this.sync({ steps: days.map(day => this.total(day, this.steps[day] + more)) }, twice)
     for (const day of days)
       this.steps[day] += more
   }
 
-  async weigh(index) {
+  async weigh(twice) {
+    if (this.readings.size === MAX_READINGS)
+      return
     const [id, at] = [randomUUID(), new Date(this.cluster.now)]
-    await this.sync({ vitals: [{ id, type: 'weight', value1: 60, measuredAt: at, updatedAt: at }] }, index)
+    await this.sync({ vitals: [{ id, type: 'weight', value1: 60, measuredAt: at, updatedAt: at }] }, twice)
     this.readings.set(id, dayOf(at.getTime()))
   }
 
   async redeem(claim) {
-    const replies = await this.cluster.insistOnBoth(this.token, '/redemptions', { requestId: randomUUID(), points: 100 })
+    const requestId = randomUUID()
+    const replies = await this.cluster.insistTwice(this.token, '/redemptions', { requestId, points: 100 })
     expect(replies.filter(({ status }) => status !== 201 && status !== 422)).toEqual([])
     const [linkCode, ...others] = new Set(replies.flatMap(({ body }) => body.linkCode ?? []))
     expect(others).toEqual([])
     if (!linkCode)
       return
     this.codes.set(linkCode, claim)
-    if (claim)
-      expect((await this.cluster.insistOnBoth(OPERATOR_KEY, '/operator/claims', { requestId: randomUUID(), linkCode })).map(({ status }) => status)).toEqual([200, 200])
+    if (!claim)
+      return
+    const claims = await this.cluster.insistTwice(OPERATOR_KEY, '/operator/claims', { requestId, linkCode })
+    expect(claims.map(({ status }) => status)).toEqual([200, 200])
   }
 
   /** Acts on seeded dice until told to stop. */
   async live(seed, shouldStop) {
-    for (const [die, more, index] of fc.sample(fc.tuple(fc.nat(49), fc.integer({ min: 1, max: 150 }), fc.constantFrom(0, 1, undefined)), { seed, numRuns: 5000, unbiased: true })) {
+    const dice = fc.tuple(fc.nat(49), fc.integer({ min: 1, max: 150 }), fc.constantFrom(false, false, true))
+    for (const [die, more, twice] of fc.sample(dice, { seed, numRuns: 5000, unbiased: true })) {
       if (shouldStop())
         return
-      await (die < 3 ? this.redeem(die === 0) : die < 15 ? this.weigh(index) : this.walk(more, index))
+      if (die < 3)
+        await this.redeem(die === 0)
+      else
+        await (die < 15 ? this.weigh(twice) : this.walk(more, twice))
       await sleep(more)
     }
   }
@@ -75,8 +88,18 @@ class Walker {
   /** What the database must hold, before or after the next week has passed. */
   expected(weekPassed) {
     const spent = [...this.codes.values()].filter(claimed => claimed || !weekPassed).length * 100
-    const balance = WEEKS_SAVED * 35 + pointsFor(this.steps[EVE]) + (weekPassed ? pointsFor(this.steps[MORROW]) : 0) + new Set(this.readings.values()).size - spent
-    return { id: this.id, balance, ledger: balance, eve: this.steps[EVE], morrow: this.steps[MORROW], readings: [...this.readings.keys()].sort(), codes: [...this.codes.keys()].sort() }
+    const walked = WEEKS_SAVED * 35 + pointsFor(this.steps[EVE]) + (weekPassed ? pointsFor(this.steps[MORROW]) : 0)
+    const daysWeighed = new Set(this.readings.values()).size
+    const balance = walked + daysWeighed - spent
+    return {
+      id: this.id,
+      balance,
+      ledger: balance,
+      eve: this.steps[EVE],
+      morrow: this.steps[MORROW],
+      readings: [...this.readings.keys()].sort(),
+      codes: [...this.codes.keys()].sort(),
+    }
   }
 }
 
@@ -89,25 +112,28 @@ const HELD = `
   from residents r order by id`
 
 async function walkersWithSavings(cluster: Cluster) {
-  const walkers = await Promise.all(Array.from({ length: RESIDENTS }, async (_, number) => {
-    const caller = await registerByApi(cluster.url(number % 2))
+  const walkers = await Promise.all(Array.from({ length: RESIDENTS }, async () => {
+    const caller = await registerByApi(cluster.url)
     return new Walker(cluster, caller.token, (await caller.ok('GET', '/me')).id)
   }))
   for (let week = 1; week <= WEEKS_SAVED; week++) {
     const today = addDays(FIRST_DAY, 7 * week)
     await cluster.setClock(instantAt(today, '10:00'))
-    await Promise.all(walkers.map(walker => walker.sync({ steps: daysBetween(addDays(today, -7), addDays(today, -1)).map(day => walker.total(day, 12_000)) })))
+    const days = daysBetween(addDays(today, -7), addDays(today, -1))
+    await Promise.all(walkers.map(walker => walker.sync({ steps: days.map(day => walker.total(day, 12_000)) })))
   }
   return walkers.sort((a, b) => a.id < b.id ? -1 : 1)
 }
 
-it.skipIf(NO_POSTGRES)(`loses nothing and pays nothing twice through ${KILLS} kills, two database restarts and a midnight`, async () => {
+const run = it.skipIf(lacksPrograms())
+
+run(`loses nothing and pays nothing twice through ${KILLS} kills, two database restarts and a midnight`, async () => {
   const { postgres, query, env } = await emptyDatabase()
   const cluster = new Cluster(env)
   await cluster.start(instantAt(FIRST_DAY, '10:00'))
   const walkers = await walkersWithSavings(cluster)
   // One resident is never heard from again, so only the day close can pay them.
-  await walkers[0].walk(8100, 0)
+  await walkers[0].walk(8100, false)
 
   let over = false
   async function havoc() {
@@ -122,7 +148,8 @@ it.skipIf(NO_POSTGRES)(`loses nothing and pays nothing twice through ${KILLS} ki
         await postgres.restart('immediate')
     }
   }
-  await Promise.all([havoc().finally(() => over = true), ...walkers.slice(1).map((walker, seed) => walker.live(seed, () => over))])
+  const lives = walkers.slice(1).map((walker, seed) => walker.live(seed, () => over))
+  await Promise.all([havoc().finally(() => over = true), ...lives])
 
   const settled = { timeout: 60_000, interval: 500 }
   await expect.poll(() => query(HELD), settled).toEqual(walkers.map(walker => walker.expected(false)))
@@ -133,5 +160,6 @@ it.skipIf(NO_POSTGRES)(`loses nothing and pays nothing twice through ${KILLS} ki
   const codes = walkers.flatMap(walker => [...walker.codes.values()])
   const readings = walkers.reduce((sum, walker) => sum + walker.readings.size, 0)
   expect(Math.min(cluster.retries, codes.length, readings)).toBeGreaterThan(0)
-  console.warn(`${readings} readings, ${codes.length} link codes (${codes.filter(Boolean).length} claimed), ${cluster.retries} retried calls`)
+  const claimed = codes.filter(Boolean).length
+  console.warn(`${readings} readings, ${codes.length} link codes (${claimed} claimed), ${cluster.retries} retries`)
 })

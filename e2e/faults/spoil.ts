@@ -4,7 +4,10 @@ import fc from 'fast-check'
 const DEEP = '<deep>'
 const DEEP_JSON = '['.repeat(50_000) + ']'.repeat(50_000)
 
-export const BAD_PARAMETERS = ['%00', '%ff', '%E3%81', '-1', '1e999', '0000-00-00', `'%20or%201=1--`, 'x'.repeat(5000), Buffer.from('["\\u0000",{}]').toString('base64url')]
+const CURSOR_WITH_NUL = Buffer.from('["\\u0000",{}]').toString('base64url')
+const BAD_BYTES = ['%00', '%ff', '%E3%81']
+const BAD_FIGURES = ['-1', '1e999', '0000-00-00']
+export const BAD_PARAMETERS = [...BAD_BYTES, ...BAD_FIGURES, `'%20or%201=1--`, 'x'.repeat(5000), CURSOR_WITH_NUL]
 
 const BAD_VALUES = {
   string: valid => [`${valid}\0`, '\uD800', 'あ'.repeat(60_000), 7, true],
@@ -26,7 +29,9 @@ function* places(value, path = []) {
 }
 
 function replaced(value, [key, ...rest], replacement) {
-  return key === undefined ? replacement : Object.assign(structuredClone(value), { [key]: replaced(value[key], rest, replacement) })
+  if (key === undefined)
+    return replacement
+  return Object.assign(structuredClone(value), { [key]: replaced(value[key], rest, replacement) })
 }
 
 /** Bodies that differ from a valid one in one place, each as [description, text]. */
@@ -38,8 +43,11 @@ export function* spoiled(body, randomPerPlace) {
   yield ['of 16 MB', JSON.stringify({ ...body, padding: 'x'.repeat(16 << 20) })]
   for (const [path, valid] of places(body)) {
     const otherKinds = fc.jsonValue().filter(value => value !== null && kindOf(value) !== kindOf(valid))
-    for (const bad of [...BAD_VALUES[typeof valid](valid), DEEP, ...fc.sample(otherKinds, { seed: path.join().length, numRuns: randomPerPlace })])
-      yield [`${path.join('.')} = ${JSON.stringify(bad).slice(0, 40)}`, JSON.stringify(replaced(body, path, bad)).replace(`"${DEEP}"`, DEEP_JSON)]
+    const random = fc.sample(otherKinds, { seed: path.join().length, numRuns: randomPerPlace })
+    for (const bad of [...BAD_VALUES[typeof valid](valid), DEEP, ...random]) {
+      const description = `${path.join('.')} = ${JSON.stringify(bad).slice(0, 40)}`
+      yield [description, JSON.stringify(replaced(body, path, bad)).replace(`"${DEEP}"`, DEEP_JSON)]
+    }
   }
 }
 
@@ -47,6 +55,10 @@ export function* spoiled(body, randomPerPlace) {
 export function brokenImages(jpeg: Uint8Array) {
   const bytes = Buffer.from(jpeg)
   const pngStart = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')
-  return [bytes.subarray(0, 20), bytes.subarray(0, bytes.length >> 1), Buffer.concat([pngStart, bytes]), Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')]
-    .map(image => image.toString('base64'))
+  return [
+    bytes.subarray(0, 20),
+    bytes.subarray(0, bytes.length >> 1),
+    Buffer.concat([pngStart, bytes]),
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+  ].map(image => image.toString('base64'))
 }

@@ -1,7 +1,6 @@
 // A program of its own: a photo in base64 on standard input becomes a JPEG on standard output. It exits with 0 and
 // prints the name of a flaw instead when the photo is at fault. It is JavaScript so that Node can run it as it is.
 import { Buffer } from 'node:buffer'
-import { constants, getPriority, setPriority } from 'node:os'
 import process from 'node:process'
 import { text } from 'node:stream/consumers'
 import sharp from 'sharp'
@@ -26,9 +25,8 @@ async function convert(base64) {
     .toBuffer()
 }
 
-// One thread, which gives way to residents' calls.
+// The other cores are left to residents' calls.
 sharp.concurrency(1)
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL))
 
 text(process.stdin)
   .then(convert)

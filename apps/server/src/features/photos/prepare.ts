@@ -43,7 +43,9 @@ function isJpegOrPng(file: Buffer): boolean {
  * megabytes in this one. A file that crashes the decoder then also takes nothing else with it.
  */
 async function convert(base64: string): Promise<Buffer> {
-  const converting = promisify(execFile)(process.execPath, [CONVERTER], CONVERTER_LIMITS)
+  // It needs no secrets, and whatever NODE_OPTIONS loads could print into the picture.
+  const env = { ...process.env, DATABASE_URL: undefined, OPERATOR_KEY: undefined, NODE_OPTIONS: undefined }
+  const converting = promisify(execFile)(process.execPath, [CONVERTER], { ...CONVERTER_LIMITS, env })
   // A converter that ends early fails `converting`, which says more than the broken pipe.
   converting.child.stdin?.on('error', () => {}).end(base64, 'latin1')
   return (await converting).stdout
