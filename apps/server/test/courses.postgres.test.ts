@@ -21,7 +21,8 @@ async function addRoutes(...lengthsM: number[]) {
 it('loses no checkpoint and pays once when every hit is sent twice at once', async () => {
   const course = await (await signedInOfficer(city)).ok('POST', '/admin/courses', realCourse())
   await forEachResident(async (phone) => {
-    await Promise.all([...course.stops, ...course.stops].map(stop => phone.ok('POST', `/courses/${course.id}/hits`, { hits: [hitNear(stop)] })))
+    const hits = [...course.stops, ...course.stops].map(stop => hitNear(stop))
+    await Promise.all(hits.map(hit => phone.ok('POST', `/courses/${course.id}/hits`, { hits: [hit] })))
     expect(await phone.balance()).toBe(20)
     expect(await progressOf(phone, course)).toMatchObject({ status: 'finished', awarded: 20 })
   })

@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Question } from '../src/surveys'
 import { describe, expect, it } from 'vitest'
-import { payingYearOf, typedCheckupResults } from '../src/checkups'
+import { checkupDateObstacle, payingYearOf, typedCheckupResults } from '../src/checkups'
 import { checkInObstacle, typedCapacity } from '../src/events'
 import { typedItemPoints } from '../src/items'
 import { MAX_PHOTO_BYTES, photoSchema } from '../src/photos'
@@ -19,8 +19,14 @@ describe('checkup results as typed', () => {
 
   it.each([
     [{}, {}],
-    [{ heightCm: '１６２．４ｃｍ', weightKg: '58,2', hba1c: '５．６％', ldl: '118 mg/dl' }, { heightCm: 162.4, weightKg: 58.2, hba1c: 5.6, ldl: 118 }],
-    [{ heightCm: '100', hba1c: '20.0', ldl: '500', systolic: '91', diastolic: '90' }, { heightCm: 100, hba1c: 20, ldl: 500, systolic: 91, diastolic: 90 }],
+    [
+      { heightCm: '１６２．４ｃｍ', weightKg: '58,2', hba1c: '５．６％', ldl: '118 mg/dl' },
+      { heightCm: 162.4, weightKg: 58.2, hba1c: 5.6, ldl: 118 },
+    ],
+    [
+      { heightCm: '100', hba1c: '20.0', ldl: '500', systolic: '91', diastolic: '90' },
+      { heightCm: 100, hba1c: 20, ldl: 500, systolic: 91, diastolic: 90 },
+    ],
     [{ heightCm: '1.62' }, 'heightCm: out_of_range'],
     [{ heightCm: '220.04' }, 'heightCm: out_of_range'],
     [{ hba1c: '56' }, 'hba1c: out_of_range'],
@@ -31,6 +37,18 @@ describe('checkup results as typed', () => {
   ])('%j gives %j', (typed, expected) => {
     expect(outcome(typedCheckupResults, { ...blank, ...typed })).toEqual(expected)
   })
+})
+
+it.each([
+  ['1926-06-01', '2027-10-12', 'checkup_too_old'],
+  ['2022-10-11', '2027-10-12', 'checkup_too_old'],
+  ['2022-10-12', '2027-10-12', undefined],
+  ['2027-10-12', '2027-10-12', undefined],
+  ['2027-10-13', '2027-10-12', 'future_date'],
+  ['2023-02-28', '2028-02-29', 'checkup_too_old'],
+  ['2023-03-01', '2028-02-29', undefined],
+])('a checkup of %s, submitted on %s, meets %s', (date, today, code) => {
+  expect(checkupDateObstacle(date, today)?.code).toBe(code)
 })
 
 it('a checkup pays for its own fiscal year, from the year of registration on', () => {
@@ -49,7 +67,8 @@ it.each([
 })
 
 it('reads points and capacity as officers type them', () => {
-  expect(['１，０００円', '0', '10001', '1.5', ''].map(typed => outcome(typedItemPoints, typed))).toEqual([1000, 0, 'out_of_range', 'not_a_whole_number', 'required'])
+  const points = ['１，０００円', '0', '10001', '1.5', ''].map(typed => outcome(typedItemPoints, typed))
+  expect(points).toEqual([1000, 0, 'out_of_range', 'not_a_whole_number', 'required'])
   expect(['３０名', '0'].map(typed => outcome(typedCapacity, typed))).toEqual([30, 'out_of_range'])
 })
 
@@ -82,12 +101,21 @@ describe('surveys', () => {
   })
 
   it('carries answers over to the questions that an edit left unchanged', () => {
-    const edited: Question[] = [questions[2]!, { kind: 'single', text: 'How often?', required: true, options: ['Weekly', 'Daily'] }, questions[1]!]
+    const edited: Question[] = [
+      questions[2]!,
+      { kind: 'single', text: 'How often?', required: true, options: ['Weekly', 'Daily'] },
+      questions[1]!,
+    ]
     expect(carryAnswers(questions, [[1], [0, 2], 'Benches'], edited)).toEqual(['Benches', [], [0, 2]])
   })
 
   it('reads options one to a line, and needs two different ones', () => {
-    const asking = (options: string) => outcome(typedQuestion, { kind: 'single', text: 'Which?', required: true, options })
+    const asking = (options: string) => outcome(typedQuestion, {
+      kind: 'single',
+      text: 'Which?',
+      required: true,
+      options,
+    })
     expect(asking('はい\t\r\n\u3000\r\n いいえ\r\n')).toMatchObject({ options: ['はい', 'いいえ'] })
     expect([asking('Yes'), asking('Yes\n Yes ')]).toEqual(['options: too_few', 'options: repeated_option'])
   })

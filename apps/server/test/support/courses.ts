@@ -5,19 +5,42 @@ import sharp from 'sharp'
 const METRES_PER_DEGREE = 111_195
 
 export async function samplePhoto() {
-  return (await sharp({ create: { width: 30, height: 20, channels: 3, background: 'teal' } }).png().toBuffer()).toString('base64')
+  return (await sharp({
+    create: { width: 30, height: 20, channels: 3, background: 'teal' },
+  }).png().toBuffer()).toString('base64')
 }
 
 export function stopAt(atM: number, fields: object = {}) {
-  return { id: null, name: `${atM} m`, lat: 35.123456 + atM / METRES_PER_DEGREE, lng: 139.654321, atM, caption: '', photoKey: null, ...fields }
+  return {
+    id: null,
+    name: `${atM} m`,
+    lat: 35.123456 + atM / METRES_PER_DEGREE,
+    lng: 139.654321,
+    atM,
+    caption: '',
+    photoKey: null,
+    ...fields,
+  }
 }
 
 export function realCourse(fields: object = {}) {
-  return { kind: 'real', name: '川の道', points: 20, listed: true, stops: [0, 500, 1000].map(atM => stopAt(atM)), ...fields }
+  return {
+    kind: 'real',
+    name: '川の道',
+    points: 20,
+    listed: true,
+    stops: [0, 500, 1000].map(atM => stopAt(atM)),
+    ...fields,
+  }
 }
 
 export function virtualCourse(photoKey: string, lengthM: number, fields: object = {}) {
-  return realCourse({ kind: 'virtual', name: '街道', stops: [0, lengthM].map(atM => stopAt(atM, { caption: '到着', photoKey })), ...fields })
+  return realCourse({
+    kind: 'virtual',
+    name: '街道',
+    stops: [0, lengthM].map(atM => stopAt(atM, { caption: '到着', photoKey })),
+    ...fields,
+  })
 }
 
 /** A fix that many metres north of a stop. */
