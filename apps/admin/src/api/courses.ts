@@ -23,10 +23,6 @@ export async function uploadStopPhoto(file: File): Promise<string> {
   if (file.size > MAX_PHOTO_BYTES)
     throw new Refusal(PHOTO_TOO_LARGE.text[currentLanguage()])
   const [, photo] = (await readAsDataUrl(file)).split(';base64,')
-  return (await request(stopPhotoReplySchema, {
-    method: 'POST',
-    url: '/course-photos',
-    data: { photo },
-    timeout: 0,
-  })).photoKey
+  const upload = { method: 'POST', url: '/course-photos', data: { photo }, timeout: 0 }
+  return (await request(stopPhotoReplySchema, upload)).photoKey
 }

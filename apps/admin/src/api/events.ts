@@ -13,8 +13,8 @@ export function fetchEvent(id: string): Promise<ManagedEvent> {
   return request(managedEventSchema, { url: `/events/${id}` })
 }
 
-export function fetchAttendance(id: string, cursor?: string): Promise<AttendancePage> {
-  return request(attendancePageSchema, { url: `/events/${id}/entries`, params: { cursor } })
+export function fetchAttendance(id: string, search: string, cursor?: string): Promise<AttendancePage> {
+  return request(attendancePageSchema, { url: `/events/${id}/entries`, params: { search, cursor } })
 }
 
 export function saveEvent(id: string | undefined, data: EventBody): Promise<ManagedEvent> {

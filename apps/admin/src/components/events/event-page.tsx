@@ -1,8 +1,8 @@
 import type { AttendancePage, ManagedEvent } from '@health-points/rules/api/events'
 import type { ReactNode } from 'react'
 import { cancellationReasonSchema } from '@health-points/rules/events'
-import { Alert, Button, Title } from '@mantine/core'
-import { useDisclosure } from '@mantine/hooks'
+import { Alert, Button, TextInput, Title } from '@mantine/core'
+import { useDebouncedState, useDisclosure } from '@mantine/hooks'
 import { useTranslation } from 'react-i18next'
 import { Link, useNavigate } from 'react-router'
 import { deleteEvent, markAttended } from '@/api/events'
@@ -19,6 +19,8 @@ import { ReasonDialog } from '../ui/reason-dialog'
 import { EventDialog } from './event-dialog'
 
 type Entry = AttendancePage['entries'][number]
+
+const TYPING_PAUSE_MS = 300
 
 function CancelButton({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation()
@@ -100,15 +102,17 @@ function MarkButton({ event, entry }: { event: ManagedEvent, entry: Entry }): Re
 
 function Attendance({ event }: { event: ManagedEvent }): ReactNode {
   const { t } = useTranslation()
-  const attendance = useAttendance(event.id)
+  const [search, setSearch] = useDebouncedState('', TYPING_PAUSE_MS)
+  const attendance = useAttendance(event.id, search)
   return (
     <>
       <Title order={2} size="h3">{t('events.attendance')}</Title>
+      <TextInput type="search" label={t('events.search')} w={320} onChange={({ target }) => setSearch(target.value)} />
       <PagedTable
         query={attendance}
         rowsOf={page => page.entries}
         rowKey={entry => entry.residentId}
-        empty={t('events.nobody')}
+        empty={t(search ? 'events.noMatch' : 'events.nobody')}
         columns={[
           { header: t('events.nickname'), cell: entry => entry.nickname },
           { header: t('events.memberNumber'), cell: entry => entry.memberNumber },

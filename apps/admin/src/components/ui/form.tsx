@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import type { MouseEvent, ReactNode } from 'react'
 import type { FieldValues, Path } from 'react-hook-form'
 import type { SchemaForm } from '@/hooks/use-schema-form'
 import { Button, Group, Stack } from '@mantine/core'
 import { useWindowEvent } from '@mantine/hooks'
+import { useEffect, useRef } from 'react'
 import { FormProvider, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useBlocker } from 'react-router'
@@ -29,12 +30,25 @@ function LeaveGuard(): ReactNode {
   return blocker.state === 'blocked' && <DiscardDialog onDiscard={blocker.proceed} onKeep={blocker.reset} />
 }
 
+/** The second half of a double click could otherwise answer a refusal that the officer has not yet read. */
+function ignoreSecondClick(event: MouseEvent): void {
+  if (event.detail > 1)
+    event.preventDefault()
+}
+
 export function Form<Typed extends FieldValues, Parsed>(
   { form, onSubmit, submitLabel, actions, disposable, children }: FormProps<Typed, Parsed>,
 ): ReactNode {
   const { t } = useTranslation()
   const { errors: { root, ...fieldErrors }, isDirty, isSubmitting } = useFormState({ control: form.control })
   const failure = root?.message ?? (Object.keys(fieldErrors).length > 1 ? t('common.checkFields') : undefined)
+
+  const buttonsRef = useRef<HTMLDivElement>(null)
+  const refusal = root?.message
+  useEffect(() => {
+    if (refusal)
+      buttonsRef.current?.scrollIntoView({ block: 'nearest' })
+  }, [refusal])
 
   const submit = form.handleSubmit(async (values) => {
     try {
@@ -55,8 +69,10 @@ export function Form<Typed extends FieldValues, Parsed>(
         <Stack>
           {children}
           {failure && <Failure message={failure} />}
-          <Group>
-            <Button type="submit" loading={isSubmitting}>{submitLabel ?? t('common.save')}</Button>
+          <Group ref={buttonsRef} style={{ scrollMarginBottom: 16 }}>
+            <Button type="submit" loading={isSubmitting} onClick={ignoreSecondClick}>
+              {submitLabel ?? t('common.save')}
+            </Button>
             {actions}
           </Group>
         </Stack>

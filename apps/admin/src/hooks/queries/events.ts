@@ -13,8 +13,8 @@ export function useEvent(id: string): UseQueryResult<ManagedEvent> {
   return useQuery({ queryKey: ['event', id], queryFn: () => fetchEvent(id) })
 }
 
-export function useAttendance(id: string): PagedQuery<AttendancePage> {
-  return usePagedQuery(['attendance', id], cursor => fetchAttendance(id, cursor))
+export function useAttendance(id: string, search: string): PagedQuery<AttendancePage> {
+  return usePagedQuery(['attendance', id, search], cursor => fetchAttendance(id, search, cursor))
 }
 
 export function useCancelEvent(id: string): UseMutationResult<ManagedEvent, Error, string> {

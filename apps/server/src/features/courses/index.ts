@@ -96,10 +96,8 @@ export const coursesFeature: Feature = {
   routes(api, context) {
     residentRoutes(api, context)
     officerRoutes(api, context)
-    for (const [caller, path] of [
-      ['resident', '/course-photos/:id'],
-      ['officer', '/admin/course-photos/:id'],
-    ] as const) {
+    const photoPaths = [['resident', '/course-photos/:id'], ['officer', '/admin/course-photos/:id']] as const
+    for (const [caller, path] of photoPaths) {
       api.get(path, {
         config: { caller },
         schema: { summary: 'A stop\'s photo, as a JPEG', params: idParams },

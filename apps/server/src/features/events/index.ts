@@ -13,6 +13,7 @@ import {
   managedEventPageSchema,
   managedEventSchema,
 } from '@health-points/rules/api/events'
+import { membersQuerySchema } from '@health-points/rules/api/members'
 import { paymentSchema } from '@health-points/rules/items'
 import { idParams } from '../../http/id-params'
 import { saveItem } from '../items/saving'
@@ -105,10 +106,10 @@ function officerRoutes(api: Api, context: Context): void {
     schema: {
       summary: 'Who registered and who attended',
       params: idParams,
-      querystring: pageQuerySchema,
+      querystring: membersQuerySchema.pick({ search: true, cursor: true }),
       response: { 200: attendancePageSchema },
     },
-  }, ({ params, query }) => listAttendance(db, params.id, query.cursor))
+  }, ({ params, query }) => listAttendance(db, params.id, query))
 
   api.post('/admin/events/:id/attendance', {
     config,

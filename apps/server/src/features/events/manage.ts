@@ -13,6 +13,7 @@ import { Refusal } from '../../http/refusal'
 import { byTime } from '../../http/time-paging'
 import { newCode, newToken } from '../../secrets'
 import { logAct } from '../officer-log/log'
+import { residentsMatching } from '../residents/search'
 import { residents } from '../residents/tables'
 import { describeEvent, lockEvent } from './reading'
 import { eventEntries, events } from './tables'
@@ -120,13 +121,18 @@ export async function listManaged(db: Db, cursor?: string): Promise<ManagedEvent
   return { events: rows.map(describeManaged), next }
 }
 
-export async function listAttendance(db: Db, eventId: string, cursor?: string): Promise<AttendancePage> {
+export async function listAttendance(
+  db: Db,
+  eventId: string,
+  { search, cursor }: { search: string, cursor?: string },
+): Promise<AttendancePage> {
   const { order, afterCursor } = byTime([eventEntries.registeredAt, eventEntries.residentId], 'asc', cursor)
+  const sought = search ? residentsMatching(search) : undefined
   const { nickname, memberNumber } = residents
   const fetched = await db.select({ entry: eventEntries, resident: { nickname, memberNumber } })
     .from(eventEntries)
     .innerJoin(residents, eq(residents.id, eventEntries.residentId))
-    .where(and(eq(eventEntries.eventId, eventId), isNull(residents.deletedAt), afterCursor))
+    .where(and(eq(eventEntries.eventId, eventId), isNull(residents.deletedAt), sought, afterCursor))
     .orderBy(...order)
     .limit(PAGE_SIZE + 1)
   const { rows, next } = pageOf(fetched, PAGE_SIZE, ({ entry }) => [entry.registeredAt, entry.residentId])
