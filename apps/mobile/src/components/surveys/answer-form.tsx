@@ -24,18 +24,12 @@ function DraftForm(
   { draft, survey, onSubmit, onRevise }: AnswerFormProps & { draft: Draft, onRevise: (next: Draft) => void },
 ): ReactNode {
   const { t } = useTranslation('surveys')
-  const { control, handleSubmit, setError, getValues } = useSchemaForm(
-    answerSheetSchema(draft.questions),
-    { answers: draft.answers },
-  )
+  const schema = answerSheetSchema(draft.questions)
+  const { control, handleSubmit, setError, getValues } = useSchemaForm(schema, { answers: draft.answers })
   const { errors, isDirty, isSubmitting } = useFormState({ control })
   const faulty = draft.questions.flatMap((_, index) => errors.answers?.[index] ? [index + 1] : [])
-  const failure = faulty.length > 0
-    ? t('checkQuestions', {
-        count: faulty.length,
-        numbers: faulty.join(', '),
-      })
-    : errors.root?.message
+  const numbers = faulty.join(', ')
+  const failure = numbers ? t('checkQuestions', { count: faulty.length, numbers }) : errors.root?.message
 
   const showFailure = (error: unknown): void => setError('root', { message: failureText(error) })
   const submit = handleSubmit(({ answers }) => onSubmit({ revision: draft.revision, answers }).catch(showFailure))
