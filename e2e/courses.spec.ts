@@ -6,16 +6,16 @@ import { expectAccessible, expectSoundLayout } from './support/layout'
 import { test } from './support/officer'
 import { openTab, register } from './support/onboarding'
 import { setSteps } from './support/pedometer'
+import { realCourse, shown } from './support/programmes'
 import { cutNetwork, expect, LOCALES } from './support/test'
 
 const METRES_PER_DEGREE = 111_195
 const GATE = { name: '公園の門', lat: 35.68, lng: 139.76, atM: 0 }
 const POND = { name: '池', lat: 35.684, lng: 139.762, atM: 500 }
 const HILL = { name: '丘', lat: 35.686, lng: 139.768, atM: 1200 }
-const PARK = { kind: 'real', name: '公園の道', points: 20, listed: true, stops: [GATE, POND, HILL].map(stop => ({ ...stop, id: null, caption: '', photoKey: null })) }
+const PARK = realCourse([GATE, POND, HILL])
 
 const button = (page: Page | Locator, name: string | RegExp) => page.getByRole('button', { name })
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true })
 const stopBox = (consolePage: Page, number: number) => consolePage.getByRole('group', { name: `地点${number}` })
 const goBack = (page: Page) => button(page, /^(戻る|Back)$/).click()
 
@@ -135,14 +135,48 @@ test('a walk survives no signal, restarts and an officer\'s edit, and is sent wi
   await expect(button(page, /ポイント残高/)).toContainText('20', { timeout: 40_000 })
 })
 
+test('a loop\'s goal waits for the way back, and the finished course opens without location', async ({ page, officer }) => {
+  const loop = await officer.ok('POST', '/admin/courses', realCourse([GATE, POND, { ...GATE, name: 'ゴール', atM: 1000 }]))
+  await page.context().grantPermissions(['geolocation'])
+  await standNear(page, GATE)
+  await register(page)
+  await openCourse(page, loop.name)
+  const reconnect = await cutNetwork(page)
+  await button(page, '歩きはじめる').click()
+  await expect(shown(page, '3か所中 1か所通過')).toBeVisible()
+  await expect(shown(page, /^池まで/)).toBeVisible()
+  await expect(shown(page, texts.ja.real.waits)).toBeVisible()
+  await standNear(page, POND)
+  await expect(shown(page, '3か所中 2か所通過')).toBeVisible()
+  await reconnect()
+  await standNear(page, GATE)
+  await expect(shown(page, '20ポイントがつきました')).toBeVisible()
+
+  await officer.ok('PUT', `/admin/courses/${loop.id}`, { ...loop, stops: [...loop.stops, PARK.stops[2]] })
+  await page.context().clearPermissions()
+  await page.context().grantPermissions(['notifications'])
+  await page.goto('/courses')
+  await expect(shown(page, '市内のウォーキングコースは使えません')).toBeVisible()
+  await button(page, loop.name).click()
+  await expect(shown(page, '4か所中 3か所通過')).toBeVisible()
+  await expect(button(page, '続きを歩く')).toBeHidden()
+  await shown(page, texts.ja.real.addedLater).scrollIntoViewIfNeeded()
+  await expectSoundLayout(page, 'course-finished')
+})
+
 test('a virtual route counts steps after it is picked, shows each stop when reached, and appears on Home', async ({ page, consolePage }) => {
-  const stops = [GATE, { ...POND, atM: 3000 }, { ...HILL, atM: 7000 }]
+  const stops = [GATE, { ...POND, atM: 3000 }, { ...HILL, atM: 7050 }]
   await fillCourse(consolePage, 'バーチャル', '丘への旅', stops)
   await button(consolePage, '保存').click()
   await expect(consolePage.getByText('写真を選んでください')).toHaveCount(3)
-  await stopBox(consolePage, 1).locator('[type=file]').setInputFiles({ name: 'scan.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('%PDF-1.7') })
+  await stopBox(consolePage, 1).locator('[type=file]').setInputFiles({
+    name: 'scan.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('%PDF-1.7'),
+  })
   await expect(consolePage.getByText('写真はJPEGかPNGにしてください')).toBeVisible()
-  const buffer = await sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } }).png().toBuffer()
+  const view = sharp({ create: { width: 300, height: 200, channels: 3, background: 'teal' } })
+  const buffer = await view.png().toBuffer()
   for (const [index, { name }] of stops.entries()) {
     const box = stopBox(consolePage, index + 1)
     await box.getByLabel('説明文').fill(`${name}の眺めです。`)
@@ -171,6 +205,8 @@ test('a virtual route counts steps after it is picked, shows each stop when reac
   await goBack(page)
 
   await setSteps(page, { today: 13_000 })
+  await expect(card).toContainText(/7\skm\/ 7\.05\skm.*10月12日\(火\) 10:\d\d 時点/)
+  await setSteps(page, { today: 13_100 })
   await expect(card).toContainText('完歩しました')
   await expect(button(page, /ポイント残高/)).toContainText('20')
 })
@@ -203,7 +239,8 @@ for (const language of ['ja', 'en'] as const) {
       await button(page, /品川宿/).click()
       await expectSoundLayout(page, 'route')
 
-      const { id, stops } = (await resident.ok('GET', '/courses')).courses.find(({ kind }: { kind: string }) => kind === 'real')
+      const { courses } = await resident.ok('GET', '/courses')
+      const { id, stops } = courses.find(({ kind }: { kind: string }) => kind === 'real')
       await page.context().grantPermissions(['geolocation'])
       await standNear(page, stops[0])
       await page.goto(`/courses/${id}`)

@@ -1,7 +1,5 @@
 import type { Language } from '@health-points/rules/problems'
 import type { Page } from '@playwright/test'
-import type { Caller } from './support/api'
-import type { City } from './support/city'
 import { randomUUID } from 'node:crypto'
 import { readFile, writeFile } from 'node:fs/promises'
 import sharp from 'sharp'
@@ -12,6 +10,7 @@ import { surveys } from '../apps/mobile/src/i18n/texts/surveys'
 import { expectAccessible, expectSoundLayout } from './support/layout'
 import { test as base } from './support/officer'
 import { openTab, register } from './support/onboarding'
+import { addEvent, addSurvey, follow, loseReplies, press, shown } from './support/programmes'
 import { cutNetwork, expect, LOCALES } from './support/test'
 
 interface CameraPhone {
@@ -24,28 +23,21 @@ interface CameraPhone {
 const test = base.extend<{ cameraPhone: CameraPhone }>({
   cameraPhone: async ({ playwright, launchOptions, city, join }, provide, testInfo) => {
     const film = testInfo.outputPath('camera.mjpeg')
-    const show = async (picture: Uint8Array) => writeFile(film, await sharp(picture).resize(640, 480, { fit: 'contain', background: 'white' }).jpeg().toBuffer())
+    async function show(picture: Uint8Array) {
+      const frame = sharp(picture).resize(640, 480, { fit: 'contain', background: 'white' })
+      await writeFile(film, await frame.jpeg().toBuffer())
+    }
     await show(await sharp({ create: { width: 4, height: 3, channels: 3, background: 'gray' } }).png().toBuffer())
-    const browser = await playwright.chromium.launch({ ...launchOptions, args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`] })
+    const browser = await playwright.chromium.launch({
+      ...launchOptions,
+      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+    })
     const context = await browser.newContext({ baseURL: city.url, permissions: ['camera'] })
     await join(context)
     await provide({ page: await context.newPage(), show })
     await browser.close()
   },
 })
-
-function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click()
-}
-
-function follow(page: Page, name: string) {
-  return page.getByRole('link', { name }).click()
-}
-
-/** Screens further down the stack stay in the page, hidden. */
-function shown(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true })
-}
 
 /** Goes back to Home without a reload, so that a stale balance would show. */
 async function expectBalance(page: Page, points: number) {
@@ -59,23 +51,6 @@ async function takePhoto(page: Page, language: Language = 'ja') {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA)
   await press(page, checkups[language].photo.shutter)
   await expect(page.getByRole('button', { name: checkups[language].photo.retake })).toBeVisible()
-}
-
-function addEvent(officer: Caller, city: City, fields: object = {}) {
-  return officer.ok('POST', '/admin/events', { title: '秋の歩こう会', place: '中央公園', startsAt: `${city.day()}T10:30:00+09:00`, capacity: 30, points: 20, ...fields })
-}
-
-function addSurvey(officer: Caller, city: City) {
-  return officer.ok('POST', '/admin/surveys', {
-    title: 'ウォーキングと健康づくりについてのアンケート',
-    points: 10,
-    closesAt: `${city.day(7)}T17:00:00+09:00`,
-    questions: [
-      { kind: 'single', required: true, text: 'ふだん、どのくらい歩いていますか？', options: ['ほぼ毎日', '週に2〜3日'] },
-      { kind: 'multiple', required: false, text: 'よく歩く場所はどこですか？', options: ['公園', '川沿いの遊歩道やサイクリングロード'] },
-      { kind: 'text', required: false, text: 'ご意見をお聞かせください。' },
-    ],
-  })
 }
 
 test('acceptance check 6: an approved checkup pays 50 points, once in a fiscal year', async ({ cameraPhone: { page }, consolePage: desk }) => {
@@ -109,12 +84,11 @@ test('acceptance check 6: an approved checkup pays 50 points, once in a fiscal y
   await expect(shown(page, '上の血圧は、下の血圧より大きい数')).toBeVisible()
   await page.getByLabel('上の血圧').fill('128')
 
-  // The reply is lost on the way back: the form keeps its values, and the retry makes no second claim.
-  await page.route('**/api/v1/checkups', route => route.fetch().then(() => route.abort()), { times: 1 })
-  await press(page, '送信する')
-  await expect(shown(page, 'インターネット接続が必要です')).toBeVisible()
+  // Every reply is lost on the way back: the repeats make no second claim, and the list shows that it arrived.
+  const keepReplies = await loseReplies(page, 'POST', '/checkups')
   await press(page, '送信する')
   await openClaim()
+  await keepReplies()
   await expect(desk.getByRole('row', { name: '身長' })).toContainText('158.5 cm')
   await expect(desk.getByRole('img', { name: '健診結果の写真' })).toHaveJSProperty('naturalWidth', 640)
   await expectAccessible(desk)
@@ -221,7 +195,8 @@ test('a survey goes from the editor to the phone and back as CSV, through an edi
   await desk.getByLabel('タイトル').fill('運動習慣')
   await desk.getByLabel('締め切り').fill(`${city.day(7)}T17:00`)
   await desk.getByLabel('ポイント', { exact: true }).fill('１０')
-  for (const [index, [text, kind, options]] of [['頻度', '1つ選ぶ', '毎日\n週1回'], ['場所', '複数選ぶ', '公園\n川沿い\n'], ['ご意見', '自由記述']].entries()) {
+  const questions = [['頻度', '1つ選ぶ', '毎日\n週1回'], ['場所', '複数選ぶ', '公園\n川沿い\n'], ['ご意見', '自由記述']]
+  for (const [index, [text, kind, options]] of questions.entries()) {
     if (index > 0)
       await press(desk, '質問を追加')
     await question(index + 1).getByLabel('質問文').fill(text!)
@@ -259,7 +234,8 @@ test('a survey goes from the editor to the phone and back as CSV, through an edi
   await expectBalance(page, 10)
 
   const [download] = await Promise.all([desk.waitForEvent('download'), press(desk, '回答をCSVで保存')])
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/Q3 ご意見\r\n2027\/10\/12 10:\d\d:\d\d,毎日,0,1,'=ベンチを増やしてほしい\r\n$/)
+  const csv = await readFile(await download.path(), 'utf8')
+  expect(csv).toMatch(/Q3 ご意見\r\n2027\/10\/12 10:\d\d:\d\d,毎日,0,1,'=ベンチを増やしてほしい\r\n$/)
   await expectAccessible(desk)
   await follow(desk, '運動習慣')
   await expect(question(1).getByLabel('質問文')).not.toBeEditable()
@@ -282,7 +258,11 @@ for (const language of ['ja', 'en'] as const) {
       await expect(shown(page, texts.none)).toBeVisible()
       await check('checkups-empty')
       for (const decision of [{ status: 'approved' }, { status: 'rejected', reason: '写真がぼやけていて読み取れませんでした。' }]) {
-        const { id } = await resident.ok('POST', '/checkups', { requestId: randomUUID(), date: city.day(-40), venue: '市立総合保健福祉センター' })
+        const { id } = await resident.ok('POST', '/checkups', {
+          requestId: randomUUID(),
+          date: city.day(-40),
+          venue: '市立総合保健福祉センター',
+        })
         await officer.ok('POST', `/admin/checkups/${id}/decision`, decision)
       }
       await press(page, texts.add)
@@ -302,11 +282,22 @@ for (const language of ['ja', 'en'] as const) {
       await expect(page.getByRole('img', { name: texts.photo.label })).toHaveJSProperty('naturalWidth', 640)
       await check('checkup')
 
-      const { manualCode } = await addEvent(officer, city, { title: '第12回 みんなで歩こう 秋の健康ウォーキング大会', capacity: 1200, points: 1000 })
-      await (await city.resident()).ok('PUT', `/events/${(await addEvent(officer, city, { capacity: 1, startsAt: `${city.day(5)}T09:00:00+09:00` })).id}/entry`)
+      const { manualCode } = await addEvent(officer, city, {
+        title: '第12回 みんなで歩こう 秋の健康ウォーキング大会',
+        capacity: 1200,
+        points: 1000,
+      })
+      const full = await addEvent(officer, city, { capacity: 1, startsAt: `${city.day(5)}T09:00:00+09:00` })
+      await (await city.resident()).ok('PUT', `/events/${full.id}/entry`)
+      const rainedOff = await addEvent(officer, city, { title: '朝の体操教室', startsAt: `${city.day(1)}T07:00:00+09:00` })
+      await resident.ok('PUT', `/events/${rainedOff.id}/entry`)
+      await officer.ok('POST', `/admin/events/${rainedOff.id}/cancellation`, { reason: '台風が近づいているため。' })
       await page.goto('/events')
       await expect(shown(page, texts.event.full)).toBeVisible()
       await check('events')
+      await press(page, /朝の体操教室/)
+      await check('event-cancelled')
+      await press(page, common[language].back)
       await press(page, /第12回/)
       await press(page, texts.event.register)
       await expect(page.getByRole('button', { name: texts.event.checkIn.open })).toBeVisible()
@@ -325,6 +316,11 @@ for (const language of ['ja', 'en'] as const) {
       await press(page, /健康づくり/)
       await press(page, texts.survey.submit)
       await check('survey')
+
+      await officer.ok('PUT', '/admin/notice', { text: '台風が近づいています。不要な外出はお控えください。', endsOn: city.day(1) })
+      await page.goto('/')
+      await expect(shown(page, '不要な外出')).toBeVisible()
+      await check('home-with-notices')
     })
   })
 }
