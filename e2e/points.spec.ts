@@ -22,7 +22,7 @@ import { cutNetwork, expect, LOCALES } from './support/test'
 
 const { redeem, code, reasons, transfers } = points.ja
 const LINK_CODE = /^\w{4}-\w{4}-\w{4}$/
-const RECEIVED = '10月12日(火)に受け取り済み'
+const RECEIVED = '10/12 受け取り済み'
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 const recentCodes = (page: Page) => page.getByTestId('transfers').getByRole('button')

@@ -27,7 +27,7 @@ export function useOutcome(code: Redemption): Look & { state: CodeState, label: 
   const { t } = useTranslation('points')
   const format = useFormat()
   const state = codeStateAt(code, useNow())
-  const day = code.claimedAt ? format.day(dayOf(Date.parse(code.claimedAt))) : ''
+  const day = code.claimedAt ? format.shortDay(dayOf(Date.parse(code.claimedAt))) : ''
   return { ...LOOKS[state], state, label: t(`transfers.states.${state}`, { day }) }
 }
 

@@ -18,7 +18,7 @@ function TransferRow({ code, divided }: { code: Redemption, divided: boolean }):
   const { t } = useTranslation('points')
   const format = useFormat()
   const { state, label, icon, tone } = useOutcome(code)
-  const until = t('code.until', { when: format.dayAndTime(code.expiresAt) })
+  const until = t('transfers.until', { when: format.dayAndTime(code.expiresAt) })
   return (
     <ListRow
       divided={divided}

@@ -36,13 +36,14 @@ export const points = defineTexts({
     },
     transfers: {
       title: '最近の連携コード',
+      until: '{{when}} まで',
       failed: '連携コードの一覧を読み込めませんでした。',
       stale: '連携コードの最新の状況を読み込めませんでした。前回の内容を表示しています。',
       states: {
         issued: '受け取り待ち',
-        claimed: '{{day}}に受け取り済み',
-        expired: '期限切れ・残高に返却済み',
-        unknown: '結果を確認できていません',
+        claimed: '{{day}} 受け取り済み',
+        expired: '期限切れ・返却済み',
+        unknown: '結果は未確認',
       },
     },
     code: {
@@ -100,6 +101,7 @@ export const points = defineTexts({
     },
     transfers: {
       title: 'Recent link codes',
+      until: 'Until {{when}}',
       failed: 'Your link codes could not be loaded.',
       stale: 'The latest on your link codes could not be loaded. They are shown as last known.',
       states: {

@@ -1,5 +1,4 @@
 import type { Day } from '@health-points/rules/days'
-import type { Entry } from '../ledger/ledger'
 import type { meals, vitals } from '../records/tables'
 import type { SampleTeams } from './crowd'
 import type { Dice } from './dice'
@@ -18,25 +17,34 @@ const DAYS = 365
 type Vital = typeof vitals.$inferInsert
 type Meal = typeof meals.$inferInsert
 
+interface Showcase {
+  person: Person
+  vitals: Vital[]
+  meals: Meal[]
+}
+
 function readingsOn(day: Day, index: number, roll: Dice): Vital[] {
   const at = new Date(instantAt(day, '07:10'))
-  const reading = (values: Partial<Vital>): Vital => ({ residentId: SHOWCASE_ID, id: randomUUID(), measuredAt: at, createdAt: at, updatedAt: at, countedOn: day, ...values })
   const progress = index / DAYS
-  return [
-    reading({ type: 'bp', value1: Math.round(138 - 10 * progress) + roll(-6, 6), value2: Math.round(85 - 6 * progress) + roll(-4, 4), value3: roll(64, 76) }),
-    reading({ type: 'weight', value1: (Math.round(645 - 30 * progress) + roll(-3, 3)) / 10 }),
-    reading({ type: 'temp', value1: roll(361, 367) / 10 }),
+  const upper = Math.round(138 - 10 * progress) + roll(-6, 6)
+  const lower = Math.round(85 - 6 * progress) + roll(-4, 4)
+  const readings: Partial<Vital>[] = [
+    { type: 'bp', value1: upper, value2: lower, value3: roll(64, 76) },
+    { type: 'weight', value1: (Math.round(645 - 30 * progress) + roll(-3, 3)) / 10 },
+    { type: 'temp', value1: roll(361, 367) / 10 },
   ]
+  const shared = { residentId: SHOWCASE_ID, measuredAt: at, createdAt: at, updatedAt: at, countedOn: day }
+  return readings.map(reading => ({ ...shared, ...reading, id: randomUUID() }))
 }
 
 function mealsOn(date: Day, skipsLunch: boolean): Meal[] {
   const at = new Date(instantAt(date, '19:00'))
-  return MEAL_SLOTS.filter(slot => !skipsLunch || slot !== 'lunch')
-    .map(slot => ({ residentId: SHOWCASE_ID, id: randomUUID(), date, slot, eaten: true, counted: true, createdAt: at, updatedAt: at }))
+  const shared = { residentId: SHOWCASE_ID, date, eaten: true, counted: true, createdAt: at, updatedAt: at }
+  return MEAL_SLOTS.filter(slot => !skipsLunch || slot !== 'lunch').map(slot => ({ ...shared, slot, id: randomUUID() }))
 }
 
 /** One resident with a year of records. Every point is earned by the rules, and all but 250 have been redeemed. */
-export function makeShowcase(today: Day, { companyId, groupIds }: SampleTeams, roll: Dice): { person: Person, vitals: Vital[], meals: Meal[] } {
+export function makeShowcase(today: Day, { companyId, groupIds }: SampleTeams, roll: Dice): Showcase {
   const registeredOn = addDays(today, -DAYS)
   const days = daysBetween(registeredOn, addDays(today, -1))
   const walks = walksAround(7500, days, roll)
@@ -44,16 +52,21 @@ export function makeShowcase(today: Day, { companyId, groupIds }: SampleTeams, r
   // Redemptions come in hundreds, so the odd points are lost by skipping some lunches.
   const lunchesSkipped = (totalOf(steps) + DAYS * (VITAL_POINTS + mealPoints(MEAL_SLOTS)) - BALANCE) % REDEMPTION_UNIT
   const mealDays = days.map((day, index) => mealsOn(day, index % 3 === 0 && index / 3 < lunchesSkipped))
+  const profile = { nickname: 'サンプルさん', birthYear: yearOf(today) - 72, companyId }
   const person: Person = {
-    resident: { id: SHOWCASE_ID, nickname: 'サンプルさん', birthYear: yearOf(today) - 72, companyId, registeredOn, createdAt: new Date(startOfDay(registeredOn)) },
+    resident: { id: SHOWCASE_ID, ...profile, registeredOn, createdAt: new Date(startOfDay(registeredOn)) },
     groupIds: groupIds.slice(0, 2),
     walks,
     entries: [],
     redemptions: [],
   }
   for (const [index, day] of days.entries()) {
-    const earned = (reason: Entry['reason'], amount: number): Entry => ({ residentId: SHOWCASE_ID, reason, day, amount })
-    person.entries.push(steps[index]!, earned('vital', VITAL_POINTS), earned('meal', mealPoints(mealDays[index]!.map(meal => meal.slot))))
+    const eaten = mealDays[index]!.map(meal => meal.slot)
+    person.entries.push(
+      steps[index]!,
+      { residentId: SHOWCASE_ID, day, reason: 'vital', amount: VITAL_POINTS },
+      { residentId: SHOWCASE_ID, day, reason: 'meal', amount: mealPoints(eaten) },
+    )
     if (totalOf(person.entries) >= BALANCE + REDEMPTION_UNIT)
       addRedemption(person, day, 'claimed')
   }
