@@ -1,19 +1,26 @@
 import type { SignInReply } from '@health-points/rules/api/register'
+import type { Day } from '@health-points/rules/days'
+import type { DayLog } from '../../apps/mobile/src/lib/records/day-log'
 import type { StepCounter } from '../../apps/mobile/src/lib/steps/step-counter'
-import type { Call } from '../../apps/mobile/test/lib/support/handset'
+import type { Call, Reply } from '../../apps/mobile/test/lib/support/handset'
 import type { TestService } from '../../apps/server/test/support/test-service'
 import type { Change, Fault, Happening, Trip } from './events'
+import { residentSchema } from '@health-points/rules/api/register'
 import { addDays, dayOf, endOfDay, instantAt, MINUTE_MS } from '@health-points/rules/days'
+import { MEAL_SLOTS } from '@health-points/rules/meals'
 import { expect } from 'vitest'
 import { Handset } from '../../apps/mobile/test/lib/support/handset'
-import { HOTEL_PAGE, refusal } from '../../apps/mobile/test/lib/support/scripted-phone'
+import { counterOf, HOTEL_PAGE, refusal } from '../../apps/mobile/test/lib/support/scripted-phone'
 import { closeDays } from '../../apps/server/src/features/sync/close-days'
-import { Diary } from './diary'
+import { TestPhone } from '../../apps/server/test/support/phone'
+import { claim } from '../../apps/server/test/support/transfer'
+import { Diary, mealText, readingText } from './diary'
 
 /** The service believes the phone's word for an entry's time for 30 days. */
 const LONGEST_HISTORY_DAYS = 28
 
-const FAULTY_REPLIES: Partial<Record<Fault, { status: number, body: unknown }>> = {
+const FAULTY_REPLIES: Partial<Record<Fault, Reply>> = {
+  tooOld: refusal(426, 'app_too_old'),
   tooFast: refusal(429, 'too_many_requests'),
   serverError: refusal(503, 'unavailable'),
   gatewayPage: { status: 502, body: '<h1>Bad Gateway</h1>' },
@@ -21,34 +28,48 @@ const FAULTY_REPLIES: Partial<Record<Fault, { status: number, body: unknown }>> 
   hotelLogin: { status: 401, body: HOTEL_PAGE },
 }
 
-export function readingText(reading: { type: string, value1: number, value2?: number | null, value3?: number | null, measuredAt: string }) {
-  return [reading.type, reading.value1, reading.value2, reading.value3, Date.parse(reading.measuredAt)].join(' ')
+/** In the diary's terms. */
+export function pageOf({ vitals, meals }: DayLog) {
+  return {
+    readings: vitals.map(reading => readingText(reading.id, reading)).sort(),
+    meals: mealText(MEAL_SLOTS.filter(slot => meals.eaten[slot]), meals.note),
+  }
 }
 
 /** One resident with a phone, and a network that misbehaves between it and the real service. */
 export class World {
   readonly diary
-  readonly handset
+  handset!: Handset
   private trips: Trip[] = []
   /** Calls that the phone gave up on, and that have yet to reach the service. */
   private stragglers: Call[] = []
+  private downloadsToFail = 0
   private clockErrorMs = 0
   private crashed = false
 
-  constructor(private readonly city: TestService, private readonly account: SignInReply) {
+  constructor(private readonly city: TestService, public account: SignInReply) {
     this.diary = new Diary(account.user.registeredOn)
-    const platform: StepCounter = {
-      access: async () => 'granted',
-      request: async () => {},
-      openSettings: async () => {},
-      read: async (days, report) => days.forEach(day => report(day, this.diary.walked.get(day) ?? 0)),
-    }
-    this.handset = new Handset({ network: call => this.travel(call), now: () => city.nowMs - this.clockErrorMs, counters: () => ({ platform }) })
   }
 
-  /** By the phone's clock. */
+  private counter(source: 'platform' | 'sensor'): StepCounter {
+    const isAllowed = () => source === 'sensor' || this.diary.isPlatformLinked
+    const counter = counterOf(day => this.diary.counts[source].get(day))
+    return { ...counter, access: async () => isAllowed() ? 'granted' : 'notGranted' }
+  }
+
+  private async signInOnEmptyPhone() {
+    this.handset = new Handset({
+      network: call => this.travel(call),
+      now: () => this.city.nowMs + this.clockErrorMs,
+      counters: () => ({ platform: this.counter('platform'), sensor: this.counter('sensor') }),
+    })
+    await this.restart()
+    await this.handset.session.signIn(this.account)
+  }
+
+  /** By the app's clock. */
   private day(daysAgo = 0) {
-    return addDays(dayOf(this.city.nowMs - this.clockErrorMs), -daysAgo)
+    return addDays(dayOf(this.handset.clock.now()), -daysAgo)
   }
 
   private async arrive({ method, path, body, token }: Call) {
@@ -59,6 +80,8 @@ export class World {
   }
 
   private async travel(call: Call) {
+    if (call.path.startsWith('/history') && this.downloadsToFail-- > 0)
+      throw new Error('too slow')
     const { fault, meanwhile } = this.trips.shift() ?? {}
     this.city.nowMs += 50
     const reply = !fault || fault === 'lostReply' ? await this.arrive(call) : FAULTY_REPLIES[fault]
@@ -72,30 +95,66 @@ export class World {
   }
 
   private async saveReading({ values, daysAgo }: Extract<Change, { values: unknown }>, id?: string) {
-    const reading = { ...values, measuredAt: new Date(instantAt(this.day(daysAgo), '00:00')).toISOString() }
-    this.diary.writeReading(await this.handset.phone.records.saveVital({ ...reading, id }), readingText(reading), this.day(daysAgo), this.day())
+    const day = this.day(daysAgo)
+    const reading = { ...values, measuredAt: new Date(instantAt(day, '00:00')).toISOString() }
+    const savedId = await this.handset.phone.records.saveVital({ ...reading, id })
+    this.diary.writeReading(savedId, reading, day, this.day())
+  }
+
+  /** The resident can change only a reading that the phone shows. */
+  private async changeReading(change: Extract<Change, { pick: unknown }>) {
+    const { records } = this.handset.phone
+    const picked = this.diary.changeableReading(change.pick, this.day())
+    const shown = picked ? (await records.dayLog(picked.day)).vitals : []
+    const id = shown.find(reading => reading.id === picked?.id)?.id
+    if (!id)
+      return
+    if (change.kind === 'edit')
+      return this.saveReading(change, id)
+    await records.deleteVital(id)
+    this.diary.readings.delete(id)
+  }
+
+  private async typeNote(day: Day, note: string) {
+    const { records } = this.handset.phone
+    const seen = await records.dayLog(day)
+    await records.setMealNote(day, note, seen)
+    Object.assign(this.diary.mealsOn(day), seen.complete ? { note, addition: '' } : { addition: note })
+  }
+
+  private async walk({ legs }: Extract<Change, { kind: 'walks' }>) {
+    for (const { steps, isPlatformLinked, isAppOpen } of legs) {
+      this.diary.isPlatformLinked = isPlatformLinked
+      this.diary.walk(this.day(), steps)
+      if (isAppOpen)
+        await this.handset.phone.steps.readToday()
+    }
   }
 
   /** The diary is written only after the phone has said "saved". */
   private async change(change: Change) {
-    const { diary, handset: { phone: { records } } } = this
-    if ('pick' in change) {
-      const id = diary.changeableReading(change.pick, this.day())
-      if (id)
-        await (change.kind === 'edit' ? this.saveReading(change, id) : records.deleteVital(id).then(() => diary.readings.delete(id)))
-      return
-    }
+    if ('pick' in change)
+      return this.changeReading(change)
+    if (change.kind === 'walks')
+      return this.walk(change)
     const day = this.day(change.daysAgo)
     switch (change.kind) {
       case 'enter': return this.saveReading(change)
-      case 'walk': return void diary.walked.set(day, change.steps)
-      case 'note': return records.setMealNote(day, change.note).then(() => void (diary.mealsOn(day).note = change.note))
+      case 'platformSays': return void this.diary.counts.platform.set(day, change.steps)
+      case 'note': return this.typeNote(day, change.note)
       case 'meals':
         for (const slot of change.slots) {
-          await records.setMeal(day, slot, change.eaten)
-          diary.mealsOn(day).eaten[change.eaten ? 'add' : 'delete'](slot)
+          await this.handset.phone.records.setMeal(day, slot, change.eaten)
+          this.diary.mealsOn(day).eaten[change.eaten ? 'add' : 'delete'](slot)
         }
     }
+  }
+
+  /** At any moment, a day's page shows everything or says that it does not. */
+  private async look(day: Day) {
+    const log = await this.handset.phone.records.dayLog(day)
+    if (log.complete)
+      expect(pageOf(log), 'a page that claims to be complete').toEqual(this.diary.page(day))
   }
 
   private async sync(trips: Trip[], byTimer: boolean) {
@@ -132,36 +191,67 @@ export class World {
     await this.handset.launch()
   }
 
+  /** Entries dated by a clock that is ahead may rightly be refused, so such a clock first gets one reply. */
+  private async correctFastClock() {
+    if (this.handset.clock.now() <= this.city.nowMs)
+      return
+    await this.restart()
+    await this.handset.api.get('/me', residentSchema)
+    expect(this.handset.clock.now(), 'the clock after a reply').toBe(this.city.nowMs)
+  }
+
+  private async syncOverSoundNetwork() {
+    this.downloadsToFail = 0
+    await this.restart()
+    // A clock that is behind learns of the new day, whose steps are then read.
+    await this.handset.api.get('/me', residentSchema)
+    await this.handset.phone.flushQueue()
+    // When a platform's total shrinks to a fragment, the pedometer's follows it one read later.
+    await this.handset.phone.steps.readWeek()
+    if (this.handset.timers.size > 0)
+      await this.handset.phone.sync.run()
+    await this.deliverStragglers()
+  }
+
+  private async moveToNewPhone(failedDownloads: number) {
+    await this.syncOverSoundNetwork()
+    const issued = await this.city.call('POST', '/transfer-codes', { token: this.account.token })
+    this.account = (await claim(new TestPhone(this.city), issued.body.code)).body
+    this.diary.changePhones()
+    this.downloadsToFail = failedDownloads
+    await this.signInOnEmptyPhone()
+  }
+
   private play(happening: Happening) {
     switch (happening.kind) {
       case 'sync': return this.sync(happening.trips, happening.byTimer)
       case 'midnight': return this.passMidnights(happening)
       case 'restart': return this.restart()
       case 'crash': return this.crashAfter(happening.afterStatements)
-      case 'clockError': return void (this.clockErrorMs = happening.minutesBehind * MINUTE_MS)
+      case 'clockError': return void (this.clockErrorMs = happening.minutesAhead * MINUTE_MS)
       case 'lateArrival': return this.deliverStragglers()
+      case 'newPhone': return this.moveToNewPhone(happening.failedDownloads)
+      case 'look': return this.look(this.day(happening.daysAgo))
       default: return this.change(happening)
     }
   }
 
   /** Plays a history, and then lets the phone sync once over a sound network. */
   async live(history: Happening[]) {
-    await this.restart()
-    await this.handset.session.signIn(this.account)
+    await this.signInOnEmptyPhone()
     for (const happening of history) {
       this.city.nowMs += 5000
       try {
         await this.play(happening)
       }
       catch (error) {
-        expect(this.crashed, String(error)).toBe(true)
+        if (!this.crashed)
+          throw error
       }
       if (this.crashed)
         await this.restart()
+      await this.correctFastClock()
     }
-    this.clockErrorMs = 0
-    await this.restart()
-    await this.handset.phone.flushQueue()
-    await this.deliverStragglers()
+    await this.syncOverSoundNetwork()
   }
 }

@@ -8,7 +8,7 @@ const CONNECTION_NEEDED: Wording = {
 }
 const SERVICE_TROUBLE: Wording = {
   ja: '市のシステムが不調です。しばらくしてから、もう一度お試しください。',
-  en: 'The city’s service is having trouble. Please try again in a while.',
+  en: 'The service is having trouble. Please try again in a while.',
 }
 const UNEXPECTED: Wording = {
   ja: 'うまくいきませんでした。もう一度お試しください。',

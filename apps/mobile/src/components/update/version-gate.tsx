@@ -13,6 +13,7 @@ import { Page, PageScroll } from '@/components/ui/page'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
 import { env } from '@/config/env'
+import { space } from '@/theme/scales'
 
 function UpdateNeeded(): ReactNode {
   const { t } = useTranslation('common', { keyPrefix: 'update' })
@@ -22,7 +23,7 @@ function UpdateNeeded(): ReactNode {
   return (
     <Page>
       <PageScroll>
-        <Column align="center">
+        <Column align="center" style={{ paddingTop: space.xl }}>
           <IconDisc name="cloud-download-outline" diameter={88} />
           <Text variant="title" centered>{t('title')}</Text>
         </Column>

@@ -24,7 +24,7 @@ export const records = defineTexts({
       note: '食事のメモ',
       downloading: 'この日の食事は読み込み中です。今入力しても、前の記録は消えません。',
       noteHint: '入力すると自動で保存されます。',
-      earlyNoteHint: '前のメモがあれば、その下に追加されます。',
+      earlyNoteHint: '前のメモがあれば、書き足します。',
       noteHeld: '{{problem}}直すまでは、このスマートフォンにだけ保存されます。',
     },
     earned: {
@@ -36,7 +36,7 @@ export const records = defineTexts({
       bars: {
         beforeRegistration: '登録より前の日のため、ポイントの対象外です。',
         paidOnThisPhone: 'このスマートフォンでは、この日まで別のアカウントがポイントの対象でした。そのため、この日のポイントは増えません。',
-        tooLate: 'この日のポイントは確定しています。記録がポイントになるのは、その日の{{days}}日後までです。',
+        tooLate: '確定しています。記録がポイントになる期限は、その日の{{days}}日後です。',
       },
       reasons: {
         noSteps: '歩数は届いていません。',
@@ -44,7 +44,7 @@ export const records = defineTexts({
         reached: '{{goal}}歩を達成しました。',
         lateRise: '{{walked}}歩の記録は、期限に間に合わなかったためポイントになりません。期限内に届いたのは{{counted}}歩です。',
         earlierPhoneOnly: '{{walked}}歩のうち、前のスマートフォンから届いた{{counted}}歩が対象です。',
-        noReading: '記録がありません。',
+        noEntry: '記録がありません。',
         measured: '記録しました。',
         someMeals: '3食のうち、記録は{{eaten}}食です。',
         allMeals: '3食とも記録しました。',
@@ -76,13 +76,13 @@ export const records = defineTexts({
       lunch: 'Lunch',
       dinner: 'Dinner',
       note: 'Note on meals',
-      downloading: 'This day’s meals are still loading. Nothing that you enter now erases them.',
+      downloading: 'The meals of this day are still loading. Nothing that you enter now erases them.',
       noteHint: 'Saved as you type.',
       earlyNoteHint: 'If the day has a note already, this is added under it.',
       noteHeld: '{{problem}} Until then the note is kept on this phone only.',
     },
     earned: {
-      title: 'This day’s points',
+      title: 'Points for this day',
       unit: 'pt',
       stepUnit: 'steps',
       today: 'Step points join your balance at midnight.',
@@ -90,7 +90,7 @@ export const records = defineTexts({
       bars: {
         beforeRegistration: 'This day was before you registered, so it earns no points.',
         paidOnThisPhone: 'Another account earned on this phone up to this day, so it earns you no more points.',
-        tooLate: 'This day’s points are final. Records earn until {{days}} days after their day.',
+        tooLate: 'These points are final. Records earn until {{days}} days after their day.',
       },
       reasons: {
         noSteps: 'No steps have arrived.',
@@ -98,7 +98,7 @@ export const records = defineTexts({
         reached: 'Reached {{goal}}.',
         lateRise: '{{walked}} steps arrived too late to earn. {{counted}} had arrived in time.',
         earlierPhoneOnly: 'Of {{walked}} steps, the {{counted}} from your earlier phone count.',
-        noReading: 'None logged.',
+        noEntry: 'None logged.',
         measured: 'Logged.',
         someMeals: '{{eaten}} of 3 logged.',
         allMeals: '3 of 3 logged.',

@@ -7,7 +7,7 @@ export const SHARES = ['steps', 'vitals', 'meals'] as const
 export type Share = typeof SHARES[number]
 
 type StepsReason = 'noSteps' | 'short' | 'reached' | 'lateRise' | 'earlierPhoneOnly'
-type EntryReason = 'noReading' | 'measured' | 'someMeals' | 'allMeals'
+type EntryReason = 'noEntry' | 'measured' | 'someMeals' | 'allMeals'
 
 export type FigureName = 'goal' | 'missing' | 'walked' | 'counted' | 'eaten'
 
@@ -43,7 +43,7 @@ function whySteps(log: DayLog): Why {
 
 function whyVitals(log: DayLog): Why {
   if (log.vitals.length === 0)
-    return { reason: 'noReading' }
+    return { reason: 'noEntry' }
   return log.points.vitals > 0 ? { reason: 'measured' } : whyNotCounted(log)
 }
 
@@ -52,6 +52,8 @@ function whyMeals(log: DayLog): Why {
   const hasAll = eaten === MEAL_SLOTS.length
   if (log.points.meals > 0)
     return { reason: hasAll ? 'allMeals' : 'settled' }
+  if (eaten === 0)
+    return { reason: 'noEntry' }
   return hasAll ? whyNotCounted(log) : { reason: 'someMeals', figures: { eaten } }
 }
 
