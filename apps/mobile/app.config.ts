@@ -5,6 +5,11 @@ import { version } from './package.json'
 
 const ICONS = './src/assets/icons'
 const EXAMPLE_ID = 'jp.example.healthpoints'
+const FONTS = [
+  '@expo-google-fonts/biz-udpgothic/400Regular/BIZUDPGothic_400Regular.ttf',
+  '@expo-google-fonts/biz-udpgothic/700Bold/BIZUDPGothic_700Bold.ttf',
+  '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+]
 const purposes = japanese.ios
 
 function origin(protocol: RegExp, error: string): z.ZodType<string> {
@@ -102,6 +107,7 @@ function pluginsFor(settings: Settings): ExpoConfig['plugins'] {
       backgroundColor: '#F7F7F8',
       dark: { image: `${ICONS}/splash.png`, backgroundColor: '#09090B' },
     }],
+    ['expo-font', { fonts: FONTS }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     ['expo-camera', {
       cameraPermission: purposes.NSCameraUsageDescription,

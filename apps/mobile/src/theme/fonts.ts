@@ -1,17 +1,8 @@
-import { BIZUDPGothic_400Regular } from '@expo-google-fonts/biz-udpgothic/400Regular'
-import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold'
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import Ionicons from '@expo/vector-icons/Ionicons'
 import { useFonts } from 'expo-font'
-import { font } from './scales'
 
-/** True once text can be drawn: in our fonts, or in the system's if ours failed to load. */
+/** True once the icons have loaded or failed to. The text fonts are built into a phone's app by app.config.ts. */
 export function useFontsSettled(): boolean {
-  const [loaded, error] = useFonts({
-    [font.regular]: BIZUDPGothic_400Regular,
-    [font.bold]: BIZUDPGothic_700Bold,
-    [font.figure]: Inter_700Bold,
-    ...Ionicons.font,
-  })
+  const [loaded, error] = useFonts(Ionicons.font)
   return loaded || error !== null
 }

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
 
 export const radius = { field: 12, card: 16, pill: 999 } as const
@@ -6,7 +8,10 @@ export const size = { target: 48, button: 52, column: 480 } as const
 
 export const MAX_TEXT_SCALE = 2
 
-export const font = { regular: 'BIZUDPGothic-Regular', bold: 'BIZUDPGothic-Bold', figure: 'Inter-Bold' } as const
+/** Android knows a built-in font by its file's name, and iOS by the PostScript name inside it. */
+export const font = Platform.OS === 'android'
+  ? { regular: 'BIZUDPGothic_400Regular', bold: 'BIZUDPGothic_700Bold', figure: 'Inter_700Bold' }
+  : { regular: 'BIZUDPGothic-Regular', bold: 'BIZUDPGothic-Bold', figure: 'Inter-Bold' }
 
 /** `maxScale` holds back only what is already large, or has a fixed place, so that it still fits a 320 dp screen. */
 export const typeScale = {

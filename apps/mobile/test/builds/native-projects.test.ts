@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { execFileSync } from 'node:child_process'
 import { cpSync, readFileSync, symlinkSync } from 'node:fs'
 import path from 'node:path'
@@ -14,6 +15,14 @@ const copy = scratchFolder()
 function textOf(ending: string, folders = ['ios', 'android']) {
   const files = folders.flatMap(folder => filesIn(path.resolve(copy, folder)))
   return readFileSync(files.find(name => name.endsWith(path.normalize(ending)))!, 'utf8')
+}
+
+/** The font families that the app's styles ask for. */
+async function familiesOn(OS: string) {
+  vi.resetModules()
+  vi.doMock('react-native', () => ({ Platform: { OS } }))
+  const { font } = await import('../../src/theme/scales')
+  return Object.values(font)
 }
 
 beforeAll(() => {
@@ -70,6 +79,17 @@ describe('the iOS project', () => {
     expect(JSON.stringify(info().UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate')
     expect(textOf('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider')
     expect(textOf('AppDelegate.swift')).not.toContain('startReactNative')
+  })
+
+  it('has each font built in, under its PostScript name', async () => {
+    const files = textOf('project.pbxproj').match(/(?<=path = ")[^"]+\.ttf/g)!
+    expect(info().UIAppFonts).toEqual(files.map(file => path.basename(file)))
+    const fonts = files.map(file => readFileSync(path.resolve(copy, 'ios', file)))
+    for (const family of await familiesOn('ios')) {
+      // A font holds its names as big-endian UTF-16.
+      const name = Buffer.from(family, 'utf16le').swap16()
+      expect(fonts.filter(font => font.includes(name)).length, family).toBe(1)
+    }
   })
 
   it('writes a source map', () => {
@@ -154,6 +174,11 @@ describe('the Android project', () => {
       'health.READ_HEALTH_DATA_IN_BACKGROUND',
       'health.READ_STEPS',
     ])
+  })
+
+  it('has each font built in, under its file’s name', async () => {
+    const files = filesIn(path.join(copy, 'android/app/src/main/assets/fonts'))
+    expect(files.map(file => path.basename(file, '.ttf')).sort()).toEqual((await familiesOn('android')).sort())
   })
 
   it('is for Android 8 and later', () => {
