@@ -64,7 +64,7 @@ it('with no pedometer, Home leads from no source at all to a platform that gives
     healthConnect.sdkStatus = SDK_STATUS.needsInstall
     await resume()
     await see('Health Connect is needed')
-    await press('button', 'Open Google Play')
+    await press('button', 'Get Health Connect')
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('id=com.google.android.apps.healthdata'))
   }
 
