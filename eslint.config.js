@@ -32,6 +32,33 @@ function oneWay(root, folders, addressOf) {
 
 const APP_LAYERS = ['app', 'providers', 'components', 'hooks', 'api', 'stores', 'lib']
 
+const SERVICE_FEATURES = [
+  'sample-city',
+  'legal-pages',
+  'figures',
+  'members',
+  'notices',
+  'courses',
+  'surveys',
+  'events',
+  'checkups',
+  'items',
+  'reports',
+  'sync',
+  'transfer',
+  'account',
+  'redemptions',
+  'rankings',
+  'ledger',
+  'officer-log',
+  'records',
+  'teams',
+  'officers',
+  'residents',
+  'photos',
+  'guesses',
+]
+
 export default antfu(
   {
     typescript: true,
@@ -64,6 +91,7 @@ export default antfu(
     rules: { 'no-restricted-imports': ['error', { patterns: [OTHER_APPS] }] },
   },
   ...oneWay('apps/{mobile,admin}/src', APP_LAYERS, above => `^@/(${above})/`),
+  ...oneWay('apps/server/src/features', SERVICE_FEATURES, above => `^(\\.\\./)+(${above})(/|$)`),
   {
     // Metro inlines process.env and finds assets through require().
     files: ['apps/mobile/**'],
