@@ -45,11 +45,6 @@ export async function signedOut(db: Db, tokenHash: string): Promise<Refusal> {
   return new Refusal(401, SIGN_OUTS[retired?.reason ?? 'signed_out'])
 }
 
-/** From here on, a repeat of the register or claim call is given no token. */
-export async function markTokenUsed(db: Db, tokenHash: string): Promise<void> {
-  await db.update(residents).set({ tokenSalt: null }).where(eq(residents.tokenHash, tokenHash))
-}
-
 // `lateral (… limit 1)` keeps the planner to an index look-up, however small the table was when it made the plan.
 const selectByTokens = prepared<SignedInResident & { firstUse: boolean }>('residents-by-token', `
   select id, nickname, birth_year as "birthYear", company_id as "companyId", registered_on as "registeredOn",
@@ -68,8 +63,9 @@ export function residentFinder(db: Db): (tokenHash: string) => Promise<SignedInR
     const resident = await findByToken(tokenHash)
     if (!resident)
       throw await signedOut(db, tokenHash)
+    // From here on, a repeat of the call that gave the token is given none.
     if (resident.firstUse)
-      await markTokenUsed(db, tokenHash)
+      await db.update(residents).set({ tokenSalt: null }).where(eq(residents.tokenHash, tokenHash))
     return resident
   }
 }

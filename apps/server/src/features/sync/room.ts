@@ -39,25 +39,34 @@ export class Room {
   }
 }
 
-/** Counting takes longer as the years go by, so it is left to the few syncs that need it. */
-export function mayMeetCeiling({ items: { steps, vitals, meals }, nowMs }: SyncCall): boolean {
+function touchesOldDay({ items: { steps, vitals, meals }, nowMs }: SyncCall): boolean {
   return [...steps, ...meals].some(item => isOldDay(item.date, nowMs))
-    || vitals.some(vital => vital.deleted || isOldDay(dayOf(Date.parse(vital.measuredAt)), nowMs))
+    || vitals.some(vital => !vital.deleted && isOldDay(dayOf(Date.parse(vital.measuredAt)), nowMs))
+}
+
+export function mayMeetCeiling(call: SyncCall): boolean {
+  return touchesOldDay(call) || call.items.vitals.some(vital => vital.deleted)
 }
 
 const { stepDays, readings, markers, meals } = RECORD_CEILINGS
+
+// Counting records takes longer as the years go by, so it is done only for a sync that touches an old day ($2).
 const selectCounts = prepared<Counts>('record-counts', `
   select
-    (select count(*) from (select from step_days where resident_id = $1 limit ${stepDays.most}) found) as "stepDays",
-    (select count(*) from (select from meals where resident_id = $1 limit ${meals.most}) found) as meals,
     (select count(*) from (
-      select from vitals where resident_id = $1 and measured_at is not null limit ${readings.most}
+      select from step_days where $2 and resident_id = $1 limit ${stepDays.most}
+    ) found) as "stepDays",
+    (select count(*) from (
+      select from meals where $2 and resident_id = $1 limit ${meals.most}
+    ) found) as meals,
+    (select count(*) from (
+      select from vitals where $2 and resident_id = $1 and measured_at is not null limit ${readings.most}
     ) found) as readings,
     (select count(*) from (
       select from vitals where resident_id = $1 and measured_at is null limit ${markers.most}
     ) found) as markers`)
 
 export async function measureRoom(tx: Db, residentId: string, call: SyncCall): Promise<Room> {
-  const [counts] = mayMeetCeiling(call) ? await selectCounts(tx, residentId) : []
+  const [counts] = mayMeetCeiling(call) ? await selectCounts(tx, residentId, touchesOldDay(call)) : []
   return new Room(call.nowMs, counts)
 }
