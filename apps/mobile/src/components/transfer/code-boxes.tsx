@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
 export function CodeBoxes({ label, value, onChange, onSubmit, invalid }: CodeBoxesProps): ReactNode {
   const colors = useColors()
   const typeStyle = useTypeStyle('figureLarge')
+  const borderColor = invalid ? colors.danger : colors.outline
   const boxesRef = useRef<OtpInputRef>(null)
   useEffect(() => boxesRef.current?.setValue(normaliseCode(value)), [value])
 
@@ -49,7 +50,7 @@ export function CodeBoxes({ label, value, onChange, onSubmit, invalid }: CodeBox
       textProps={{ allowFontScaling: false }}
       theme={{
         containerStyle: styles.grid,
-        pinCodeContainerStyle: { ...styles.box, backgroundColor: colors.inset, borderColor: invalid ? colors.danger : colors.outline },
+        pinCodeContainerStyle: { ...styles.box, backgroundColor: colors.inset, borderColor },
         focusedPinCodeContainerStyle: { ...styles.focused, backgroundColor: colors.accentTint },
         pinCodeTextStyle: { ...typeStyle, color: colors.text },
       }}

@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import type { Sql } from './connection'
 
-/** An `account` setting is wiped at sign-out; an `install` setting only when the account is deleted. */
+/** An `account` setting is wiped at sign-in and sign-out; an `install` setting only when the account is deleted. */
 type Scope = 'install' | 'account'
 
 /** Each call takes a transaction's `sql` when it is to be part of one. */
@@ -12,7 +12,12 @@ export interface Setting<Value> {
   clear: (sql?: Sql) => Promise<void>
 }
 
-export function defineSetting<Value>(database: Sql, scope: Scope, name: string, schema: z.ZodType<Value>): Setting<Value> {
+export function defineSetting<Value>(
+  database: Sql,
+  scope: Scope,
+  name: string,
+  schema: z.ZodType<Value>,
+): Setting<Value> {
   return {
     async read(sql = database) {
       const [row] = await sql.query<{ value: string }>('SELECT value FROM settings WHERE name = ?', name)
