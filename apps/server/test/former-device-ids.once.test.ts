@@ -57,7 +57,7 @@ it('keeps a phone with two accounts signed in, resumes the one in use, and stran
   expect((await again.resume()).body.user.id).toBe(accounts.inUse.id)
   expect((await again.resume()).body.user.id).toBe(accounts.inUse.id)
   await again.ok('DELETE', '/me')
-  expect((await again.resume()).body.user.id).toBe(accounts.stranded.id)
+  expect((await again.resume()).body.user).toMatchObject({ id: accounts.stranded.id, phonePaidThrough: city.day() })
 })
 
 it('confirms the first of two copies, and lets the other have the account only as a move', async () => {

@@ -67,13 +67,11 @@ export function signIn(
       return repeated
 
     const resident = await choose(tx, phone)
-    if (resident.deviceId === phone.deviceId) {
+    if (resident.deviceId === phone.deviceId)
       await retireToken(tx, resident, 'signed_out')
-    }
-    else {
+    else
       await leavePhone(tx, resident, 'moved_to_new_phone', now())
-      await arriveOnPhone(tx, resident.id, phone.deviceId)
-    }
+    await arriveOnPhone(tx, resident.id, phone.deviceId)
     const token = await issueToken(tx, resident, request, now())
     return { token, user: await describeResident(tx, resident.id) }
   })
