@@ -13,13 +13,7 @@ import { pointsLeft } from '@/lib/home/day-points'
 
 const STEPS_FOR_ALL_POINTS = STEP_GOAL + (MAX_STEP_POINTS - 1) * STEPS_PER_FURTHER_POINT
 
-const openRecords = (): void => router.navigate('/records')
-
-const WAYS = [
-  { way: 'steps', icon: 'footsteps', onPress: undefined },
-  { way: 'vitals', icon: 'heart', onPress: openRecords },
-  { way: 'meals', icon: 'restaurant', onPress: openRecords },
-] as const
+const WAYS = ['steps', 'vitals', 'meals'] as const
 
 export function StillToEarn({ log, countsSteps }: { log: DayLog, countsSteps: boolean }): ReactNode {
   const { t } = useTranslation(['home', 'records'])
@@ -30,7 +24,7 @@ export function StillToEarn({ log, countsSteps }: { log: DayLog, countsSteps: bo
     return <Notice message={t('records:downloading')} />
 
   const left = pointsLeft(log.points)
-  const open = WAYS.filter(({ way }) => left[way] > 0 && (way !== 'steps' || countsSteps))
+  const open = WAYS.filter(way => left[way] > 0 && (way !== 'steps' || countsSteps))
   if (open.length === 0)
     return countsSteps && <Notice icon="checkmark-circle" message={t('left.nothing')} />
 
@@ -42,14 +36,14 @@ export function StillToEarn({ log, countsSteps }: { log: DayLog, countsSteps: bo
   }
   return (
     <Card flush role="region" aria-label={t('left.title')} title={t('left.title')}>
-      {open.map(({ way, ...row }, index) => (
+      {open.map((way, index) => (
         <ListRow
           key={way}
           divided={index > 0}
           title={t(`left.${way}.title`)}
           detail={details[way]}
           trailing={<Figure value={format.signed(left[way])} unit={t('points.unit')} />}
-          {...row}
+          onPress={way === 'steps' ? undefined : () => router.navigate('/records')}
         />
       ))}
     </Card>

@@ -32,8 +32,8 @@ export function TodayCards({ today, log, onOpen }: TodayCardsProps): ReactNode {
       <StepsCard today={today} steps={log.steps?.steps} countsSteps={countsSteps} earns={!log.bar} />
       <StepGuidance />
       <PointsCard today={today} earned={log.points} />
-      <SpareCodeOffer />
       <StillToEarn log={log} countsSteps={countsSteps} />
+      <SpareCodeOffer />
       {hasReadings && <Card flush title={t('readings')}><ReadingRows log={log} onOpen={onOpen} /></Card>}
       <ActiveRouteCard />
       <SimulatedPedometer />

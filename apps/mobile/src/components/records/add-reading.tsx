@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.field,
   },
 })
@@ -64,7 +64,7 @@ export function AddReading({ day, onOpen }: { day: Day, onOpen: (draft: ReadingD
           >
             {showsPictures && <Icon name={ICONS[type]} color="accent" size={20} />}
             <Text bold centered color="accent">{name}</Text>
-            <Icon name="add" color="accent" size={18} />
+            <Icon name="add" color="accent" size={16} />
           </Touch>
         )
       })}
