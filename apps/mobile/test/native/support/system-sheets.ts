@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react'
 import { useEffect, useImperativeHandle } from 'react'
 
-// Stand-ins for the two native views under @expo/ui's bottom sheet, written from its Kotlin and Swift.
+// Stand-ins for the native views under @expo/ui's bottom sheet, written from its Kotlin and Swift.
 
 interface ComposeSheetProps {
   ref: Ref<{ hide: () => Promise<void> }>
@@ -45,4 +45,18 @@ function GroupView({ modifiers = [], children }: SwiftSheetProps) {
   return children
 }
 
-export const sheetViews: Record<string, unknown> = { ModalBottomSheetView, BottomSheetView, GroupView }
+// It takes no touches itself, but the sheet within it is in another window and does.
+const HostView = ({ children }: { children: ReactNode }) => children
+
+const VIEWS: Record<string, unknown> = { ModalBottomSheetView, BottomSheetView, GroupView, HostView }
+
+export function withSystemSheets(expo: typeof import('expo')) {
+  return {
+    ...expo,
+    requireNativeView: (module: string, view: string) => VIEWS[view] ?? expo.requireNativeView(module, view),
+    requireNativeModule(name: string): unknown {
+      const found = expo.requireNativeModule(name)
+      return name === 'ExpoUI' ? { ...found, getMaterialColors: () => ({}) } : found
+    },
+  }
+}
