@@ -13,8 +13,9 @@ const SELF_SIGNED = [
 /** Makes nginx's certificate. Node reads whom it trusts only as it starts, so this runs before the tests' processes. */
 export default function makeCertificate() {
   const folder = mkdtempSync(join(tmpdir(), 'health-points-tls-'))
-  if (which.sync('openssl', { nothrow: true })) {
-    execFileSync('openssl', SELF_SIGNED.split(' '), { cwd: folder, stdio: 'pipe' })
+  const openssl = which.sync('openssl', { nothrow: true })
+  if (openssl) {
+    execFileSync(openssl, SELF_SIGNED.split(' '), { cwd: folder, stdio: 'pipe' })
     process.env.NODE_EXTRA_CA_CERTS = join(folder, 'fullchain.pem')
   }
   return () => rmSync(folder, { recursive: true })

@@ -1,4 +1,5 @@
 import type { Feature } from '../src/context'
+import { Buffer } from 'node:buffer'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { MINUTE_MS } from '@health-points/rules/days'
 import { PHOTO_BODY_LIMIT } from '@health-points/rules/photos'
@@ -23,8 +24,11 @@ const uploads: Feature = {
     return {}
   }),
 }
+const downloads: Feature = {
+  routes: api => api.get('/uploads', { config: { caller: 'resident' } }, async () => Buffer.alloc(15_000_000)),
+}
 
-const city = serviceForFile({ features: [...FEATURES, uploads] })
+const city = serviceForFile({ features: [...FEATURES, uploads, downloads] })
 let url: string
 beforeAll(async () => {
   const origin = await city.service.app.listen({ host: '127.0.0.1', port: 0 })
@@ -94,4 +98,12 @@ it('limits one resident\'s large bodies in a minute, and goes on taking their sm
   expect([await upload(token, body), await upload(token, bodyOf(0.5))]).toEqual([429, 200])
   city.nowMs += MINUTE_MS
   expect(await upload(token, body)).toBe(200)
+})
+
+it('hangs up on a resident\'s oldest unread reply when they ask for more, and on nobody else\'s', async () => {
+  const ask = (token?: string) => fetch(url, { headers: { authorization: `Bearer ${token}` } })
+  const token = await newToken()
+  const replies = [await ask(await newToken()), await ask(token), await ask(token)]
+  const reads = await Promise.allSettled(replies.map(reply => reply.arrayBuffer()))
+  expect(reads.map(read => read.status)).toEqual(['fulfilled', 'rejected', 'fulfilled'])
 })

@@ -15,4 +15,6 @@ function decodedLength(base64: string): number {
 }
 
 /** A JPEG or PNG file in base64. The service judges its content. */
-export const photoSchema = z.base64().min(1).refine(base64 => decodedLength(base64) <= MAX_PHOTO_BYTES, refusing(PHOTO_TOO_LARGE))
+export const photoSchema = z.base64()
+  .min(1)
+  .refine(base64 => decodedLength(base64) <= MAX_PHOTO_BYTES, refusing(PHOTO_TOO_LARGE))

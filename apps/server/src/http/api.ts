@@ -11,6 +11,7 @@ import { limitBodies } from './body-room'
 import { guardRoutes } from './callers'
 import { limitRates } from './limits'
 import { NOT_FOUND, Refusal } from './refusal'
+import { limitUnreadReplies } from './reply-room'
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -66,6 +67,7 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
     refuseOldApps(api, context.minAppVersion)
   await limitRates(api, context)
   limitBodies(api, context)
+  limitUnreadReplies(api)
   guardRoutes(api, context, table)
   await describeRoutes(api)
   // Each in a scope of its own, so that one feature's body parsers and hooks reach no other.

@@ -18,7 +18,8 @@ const LARGE_BODY = MB
 export const LARGE_BODIES_PER_MINUTE = 20
 /** Parsed, a body of nothing but `{},` takes twenty times its length. */
 const BYTES_PER_VALUE = 48
-const VALUE_OPENERS = [...'{[,'].map(sign => sign.charCodeAt(0))
+/** By byte, 1 for those that a value follows. */
+const OPENS_VALUE = Uint8Array.from({ length: 256 }, (_, byte) => Number('{[,'.includes(String.fromCharCode(byte))))
 
 /** A body that is arriving or being worked on. */
 interface Guest {
@@ -35,9 +36,9 @@ export function hasSmallBody({ headers }: FastifyRequest): boolean {
 
 /** The memory that this piece of JSON may come to take. */
 function weigh(chunk: Buffer): number {
-  // Searching is far quicker than counting, and finds none in a photo.
-  const present = VALUE_OPENERS.filter(opener => chunk.includes(opener))
-  const values = present.length && chunk.reduce((count, byte) => count + Number(present.includes(byte)), 0)
+  let values = 0
+  for (let index = 0; index < chunk.length; index++)
+    values += OPENS_VALUE[chunk[index]!]!
   return chunk.length + values * BYTES_PER_VALUE
 }
 

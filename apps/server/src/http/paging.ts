@@ -3,6 +3,11 @@ import { Buffer } from 'node:buffer'
 import { MALFORMED } from '@health-points/rules/problems'
 import { Refusal } from './refusal'
 
+interface Page<Row> {
+  rows: Row[]
+  next: string | null
+}
+
 /** A cursor holds the sort key of the last row sent, so a deep page costs what the first does. */
 export function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url')
@@ -21,7 +26,7 @@ export function readCursor<Key>(keySchema: z.ZodType<Key>, cursor: string | unde
 }
 
 /** Makes a page of rows that were fetched with a limit of `size + 1`. */
-export function pageOf<Row>(fetched: Row[], size: number, keyOf: (row: Row) => unknown): { rows: Row[], next: string | null } {
+export function pageOf<Row>(fetched: Row[], size: number, keyOf: (row: Row) => unknown): Page<Row> {
   const rows = fetched.slice(0, size)
   return { rows, next: fetched.length > size ? writeCursor(keyOf(rows.at(-1)!)) : null }
 }
