@@ -1,13 +1,13 @@
-import type { ManagedNotice } from '@health-points/rules/api/notices'
+import type { ManagedNotice, NoticeBody } from '@health-points/rules/api/notices'
 import type { ReactNode } from 'react'
-import { isNoticeUp, MAX_NOTICE_LENGTH, noticeBodySchema } from '@health-points/rules/api/notices'
+import { isNoticeUp, managedNoticeSchema, MAX_NOTICE_LENGTH, noticeBodySchema } from '@health-points/rules/api/notices'
 import { dayOf, daySchema } from '@health-points/rules/days'
 import { Alert, Stack } from '@mantine/core'
 import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { fetchNotice, saveNotice, takeDownNotice } from '@/api/notice'
+import { request } from '@/api/client'
 import { useItemForm } from '@/hooks/use-item-form'
 import { formatDay } from '@/lib/format'
 import { queryClient } from '@/lib/query-client'
@@ -22,6 +22,22 @@ const NOTICE_KEY = ['notice']
 
 const noticeForm = z.object({ text: noticeBodySchema.shape.text.min(1), endsOn: z.string().min(1).pipe(daySchema) })
 type NoticeDraft = z.input<typeof noticeForm>
+
+function fetchNotice(): Promise<ManagedNotice> {
+  return request(managedNoticeSchema, { url: '/notice' })
+}
+
+function saveNotice(data: NoticeBody): Promise<ManagedNotice> {
+  return request(managedNoticeSchema, { method: 'PUT', url: '/notice', data })
+}
+
+/** Refused if a colleague has put up another notice meanwhile. One that is already down stays so. */
+async function takeDownNotice({ endsOn, version }: ManagedNotice): Promise<ManagedNotice> {
+  const latest = await fetchNotice()
+  if (!latest.text)
+    return latest
+  return saveNotice({ text: '', endsOn, baseVersion: version })
+}
 
 function draftOf(notice?: ManagedNotice): NoticeDraft {
   return notice?.text ? { text: notice.text, endsOn: notice.endsOn } : { text: '', endsOn: '' }
