@@ -24,11 +24,11 @@ describe('the exported bundles', () => {
     const folder = path.join(output, '_expo/static/js', platform)
     const bundle = () => readFileSync(filesIn(folder).find(name => name.endsWith('.hbc'))!)
 
-    it('is Hermes bytecode under 7 MB, with fonts and pictures under 12 MB', () => {
+    it('is Hermes bytecode under 7 MB, with icons and pictures under 3 MB', () => {
       const metadata = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'))
       const { assets } = metadata.fileMetadata[platform] as { assets: { path: string }[] }
       expect(bundle().length).toBeLessThan(7 * MB)
-      expect(assets.reduce((sum, asset) => sum + statSync(path.join(output, asset.path)).size, 0)).toBeLessThan(12 * MB)
+      expect(assets.reduce((sum, asset) => sum + statSync(path.join(output, asset.path)).size, 0)).toBeLessThan(3 * MB)
     })
 
     it('holds the device gate and no simulated pedometer', () => {
