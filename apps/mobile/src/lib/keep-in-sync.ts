@@ -33,7 +33,7 @@ function followWalking({ steps }: Phone, sensor: StepCounter | undefined, readTo
   }
 }
 
-/** For a signed-in, running app: syncs now, on foreground, on reconnect and at midnight. Returns the call that stops it. */
+/** For a signed-in app: syncs now, on foreground, on reconnect and at midnight. Returns the call that stops it. */
 export function keepInSync(phone: Phone, sensor: StepCounter | undefined): () => void {
   const refresh = (wanted = true): void => void (wanted && phone.refreshNow())
   const readToday = (): void => void phone.steps.readToday().catch(() => {})
