@@ -1,6 +1,7 @@
 import type { Day } from '@health-points/rules/days'
 import type { ReactNode } from 'react'
 import type { ReadingDraft } from '@/lib/readings/reading-form'
+import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { refreshNow } from '@/api/phone'
@@ -28,6 +29,15 @@ export default function RecordsRoute(): ReactNode {
   const day = picked?.on === today && picked.day < today ? picked.day : today
   const pick = (chosen: Day): void => setPicked({ day: chosen, on: today })
   const views = VIEWS.map(value => ({ value, label: t(`views.${value}`) }))
+
+  // Home's links to today's log carry a new value each time.
+  const { showToday } = useLocalSearchParams<{ showToday?: string }>()
+  const [followedLink, setFollowedLink] = useState(showToday)
+  if (showToday && showToday !== followedLink) {
+    setFollowedLink(showToday)
+    setView('log')
+    setPicked(undefined)
+  }
 
   return (
     <Screen title={t('common:tabs.records')} onRefresh={refreshNow}>
