@@ -54,7 +54,7 @@ it('a crash report carries the user id, and no readings, notes, token or device 
 it('a crash report that cannot be sent is tried once, and not kept', async () => {
   const { see, wait } = await launch(PHONE, { bugsnagKey: BUGSNAG_KEY })
   await see('New registration')
-  const keep = jest.spyOn(require('@bugsnag/delivery-expo/queue').prototype, 'enqueue')
+  const keep = jest.spyOn(require('expo-file-system').File.prototype, 'write')
   jest.mocked(fetch).mockRejectedValue(new TypeError('Network request failed'))
   require('@/api/crash-reports').reportCrash(new Error('Broken'))
   await wait(LONGER_THAN_ANY_RETRY_MS)
