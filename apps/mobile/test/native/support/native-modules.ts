@@ -82,7 +82,7 @@ function quietLibraries(around: Surroundings): StandIns {
   const locales = [{ languageTag: around.language }]
   return {
     'axios': () => scriptedAxios(around),
-    'expo': () => withStepRecording(around),
+    'expo': () => expoWithNativeParts(around),
     'expo-application': () => ({ getAndroidId: () => around.androidId }),
     'expo-background-task': () => ({
       BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -139,9 +139,11 @@ function pedometerOf({ steps }: Surroundings) {
   return steps.pedometer.library(Platform.OS, () => Date.now())
 }
 
-/** The app's own Kotlin module, with the calls that it declares. */
-function withStepRecording(around: Surroundings) {
-  const expo = jest.requireActual<typeof import('expo')>('expo')
+/** Expo with the system's sheets, and with the calls that the app's own Kotlin module declares. */
+function expoWithNativeParts(around: Surroundings) {
+  // Loaded here, so that it uses this launch's React.
+  const { withSystemSheets } = require('./system-sheets') as typeof import('./system-sheets')
+  const expo = withSystemSheets(jest.requireActual<typeof import('expo')>('expo'))
   const api = pedometerOf(around)
   const stepRecording = {
     isAvailable: api.isRecordingAvailableAsync,
