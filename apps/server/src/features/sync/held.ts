@@ -42,6 +42,7 @@ export interface Held extends Purse {
 const TALLY_LIMIT = DAY_READINGS.most + MAX_SYNC_ITEMS
 
 // `lateral (… limit 1)` keeps the planner to an index look-up, however small the table was when it made the plan.
+// `nearest` keeps it to the primary key: with old statistics it would sift all of a resident's readings for each id.
 const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
   select call.position, to_json(held) as held
   from json_to_recordset($1::text::json) as call(
@@ -54,7 +55,8 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
       call."vitalDays" || array_agg(distinct "countedOn") as days
     from unnest(call."vitalIds") as sent_id, lateral (
       select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
-      from vitals where resident_id = r.id and id = sent_id limit 1
+      from (select * from vitals where (resident_id, id) >= (r.id, sent_id) order by resident_id, id limit 1) nearest
+      where resident_id = r.id and id = sent_id
     ) vital
   ) touched,
   lateral (
