@@ -21,7 +21,7 @@ import { fillProfile, openTab, passPermissions, register, submitProfile } from '
 import { setSteps } from './support/pedometer'
 import { expect, LOCALES } from './support/test'
 
-const { resume, profile } = onboarding.ja
+const { copied, resume, profile } = onboarding.ja
 const { claim, spare } = transfer.ja
 
 /** Erases the app's database. The device id is kept elsewhere, as on a phone. */
@@ -86,6 +86,17 @@ for (const way of ['takes the offer', 'registers']) {
     await openPoints(page, '400')
   })
 }
+
+test('a copy that is declined leaves the account on the old phone, and makes way for a new one', async ({ page }) => {
+  const oldPhone = await register(page)
+  await restoreToAnotherPhone(page)
+  await page.goto('/')
+  await press(page, copied.decline)
+  await confirm(page, copied.discard.confirm)
+  await expect(page.getByRole('checkbox')).toHaveCount(2)
+  await register(page, { nickname: 'さくら' })
+  expect((await oldPhone.ok('GET', '/me')).nickname).toBe('はなこ')
+})
 
 test('a spare code is offered once with the first points, and recovers the account', async ({ page, newDevice }) => {
   const offer = page.getByText(spare.offer.message)

@@ -6,11 +6,10 @@ import { failureText } from '@/api/failure-text'
 import { moveCopiedAccount, resume } from '@/api/sign-in'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { usePhonesAccount } from '@/hooks/queries/use-me'
-import { session } from '@/stores/session-store'
+import { EraseDialog } from './erase-dialog'
 
 function SignInButton({ label, signIn }: { label: string, signIn: () => Promise<unknown> }): ReactNode {
   const { mutate, isPending, error } = useMutation({ mutationFn: signIn })
@@ -41,21 +40,12 @@ export function UnlessPhoneHasAccount({ children }: { children: ReactNode }): Re
 export function CopiedAccountOffer(): ReactNode {
   const { t } = useTranslation('onboarding', { keyPrefix: 'copied' })
   const [asking, setAsking] = useState(false)
-  const discard = useMutation({ mutationFn: session.dismissFarewell, onMutate: () => setAsking(false) })
   return (
     <Card title={t('title')}>
       <Text>{t('message')}</Text>
       <SignInButton label={t('submit')} signIn={moveCopiedAccount} />
       <Button variant="plain" label={t('decline')} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        destructive
-        open={asking}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        onConfirm={() => discard.mutate()}
-        onCancel={() => setAsking(false)}
-      />
+      <EraseDialog open={asking} words={t('discard', { returnObjects: true })} onClose={() => setAsking(false)} />
     </Card>
   )
 }

@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EntrySummary } from '@/components/records/entry-summary'
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useLeftBehind } from '@/hooks/queries/use-records'
 import { keyOf } from '@/lib/records/entry'
 import { session, useSession } from '@/stores/session-store'
+import { EraseDialog } from './erase-dialog'
 
 /** Why the last account left this phone, and what it had not sent. */
 export function SignOutNotice(): ReactNode {
@@ -16,7 +16,7 @@ export function SignOutNotice(): ReactNode {
   const farewell = useSession(state => state.farewell)
   const { data: unsent } = useLeftBehind(farewell?.owner)
   const [asking, setAsking] = useState(false)
-  const dismiss = useMutation({ mutationFn: session.dismissFarewell, onMutate: () => setAsking(false) })
+  const dismiss = useMutation({ mutationFn: session.dismissFarewell })
   if (!farewell || !unsent)
     return null
   return (
@@ -28,15 +28,7 @@ export function SignOutNotice(): ReactNode {
     >
       {unsent.length > 0 && <Text variant="note" bold>{t('unsent')}</Text>}
       {unsent.map(entry => <EntrySummary key={keyOf(entry)} entry={entry} />)}
-      <ConfirmDialog
-        destructive
-        open={asking}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        onConfirm={() => dismiss.mutate()}
-        onCancel={() => setAsking(false)}
-      />
+      <EraseDialog open={asking} words={t('discard', { returnObjects: true })} onClose={() => setAsking(false)} />
     </Notice>
   )
 }
