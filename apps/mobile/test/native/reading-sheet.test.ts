@@ -3,24 +3,20 @@ import { Platform } from 'react-native'
 import { PHONE } from './support/hardware'
 import { launch } from './support/launch'
 
-jest.mock('expo', () => {
-  const expo = jest.requireActual<typeof import('expo')>('expo')
-  const requireNativeView = (module: string, view: string) =>
-    require('./support/system-sheets').sheetViews[view] ?? expo.requireNativeView(module, view)
-  return { ...expo, requireNativeView }
-})
-
 async function openPressureSheet() {
   const app = await launch(PHONE)
   await app.see('New registration')
   await app.signIn()
-  // The copies that the app has loaded.
   const { library } = app
+  // Each `require` gives the copy that belongs to this launch.
   const { system } = require('./support/system-sheets') as typeof import('./support/system-sheets')
   const { records } = require('@/api/phone') as typeof import('@/api/phone')
   const alerts = jest.spyOn((require('react-native') as typeof import('react-native')).Alert, 'alert').mock
 
-  const open = async () => library.fireEventAsync.press((await app.screen.findAllByLabelText('Log blood pressure'))[0])
+  async function open() {
+    const [onHome] = await app.screen.findAllByLabelText('Log blood pressure')
+    await library.fireEventAsync.press(onHome!)
+  }
   await open()
   return {
     ...app,
@@ -28,7 +24,10 @@ async function openPressureSheet() {
     eventually: library.waitFor,
     leave: () => library.act(async () => void system.leave()),
     questions: () => alerts.calls.map(([title]) => title),
-    answer: (text: string) => library.act(async () => alerts.lastCall![2]!.find(key => key.text === text)!.onPress!()),
+    async answer(text: string) {
+      const [, , buttons = []] = alerts.calls.at(-1)!
+      await library.act(async () => buttons.find(button => button.text === text)!.onPress!())
+    },
     /** Undefined once the sheet has gone. */
     upperBox: (): string | undefined => app.screen.queryByLabelText('Upper number')?.props.value,
     saved: () => records.vitals('bp', { from: '2000-01-01', to: '2999-01-01' }),
