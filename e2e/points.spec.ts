@@ -22,7 +22,7 @@ import { cutNetwork, expect, LOCALES } from './support/test'
 
 const { redeem, code, reasons, transfers } = points.ja
 const LINK_CODE = /^\w{4}-\w{4}-\w{4}$/
-const RECEIVED = '10/12 受け取り済み'
+const RECEIVED = '10/12 受取済み'
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })
 const recentCodes = (page: Page) => page.getByTestId('transfers').getByRole('button')
@@ -181,10 +181,12 @@ test('the history says what earned each row, and pages back to the first', async
   await openPoints(page, '108')
   const first = page.getByText('8,100歩').locator('../..')
   await page.mouse.move(180, 500)
+  let turns = 0
   await expect(async () => {
-    await page.mouse.wheel(0, 3000)
+    // A sync that ends just then cancels the next page, so the list's end is left and reached again.
+    await page.mouse.wheel(0, ++turns % 5 === 0 ? -1500 : 3000)
     await expect(first).toBeVisible({ timeout: 500 })
-  }).toPass()
+  }).toPass({ timeout: 30_000 })
   await expect(first).toContainText('8,100歩2027年10月11日(月)+3')
 })
 

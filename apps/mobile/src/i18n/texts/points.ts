@@ -41,7 +41,7 @@ export const points = defineTexts({
       stale: '連携コードの最新の状況を読み込めませんでした。前回の内容を表示しています。',
       states: {
         issued: '受け取り待ち',
-        claimed: '{{day}} 受け取り済み',
+        claimed: '{{day}} 受取済み',
         expired: '期限切れ・返却済み',
         unknown: '結果は未確認',
       },
