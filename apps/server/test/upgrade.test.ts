@@ -86,3 +86,13 @@ it('keeps both accounts of the shared phone, and moves one by its open transfer 
   city.goTo(2)
   expect((await caller('firstTwin').walk(-1, 8100)).balance).toBe(208)
 })
+
+it('lets no older change undo a stored meal, and no toggle erase its note', async () => {
+  const walker = caller('walker')
+  const meal = released.callers.walker.replies['/history'].meals.find(each => each.note)!
+  await walker.sync({ meals: [{ ...meal, eaten: !meal.eaten, note: '', updatedAt: '2027-01-01T00:00:00Z' }] })
+  expect((await walker.ok('GET', '/history')).meals).toContainEqual(expect.objectContaining(meal))
+  const toggled = { ...meal, eaten: !meal.eaten, updatedAt: walker.stamp() }
+  await walker.sync({ meals: [{ ...toggled, note: undefined }] })
+  expect((await walker.ok('GET', '/history')).meals).toContainEqual(expect.objectContaining(toggled))
+})
