@@ -80,6 +80,10 @@ test('acceptance 4: a weight and a temperature on one day add exactly 1 point', 
   await expect(todaysPoints(page)).toContainText('1 pt測定 +1')
   await expectBalance(page, 1)
 
+  await openTab(page, 'records')
+  await page.getByRole('button', { name: '前の日' }).click()
+  await page.getByRole('radio', { name: 'グラフ' }).click()
+  await openTab(page, 'home')
   await expect(stillToEarn(page)).not.toContainText('測定を記録')
   await stillToEarn(page).getByRole('button', { name: '食事を記録' }).click()
   await page.getByRole('switch', { name: '昼食' }).click()

@@ -9,11 +9,17 @@ import { Card } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
 import { Notice } from '@/components/ui/notice'
 import { useFormat } from '@/i18n/use-format'
+import { clock } from '@/lib/clock'
 import { pointsLeft } from '@/lib/home/day-points'
 
 const STEPS_FOR_ALL_POINTS = STEP_GOAL + (MAX_STEP_POINTS - 1) * STEPS_PER_FURTHER_POINT
 
 const WAYS = ['steps', 'vitals', 'meals'] as const
+
+/** Records may have been left on a graph or on another day. */
+function openTodaysLog(): void {
+  router.navigate({ pathname: '/records', params: { showToday: clock.now() } })
+}
 
 export function StillToEarn({ log, countsSteps }: { log: DayLog, countsSteps: boolean }): ReactNode {
   const { t } = useTranslation(['home', 'records'])
@@ -43,7 +49,7 @@ export function StillToEarn({ log, countsSteps }: { log: DayLog, countsSteps: bo
           title={t(`left.${way}.title`)}
           detail={details[way]}
           trailing={<Figure value={format.signed(left[way])} unit={t('points.unit')} />}
-          onPress={way === 'steps' ? undefined : () => router.navigate('/records')}
+          onPress={way === 'steps' ? undefined : openTodaysLog}
         />
       ))}
     </Card>
