@@ -28,16 +28,17 @@ function withOptionalHardware(config) {
 
 async function writeExtractionRules(mod) {
   const nothing = { exclude: STORAGE_DOMAINS.map(domain => ({ $: { domain, path: '.' } })) }
+  const databaseOnly = { include: { $: { domain: 'file', path: 'SQLite' } } }
   const resources = await AndroidConfig.Paths.getResourceFolderAsync(mod.modRequest.projectRoot)
   await XML.writeXMLAsync({
     path: path.join(resources, 'xml', `${EXTRACTION_RULES}.xml`),
-    xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
+    xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': databaseOnly } },
   })
   return mod
 }
 
-/** From Android 12, `allowBackup` no longer stops a phone-to-phone copy, which would carry the token along. */
-function withNoDataExtraction(config) {
+/** Nothing goes to the cloud. A phone-to-phone copy takes the database, with which the new phone offers a move. */
+function withExtractionRules(config) {
   const withRulesFile = withDangerousMod(config, ['android', writeExtractionRules])
   return withAndroidManifest(withRulesFile, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults)
@@ -46,4 +47,4 @@ function withNoDataExtraction(config) {
   })
 }
 
-module.exports = config => withPlugins(config, [withOptionalHardware, withNoDataExtraction])
+module.exports = config => withPlugins(config, [withOptionalHardware, withExtractionRules])

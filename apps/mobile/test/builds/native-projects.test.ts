@@ -122,17 +122,17 @@ describe('the Android project', () => {
     return (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(file)).manifest
   }
 
-  it('is upright, with no backup and no copy to another phone', async () => {
+  it('is upright, with no cloud backup, and gives a phone-to-phone copy only its database', async () => {
     const [application] = (await manifest()).application!
     expect(application!.activity![0]!.$['android:screenOrientation']).toBe('portrait')
     expect(application!.$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     })
-    // expo-sqlite keeps its databases among the files.
+    const databaseOnly = [{ include: [{ $: { domain: 'file', path: 'SQLite' } }] }]
     const noFiles = [{ exclude: expect.arrayContaining([{ $: { domain: 'file', path: '.' } }]) }]
     expect(await configPlugins.XML.parseXMLAsync(textOf('res/xml/data_extraction_rules.xml')))
-      .toEqual({ 'data-extraction-rules': { 'cloud-backup': noFiles, 'device-transfer': noFiles } })
+      .toEqual({ 'data-extraction-rules': { 'cloud-backup': noFiles, 'device-transfer': databaseOnly } })
   })
 
   it('links the step recording module, under the name and with the calls that the app uses', () => {
