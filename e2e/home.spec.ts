@@ -91,6 +91,20 @@ test('acceptance 4: a weight and a temperature on one day add exactly 1 point', 
   await expect(stillToEarn(page)).toContainText('あと 朝食・夕食')
 })
 
+test('Home promises no point on a day for which this phone was paid under another account', async ({ page }) => {
+  const earlier = await register(page)
+  await setSteps(page, { today: 4000, yesterday: 4000 })
+  await expectBalance(page, 1)
+  await earlier.ok('DELETE', '/me')
+  await register(page)
+  await setSteps(page, { today: 8100 })
+  await expect(steps(page)).toContainText('8,100 歩')
+  await expect(page.getByText('別のアカウントがポイントの対象でした')).toBeVisible()
+  await expect(steps(page)).not.toContainText('ポイント')
+  await expect(stillToEarn(page)).toBeHidden()
+  await expect(todaysPoints(page)).toHaveText('今日のポイント0 pt')
+})
+
 test('a blood pressure takes one tap, the digits and Save, with no scrolling at 360 × 640 and 150% text', async ({ page, city }) => {
   // With no source of steps and no network, so that Home has its notices to show.
   const resident = await register(page, { allow: [] })

@@ -90,7 +90,7 @@ export const home = defineTexts({
       lunch: 'lunch',
       dinner: 'dinner',
       separator: ', ',
-      nothing: 'You have all of today’s points for steps, readings and meals.',
+      nothing: 'You have all of today\'s points for steps, readings and meals.',
     },
     readings: 'Readings today',
     programmes: {
