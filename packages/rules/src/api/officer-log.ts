@@ -14,7 +14,6 @@ export const actKindSchema = z.enum([
   'survey-deleted',
   'course-created',
   'course-repriced',
-  'course-deleted',
   // They are the resident's balance.
   'checkup-approved',
   'attendance-marked',
