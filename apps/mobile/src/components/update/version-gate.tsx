@@ -13,6 +13,7 @@ import { Page, PageScroll } from '@/components/ui/page'
 import { Text } from '@/components/ui/text'
 import { useAnnouncement } from '@/components/ui/use-announcement'
 import { env } from '@/config/env'
+import { openSheets } from '@/stores/sheet-store'
 import { space } from '@/theme/scales'
 
 function UpdateNeeded(): ReactNode {
@@ -39,5 +40,7 @@ function UpdateNeeded(): ReactNode {
 
 /** Takes the app's place while the service turns this version away. Steps go on being read into the queue. */
 export function VersionGate({ children }: PropsWithChildren): ReactNode {
-  return useStore(api.tooOld) ? <UpdateNeeded /> : children
+  const isTooOld = useStore(api.tooOld)
+  const isSheetOpen = useStore(openSheets, count => count > 0)
+  return isTooOld && !isSheetOpen ? <UpdateNeeded /> : children
 }
