@@ -1,9 +1,10 @@
 import type { BottomSheetMethods } from '@expo/ui/community/bottom-sheet'
 import type { ReactNode, Ref } from 'react'
 import { BottomSheet } from '@expo/ui/community/bottom-sheet'
-import { useImperativeHandle, useRef, useState } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { countOpenSheet } from '@/stores/sheet-store'
 import { useColors } from '@/theme/colors'
 import { radius, size, space } from '@/theme/scales'
 import { IconButton } from './button'
@@ -53,6 +54,7 @@ export function Sheet({ title, onClose, ref, dirty = false, footer, children }: 
   const sheetRef = useRef<BottomSheetMethods>(null)
   const closingRef = useRef(false)
   const [asking, setAsking] = useState<'beforeLeaving' | 'afterLeaving' | null>(null)
+  useEffect(() => countOpenSheet(), [])
 
   function close(): void {
     closingRef.current = true
