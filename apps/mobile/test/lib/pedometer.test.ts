@@ -114,6 +114,12 @@ describe.each([
     expect(Object.entries(await totals())).toEqual(daysBetween(day(11), day(19)).map(on => [on, 6000]))
   })
 
+  it('keeps three days away although the first call to Play services fails', async () => {
+    const { pedometer, reopen } = await recordingPhone()
+    Object.assign(pedometer, { samples: [1, 2, 3].map(offset => walk(day(offset), 6000)), failuresLeft: 1 })
+    expect(await reopen(day(4))).toEqual({ [day(1)]: 6000, [day(2)]: 6000, [day(3)]: 6000 })
+  })
+
   it('carries on from the tally that version 0.1.0 stored', async () => {
     const { pedometer, handset, script, reopen } = await stepPhone('android', PEDOMETER_ALONE)
     Object.assign(pedometer, behaviour, { samples: [walk(TODAY, 4120), walk(TODAY, 300, { at: '13:00' })] })

@@ -84,7 +84,8 @@ export function createStepRecording({ library, database, now }: RecordingOptions
     const kept = daysBetween(addDays(today, -WHOLE_DAYS_KEPT), today)
     // Nothing tells whether a subscription still stands, so each process subscribes, after copying all there is.
     if (!isOn) {
-      await copy(kept).catch(() => {})
+      for (const day of kept)
+        await copy([day]).catch(() => {})
       await subscribe(tally)
       isOn = true
     }

@@ -186,6 +186,8 @@ export class FakePedometer {
   /** Android's docs leave this open. */
   subscribingRestartsHistory = false
   recordingSince = Infinity
+  /** How many more calls fail although Play services is working. */
+  failuresLeft = 0
   private listeners = new Set<(event: { steps: number }) => void>()
 
   emit(...counts: number[]) {
@@ -194,7 +196,7 @@ export class FakePedometer {
   }
 
   private callPlayServices() {
-    if (this.playServices !== 'working' || !this.granted)
+    if (this.playServices !== 'working' || !this.granted || this.failuresLeft-- > 0)
       throw new Error(this.granted ? 'API_UNAVAILABLE' : 'SecurityException')
   }
 
