@@ -191,6 +191,8 @@ describe('an officer', () => {
     await officer.ok('DELETE', pathOf(leaver))
     await officer.ok('DELETE', pathOf(leaver))
     expect((await leaver.call('GET', '/me')).body.error.code).toBe('account_deleted')
+    for (const part of ['', '/points', '/steps', '/redemptions'])
+      expect((await officer.call('GET', pathOf(leaver) + part)).status).toBe(404)
     expect([await namesFound({}), await namesRanked(other)]).toEqual([['other'], ['other']])
     expect(await logged()).toMatchObject([{ kind: 'resident-deleted', before: 70, after: 0 }])
   })

@@ -45,7 +45,7 @@ export const members = defineTexts({
     remove: {
       label: 'アカウントを削除',
       title: 'アカウントを削除しますか？',
-      body: '会員番号 {{memberNumber}} の残高{{balance}}ポイントと、すべての記録がなくなります。元には戻せません。会員番号やニックネームだけでは本人確認になりません。生まれた年や履歴をたずね、ご本人からの依頼であることを確かめてください。',
+      body: '会員番号 {{memberNumber}} の残高{{balance}}ポイントと、すべての記録がなくなります。未受け取りの連携コードは、期限が切れても残高に戻りません。削除は取り消せません。会員番号やニックネームだけでは本人確認になりません。生まれた年や履歴をたずね、ご本人からの依頼であることを確かめてください。',
     },
     records: {
       ledger: 'ポイント履歴',
@@ -109,7 +109,7 @@ export const members = defineTexts({
     remove: {
       label: 'Delete account',
       title: 'Delete this account?',
-      body: 'Member {{memberNumber}} loses a balance of {{balance}} and every record. This cannot be undone. A member number or nickname proves nothing: ask for their birth year and recent history, to be sure that the request is theirs.',
+      body: 'Member {{memberNumber}} loses a balance of {{balance}} and every record, and their open link codes return nothing if they expire. This cannot be undone. A member number or nickname proves nothing: ask for their birth year and recent history, to be sure that the request is theirs.',
     },
     records: {
       ledger: 'Point history',

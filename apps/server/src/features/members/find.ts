@@ -63,6 +63,11 @@ export async function findMember(context: Context, id: string): Promise<Member> 
   return onlyRow(await selectMembers(context, { only: eq(residents.id, id), order: 'memberNumber' }))
 }
 
+/** A deleted account's rows wait a day for the purge, and no officer sees them meanwhile. */
+export async function requireMember(db: Db, id: string): Promise<void> {
+  onlyRow(await db.select().from(residents).where(and(eq(residents.id, id), isNull(residents.deletedAt))))
+}
+
 export async function listStepDays(db: Db, residentId: string, cursor?: string): Promise<MemberSteps> {
   const before = readCursor(daySchema, cursor)
   const fetched = await db.select()

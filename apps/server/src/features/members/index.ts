@@ -16,11 +16,14 @@ import { idParams } from '../../http/id-params'
 import { pointsPage } from '../ledger/history'
 import { listRedemptions } from '../redemptions/list'
 import { adjustPoints, changeStanding, deleteOnRequest, resetNickname } from './acts'
-import { findMember, listMembers, listStepDays } from './find'
+import { findMember, listMembers, listStepDays, requireMember } from './find'
+
+type AboutMember = FastifyRequest<{ Params: { id: string } }>
 
 function lookUpRoutes(api: Api, context: Context): void {
   const { db } = context
   const paged = { params: idParams, querystring: pageQuerySchema }
+  const preHandler = async ({ params }: AboutMember): Promise<void> => requireMember(db, params.id)
 
   api.get('/admin/residents', {
     config: { caller: 'officer' },
@@ -34,22 +37,25 @@ function lookUpRoutes(api: Api, context: Context): void {
 
   api.get('/admin/residents/:id/points', {
     config: { caller: 'officer' },
+    preHandler,
     schema: { summary: 'A resident\'s ledger, newest first', ...paged, response: { 200: pointsReplySchema } },
   }, ({ params, query }) => pointsPage(db, params.id, query.cursor))
 
   api.get('/admin/residents/:id/steps', {
     config: { caller: 'officer' },
+    preHandler,
     schema: { summary: 'A resident\'s step days, newest first', ...paged, response: { 200: memberStepsSchema } },
   }, ({ params, query }) => listStepDays(db, params.id, query.cursor))
 
   api.get('/admin/residents/:id/redemptions', {
     config: { caller: 'officer' },
+    preHandler,
     schema: { summary: 'A resident\'s link codes, newest first', ...paged, response: { 200: redemptionListSchema } },
   }, ({ params, query }) => listRedemptions(db, { residentId: params.id }, query.cursor))
 }
 
 function actRoutes(api: Api, context: Context): void {
-  function deskOf({ officer, params }: FastifyRequest<{ Params: { id: string } }>): Desk {
+  function deskOf({ officer, params }: AboutMember): Desk {
     return { context, officer: officer.name, residentId: params.id }
   }
 
