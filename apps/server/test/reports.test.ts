@@ -82,6 +82,17 @@ describe('an officer\'s claim', () => {
     expect(await phone.balance()).toBe(250)
   })
 
+  it('counts as a retry for ten minutes, and then tells its officer to check before paying', async () => {
+    const [{ linkCode }, officer] = [await redeemer(), await signedInOfficer(city)]
+    const markAt = (time: string) => {
+      city.goTo(0, time)
+      return officer.call('POST', `/admin/redemptions/${linkCode}/claim`)
+    }
+    expect([(await markAt('11:00')).status, (await markAt('11:09')).status]).toEqual([204, 204])
+    const refusal = { code: 'link_code_claimed', message: expect.stringContaining('あなたが以前に') }
+    expect((await markAt('11:10')).body.error).toMatchObject(refusal)
+  })
+
   it('is refused for a code that the operator has claimed', async () => {
     const [{ linkCode }, officer] = [await redeemer(), await signedInOfficer(city)]
     await claim(city, linkCode)

@@ -2,6 +2,7 @@ import type { OperatorClaimBody } from '@health-points/rules/api/redemptions'
 import type { Db } from '../../db/database'
 import type { Actor } from '../officer-log/log'
 import type { RedemptionRow } from './tables'
+import { MINUTE_MS } from '@health-points/rules/days'
 import { problem } from '@health-points/rules/problems'
 import { eq } from 'drizzle-orm'
 import { driverError } from '../../db/errors'
@@ -11,10 +12,17 @@ import { residents } from '../residents/tables'
 import { redemptions } from './tables'
 
 const UNIQUE_VIOLATION = '23505'
+/** A repeat any later may be the same code shown a second time. */
+const OFFICER_RETRY_MS = 10 * MINUTE_MS
 
 const UNKNOWN = problem('unknown_link_code', 'この連携コードは見つかりません。', 'There is no such link code.')
 const EXPIRED = problem('link_code_expired', 'この連携コードは有効期限が切れています。', 'This link code has expired.')
 const CLAIMED = problem('link_code_claimed', 'この連携コードはすでに受け取り済みです。', 'This link code has already been claimed.')
+const CLAIMED_BY_YOU = problem(
+  'link_code_claimed',
+  'この連携コードは、あなたが以前に受け取り済みにしています。ポイントを付与済みかどうか、地域ポイントアプリ側で確かめてください。',
+  'You marked this link code as claimed earlier. Check in the local point app whether you credited its points.',
+)
 const ID_USED = problem(
   'request_used',
   'この requestId は、別の連携コードの受け取りに使われています。',
@@ -61,8 +69,11 @@ export async function claimForOperator(db: Db, body: OperatorClaimBody, nowMs: n
 export function markClaimed(db: Db, actor: Actor, linkCode: string): Promise<void> {
   return db.transaction(async (tx) => {
     const code = await lockCode(tx, linkCode)
-    if (code.claimedByOfficer === actor.officer)
-      return
+    if (code.claimedByOfficer === actor.officer) {
+      if (actor.nowMs - code.claimedAt!.getTime() < OFFICER_RETRY_MS)
+        return
+      throw new Refusal(422, CLAIMED_BY_YOU, 'linkCode')
+    }
     await claim(tx, code, { claimedByOfficer: actor.officer }, actor.nowMs)
     const [owner] = await tx.select({ memberNumber: residents.memberNumber })
       .from(redemptions)
