@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { groupCode } from '@health-points/rules/codes'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BalanceCard } from '@/components/points/balance-card'
 import { Notice } from '@/components/ui/notice'
 import { QueryView } from '@/components/ui/query-view'
+import { LoadingView } from '@/components/ui/states'
 import { Text } from '@/components/ui/text'
 import { usePoints } from '@/hooks/queries/use-points'
 import { useOpenCodes } from '@/hooks/queries/use-redemptions'
@@ -50,6 +52,11 @@ function Stake({ balance, codes, children }: StakeProps): ReactNode {
 export function PointsAtStake({ children }: PointsAtStakeProps): ReactNode {
   const points = usePoints()
   const openCodes = useOpenCodes()
+  const { refetch } = points
+  useEffect(() => void refetch(), [refetch])
+  // A cached figure may be too low, so it is shown only once asking for a newer one has failed.
+  if (!points.isFetchedAfterMount || !openCodes.isFetchedAfterMount)
+    return <LoadingView />
   return (
     <QueryView query={points}>
       {({ balance }) => (
