@@ -87,6 +87,24 @@ it('counts an upload against its sender until it has been dealt with, although t
   expect(await upload(token, bodyOf(13))).toBe(200)
 })
 
+it('leaves room for the largest photo beside one caller who presses with and without their token', async () => {
+  const token = await newToken()
+  const pressing: ReturnType<typeof beginPost>[] = []
+  for (const address of [url, url.replace('/uploads', '/register')]) {
+    for (let count = 0; count < 19; count++) {
+      const post = beginPost(address, { token })
+      onTestFinished(post.hangUp)
+      pressing.push(post)
+    }
+  }
+  const body = bodyOf(13)
+  const neighbour = await begin(await newToken(), body.slice(0, -1), body.length)
+  await Promise.all(pressing.map(post => post.send(','.repeat(17_500))))
+  expect(await Promise.race([neighbour, ...pressing].map(post => post.status))).toBe(429)
+  await neighbour.send(body.slice(-1))
+  expect(await neighbour.status).toBe(200)
+})
+
 it('refuses millions of empty values before parsing them', async () => {
   expect(await upload(await newToken(), `{"hold":false,"photo":[${'{},'.repeat(4_000_000)}{}]}`)).toBe(413)
 })

@@ -12,7 +12,9 @@ const MB = 1024 * 1024
 const SMALL_BODY = 16 * 1024
 /** Two of the largest photos, or about ten as the app takes them. */
 const ROOM = 32 * MB
-const ROOM_PER_SENDER = 16 * MB
+const ROOM_PER_TOKEN = 16 * MB
+/** A caller who fills both their token's share and their address's still leaves room for the largest photo. */
+const ROOM_PER_ADDRESS = MB
 /** Parsing a large body holds up every other call for a moment. */
 const LARGE_BODY = MB
 export const LARGE_BODIES_PER_MINUTE = 20
@@ -81,14 +83,16 @@ export function limitBodies(api: Api, context: Context): void {
     const guest = guests.get(request.id)
     if (!guest)
       return
+    const { caller } = request.routeOptions.config
+    const share = caller === 'public' ? ROOM_PER_ADDRESS : ROOM_PER_TOKEN
     const wasLarge = guest.weight > LARGE_BODY
     guest.weight += weigh(chunk)
-    if (guest.weight > ROOM_PER_SENDER)
+    if (guest.weight > share)
       throw new Refusal(413, TOO_LARGE)
-    if (!wasLarge && guest.weight > LARGE_BODY && request.routeOptions.config.caller !== 'officer')
+    if (!wasLarge && guest.weight > LARGE_BODY && caller !== 'officer')
       await countLargeBody(request)
     const everyone = [...guests.values()]
-    makeRoom(everyone.filter(other => other.sender === guest.sender), ROOM_PER_SENDER)
+    makeRoom(everyone.filter(other => other.sender === guest.sender), share)
     makeRoom(everyone, ROOM)
   }
 
