@@ -97,11 +97,13 @@ export async function spoilExport({ url, directUrl, officer, query, now }: Targe
 export async function holdUpOneSync({ url, query, now }: Target) {
   const phone = await registerByApi(url)
   const { id } = await phone.ok('GET', '/me')
-  const held = query(`do $$ begin perform from residents where id = '${id}' for update; perform pg_sleep(9); end $$`)
-  const unlocked = () => query(`select from residents where id = '${id}' for update skip locked`)
-  await expect.poll(unlocked, { timeout: 30_000 }).toEqual([])
+  const holding = `select pg_sleep(120) from (select from residents where id = '${id}' for update) locked`
+  const released = query(holding).catch(() => {})
+  const holder = `from pg_stat_activity where wait_event = 'PgSleep' and query like '%${id}%'`
+  await expect.poll(() => query(`select ${holder}`), { timeout: 30_000, interval: 250 }).toHaveLength(1)
   const body = { steps: [{ date: dayOf(now()), steps: 5000, source: 'sensor', readAt: new Date(now()) }] }
   expect((await phone.call('POST', '/sync', body)).status).toBe(503)
-  await held
+  await query(`select pg_cancel_backend(pid) ${holder}`)
+  await released
   await phone.ok('POST', '/sync', body)
 }

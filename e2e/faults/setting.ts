@@ -1,5 +1,6 @@
 import type { Launch } from '../support/service-process'
 import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
 import process from 'node:process'
 import pg from 'pg'
 import { expect, onTestFailed, onTestFinished } from 'vitest'
@@ -33,15 +34,23 @@ export function deployedFile(name: string, replacements: Record<string, string> 
   }, shipped)
 }
 
+const SLOW_OR_CANCELLED = /(?:duration:|canceling statement).{0,200}/gs
+
 export type Query = (text: string) => Promise<pg.QueryResultRow[]>
 
 /** An empty database on a PostgreSQL of the test's own. */
 export async function emptyDatabase(postgresEnv?: Record<string, string>) {
-  const postgres = await startPostgres({ fsync: true, env: postgresEnv })
-  onTestFinished(postgres.dispose)
+  const settings = { log_min_duration_statement: '1s', log_parameter_max_length: '0' }
+  const postgres = await startPostgres({ fsync: true, settings, env: postgresEnv })
+  onTestFinished(({ task }) => {
+    if (task.result?.state === 'fail')
+      console.warn(readFileSync(join(postgres.folder, 'log'), 'utf8').match(SLOW_OR_CANCELLED))
+    return postgres.dispose()
+  })
   const url = await createDatabase(postgres.url)
   const query: Query = async (text) => {
-    const client = new pg.Client(url)
+    // A lost connection also fails its query, which is where it is reported.
+    const client = new pg.Client(url).on('error', () => {})
     await client.connect()
     return (await client.query(text).finally(() => client.end())).rows
   }

@@ -10,7 +10,7 @@ export default defineConfig(({ mode }) => {
     test: {
       root: import.meta.dirname,
       globalSetup: ['certificate.ts'],
-      maxWorkers: 5,
+      maxWorkers: '100%',
       projects: [
         { test: { ...SHARED, env, name: 'faults', exclude: ['abuse.test.ts'], sequence: { groupOrder: 1 } } },
         { test: { ...SHARED, env, name: 'abuse', include: ['abuse.test.ts'], sequence } },
