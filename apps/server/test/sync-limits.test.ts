@@ -76,6 +76,15 @@ describe('a day\'s readings', () => {
 })
 
 describe('the ceilings', () => {
+  it('let a sync take 500 items, and refuse 501', async () => {
+    const phone = await registeredPhone(city)
+    const vitals = Array.from({ length: 498 }, (_, index) => weighing(phone, -index % 10))
+    const tooMany = await phone.call('POST', '/sync', { vitals, meals: threeMeals(phone, 0) })
+    expect(tooMany).toMatchObject({ status: 413, body: { error: { code: 'too_many_items' } } })
+    const most = await phone.sync({ vitals: vitals.slice(1), meals: threeMeals(phone, 0) })
+    expect(most).toEqual({ balance: 3, refused: [] })
+  })
+
   it('refuse further old step days and meals, but never a recent day or an edit', async () => {
     const phone = await registeredPhone(city)
     await city.context.patientDb.execute(sql`

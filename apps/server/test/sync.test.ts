@@ -234,6 +234,14 @@ describe('a meal\'s toggle and note', () => {
     }
   })
 
+  it('earn for a toggle made in time offline, although its note arrives first', async () => {
+    const phone = await registeredPhone(city)
+    const note = breakfast(phone, { note: '納豆' })
+    const [toggle, ...others] = threeMeals(phone, 0, { createdAt: phone.stamp() })
+    city.goTo(9)
+    expect((await phone.sync({ meals: [note, { ...toggle, updatedAt: phone.stamp() }, ...others] })).balance).toBe(1)
+  })
+
   it('each keep their latest value, in whatever order and batches the changes arrive', async () => {
     const order = fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 })
     const phone = await registeredPhone(city)
@@ -320,14 +328,5 @@ describe('a sync', () => {
       phone.grant(50),
     ]))
     expect(await Promise.all(phones.map(phone => phone.balance()))).toEqual([65, 65])
-  })
-
-  it('takes 500 items and refuses 501', async () => {
-    const phone = await registeredPhone(city)
-    const vitals = Array.from({ length: 498 }, (_, index) => weighing(phone, -index % 10))
-    const tooMany = await phone.call('POST', '/sync', { vitals, meals: threeMeals(phone, 0) })
-    expect(tooMany).toMatchObject({ status: 413, body: { error: { code: 'too_many_items' } } })
-    const most = await phone.sync({ vitals: vitals.slice(1), meals: threeMeals(phone, 0) })
-    expect(most).toEqual({ balance: 3, refused: [] })
   })
 })

@@ -43,7 +43,9 @@ export function mergeMeals(held: Held, call: SyncCall, room: Room): { rows: Meal
   for (const change of call.items.meals) {
     const key = keyOf(change)
     const earlier = current.get(key)
-    const earns = !earningBar(change.date, held, enteredAt(change, !earlier, call.nowMs))
+    // A note may have made the row, and the toggle still be new.
+    const isNew = !earlier?.eatenSetAt
+    const earns = !earningBar(change.date, held, enteredAt(change, isNew, call.nowMs))
     const row = changedRow(earlier ?? blankRow(change), change, earns)
     if (row && (earlier || room.admits(change.id, 'meals', change.date))) {
       current.set(key, row)
