@@ -21,8 +21,7 @@ export interface DayTally {
   counted: number
 }
 
-/** What the service holds, as far as the rules need it to judge one sync. */
-export interface Held extends Purse {
+interface HeldSteps extends Purse {
   registeredOn: Day
   phoneSerial: number
   phonePaidThrough: Day | null
@@ -30,6 +29,9 @@ export interface Held extends Purse {
   hasMoreToSettle: boolean
   /** Every total since the first day sent, or since the pending day. */
   steps: StepRow[]
+}
+
+interface HeldEntries extends Pick<Purse, 'rows'> {
   /** The earlier versions of the readings sent, without their values. */
   vitals: VitalRow[]
   /** Of the days that those readings are on, or counted on before. */
@@ -38,29 +40,18 @@ export interface Held extends Purse {
   meals: MealRow[]
 }
 
+/** What the service holds, as far as the rules need it to judge one sync. */
+export type Held = HeldSteps & HeldEntries
+
 /** A day with more readings than this stays full whatever one sync deletes, so counting can stop there. */
 const TALLY_LIMIT = DAY_READINGS.most + MAX_SYNC_ITEMS
 
 // `lateral (… limit 1)` keeps the planner to an index look-up, however small the table was when it made the plan.
-// `nearest` keeps it to the primary key: with old statistics it would sift all of a resident's readings for each id.
-const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
+const selectSteps = prepared<{ position: number, held: HeldSteps }>('held-steps', `
   select call.position, to_json(held) as held
-  from json_to_recordset($1::text::json) as call(
-    position int, "tokenHash" text, "nowMs" float8,
-    "firstDay" date, "firstStepDay" date, "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]
-  ),
-  lateral (select * from residents where token_hash = call."tokenHash" limit 1) r,
+  from json_to_recordset($1::text::json) as call(position int, "tokenHash" text, "nowMs" float8, "firstDay" date),
   lateral (
-    select coalesce(json_agg(vital), '[]') as vitals, min("countedOn") as first_day,
-      call."vitalDays" || array_agg(distinct "countedOn") as days
-    from unnest(call."vitalIds") as sent_id, lateral (
-      select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
-      from (select * from vitals where (resident_id, id) >= (r.id, sent_id) order by resident_id, id limit 1) nearest
-      where resident_id = r.id and id = sent_id
-    ) vital
-  ) touched,
-  lateral (
-    select r.id as "residentId", r.revision, r.balance, r.pending_day as "pendingDay", touched.vitals,
+    select r.id as "residentId", r.revision, r.balance, r.pending_day as "pendingDay",
       r.registered_on as "registeredOn", r.phone_serial as "phoneSerial", r.phone_paid_through as "phonePaidThrough",
       r.token_salt is not null or exists (
         select from redemptions
@@ -68,19 +59,44 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
       ) as "hasMoreToSettle",
       array(select credit from (
         select day, reason, amount from ledger
-        where resident_id = r.id and day >= least(call."firstDay", r.pending_day, touched.first_day) and ref_id = ''
+        where resident_id = r.id and day >= least(call."firstDay", r.pending_day) and reason = 'steps'
       ) credit) as rows,
       array(select total from (
         select date, steps, source, phone_serial as phone, counted,
           (date_part('epoch', read_at) * 1000)::bigint as "readAtMs"
-        from step_days where resident_id = r.id and date >= least(call."firstStepDay", r.pending_day)
-      ) total) as steps,
+        from step_days where resident_id = r.id and date >= least(call."firstDay", r.pending_day)
+      ) total) as steps
+    from residents r where token_hash = call."tokenHash" limit 1
+  ) held`)
+
+// `nearest` keeps the planner to the primary key. With old statistics it would sift a resident's readings for each id.
+const selectEntries = prepared<{ position: number, held: HeldEntries }>('held-entries', `
+  select call.position, to_json(held) as held
+  from json_to_recordset($1::text::json)
+    as call(position int, owner uuid, "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]),
+  lateral (
+    select coalesce(json_agg(vital), '[]') as vitals, call."vitalDays" || array_agg(distinct "countedOn") as days
+    from unnest(call."vitalIds") as sent_id, lateral (
+      select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
+      from (
+        select * from vitals where (resident_id, id) >= (owner, sent_id) and resident_id <= owner
+        order by resident_id, id limit 1
+      ) nearest
+      where id = sent_id
+    ) vital
+  ) touched,
+  lateral (
+    select touched.vitals,
+      array(select credit from (
+        select day, reason, amount from ledger
+        where resident_id = owner and day = any(touched.days || call."mealDays") and reason <> 'steps' and ref_id = ''
+      ) credit) as rows,
       array(select tally from (
         select day, readings, counted
         from unnest(touched.days) as day, lateral (
           select count(*) as readings, count(counted_on) as counted from (
             select counted_on from vitals
-            where resident_id = r.id
+            where resident_id = owner
               and measured_at >= day + timetz '00:00+09' and measured_at < day + timetz '24:00+09'
             order by measured_at limit ${TALLY_LIMIT}
           ) on_day
@@ -89,30 +105,44 @@ const selectHeld = prepared<{ position: number, held: Held }>('sync-held', `
       array(select meal from (
         select date, slot, id, created_at as "createdAt", eaten, counted,
           eaten_set_at as "eatenSetAt", note_set_at as "noteSetAt"
-        from meals where resident_id = r.id and date = any(call."mealDays")
+        from meals where resident_id = owner and date = any(call."mealDays")
       ) meal) as meals
   ) held`)
 
-function keysOf({ tokenHash, nowMs, items: { steps, vitals, meals } }: SyncCall, position: number): object {
-  const stepDays = steps.map(total => total.date).sort()
-  const vitalDays = new Set(vitals.flatMap(vital => vital.deleted ? [] : dayOf(Date.parse(vital.measuredAt))))
-  const mealDays = meals.map(meal => meal.date)
-  return {
-    position,
-    tokenHash,
-    nowMs,
-    firstDay: [...stepDays, ...vitalDays, ...mealDays].sort()[0],
-    firstStepDay: stepDays[0],
-    vitalIds: vitals.map(vital => vital.id),
-    vitalDays: [...vitalDays],
-    mealDays,
-  }
+function stepKeys({ tokenHash, nowMs, items }: SyncCall, position: number): object {
+  const [firstDay] = items.steps.map(total => total.date).sort()
+  return { position, tokenHash, nowMs, firstDay }
 }
 
-/** One statement for any number of syncs. A token that no resident holds gives undefined. */
+function entryKeys({ vitals, meals }: Items, position: number, held: Held | undefined): object[] {
+  if (!held || vitals.length + meals.length === 0)
+    return []
+  const vitalDays = vitals.flatMap(vital => vital.deleted ? [] : dayOf(Date.parse(vital.measuredAt)))
+  return [{
+    position,
+    owner: held.residentId,
+    vitalIds: vitals.map(vital => vital.id),
+    vitalDays: [...new Set(vitalDays)],
+    mealDays: meals.map(meal => meal.date),
+  }]
+}
+
+/**
+ * One statement for any number of syncs, and a second if any has readings or meals. A write between the two shows in
+ * the resident's revision, like any later one. A token that no resident holds gives undefined.
+ */
 export async function readHeld(db: Db, calls: SyncCall[]): Promise<(Held | undefined)[]> {
-  const found = await selectHeld(db, JSON.stringify(calls.map(keysOf)))
-  return calls.map((_, position) => found.find(row => row.position === position)?.held)
+  const all: (Held | undefined)[] = []
+  for (const { position, held } of await selectSteps(db, JSON.stringify(calls.map(stepKeys))))
+    all[position] = Object.assign(held, { vitals: [], tallies: [], meals: [] })
+
+  const wanted = calls.flatMap((call, position) => entryKeys(call.items, position, all[position]))
+  const entries = wanted.length ? await selectEntries(db, JSON.stringify(wanted)) : []
+  for (const { position, held } of entries) {
+    const steps = all[position]!
+    Object.assign(steps, held, { rows: [...steps.rows, ...held.rows] })
+  }
+  return all
 }
 
 interface Stamped {
