@@ -1,7 +1,6 @@
 import type { Feature } from '../../context'
 import { rankingQuerySchema, rankingReplySchema } from '@health-points/rules/api/rankings'
 import { HOUR_MS } from '@health-points/rules/days'
-import { asBuilt } from '../../http/as-built'
 import { rankingReader } from './read'
 import { rebuildRankings, withdrawFromRankings } from './rebuild'
 
@@ -10,13 +9,16 @@ export const rankingsFeature: Feature = {
     const readPage = rankingReader(context)
     api.get('/rankings', {
       config: { caller: 'resident' },
-      serializerCompiler: asBuilt,
       schema: {
         summary: 'A page of a step ranking, with the caller\'s own row',
         querystring: rankingQuerySchema,
         response: { 200: rankingReplySchema },
       },
-    }, ({ resident, query }) => readPage(resident, query))
+    }, async ({ resident, query }, reply) => {
+      const json = await readPage(resident, query)
+      // Fastify sends a string as it is; the schema above only documents it.
+      return reply.type('application/json').send(json as never)
+    })
   },
   jobs: [{ name: 'rebuild-rankings', everyMs: HOUR_MS, atStart: true, run: rebuildRankings }],
   accountClosed: withdrawFromRankings,

@@ -44,7 +44,7 @@ interface Found {
   size: number
   rows: string
   myIndex: number | null
-  withdrawnIndexes: number[]
+  withdrawnIndexes: number[] | null
 }
 
 /** Index look-ups only: each `limit 1` keeps the planner from joining whole tables. */
@@ -60,8 +60,9 @@ const findPages = prepared<Found>('ranking-pages', `
     coalesce(last_page.size, 0) as size,
     coalesce(shown.rows, '[]') as rows,
     array_position(shown.resident_ids, asked."residentId") - 1 as "myIndex",
-    array(
-      select array_position(shown.resident_ids, id) - 1 from unnest(withdrawn.ids) id where id = any(shown.resident_ids)
+    (
+      select array_agg(array_position(shown.resident_ids, id) - 1)
+      from unnest(withdrawn.ids) id where id = any(shown.resident_ids)
     ) as "withdrawnIndexes"
   from rows from (json_to_recordset($1::text::json) as ("residentId" uuid, month date, board text, page int))
     with ordinality asked
@@ -107,11 +108,19 @@ async function groupIdsOf(db: Db, residentId: string): Promise<string[]> {
 }
 
 /** The ranks around a withdrawn row close up at the next rebuild. */
-function shownRows(found: Found): Pick<RankingReply, 'rows' | 'myIndex'> {
+function shownRows(found: Found): Pick<Found, 'rows' | 'myIndex'> {
+  if (!found.withdrawnIndexes)
+    return found
   const stored = JSON.parse(found.rows) as RankingRow[]
-  const rows = stored.filter((_row, index) => !found.withdrawnIndexes.includes(index))
-  const myIndex = found.myIndex === null ? -1 : rows.indexOf(stored[found.myIndex]!)
-  return { rows, myIndex: myIndex < 0 ? null : myIndex }
+  const shown = stored.filter((_row, index) => !found.withdrawnIndexes?.includes(index))
+  const myIndex = found.myIndex === null ? -1 : shown.indexOf(stored[found.myIndex]!)
+  return { rows: JSON.stringify(shown), myIndex: myIndex < 0 ? null : myIndex }
+}
+
+/** The rows go out as the JSON that was stored: parsing and writing them again would add a fifth to Node's work. */
+function replyJson(rows: string, rest: Omit<RankingReply, 'rows'>): string {
+  const fields = Object.entries(rest).map(([name, value]) => `"${name}":${JSON.stringify(value)}`)
+  return `{"rows":${rows},${fields.join()}}`
 }
 
 function comparison(periods: ComparedPeriods, thisSteps = 0, lastSteps = 0): RankingReply['comparison'] {
@@ -137,7 +146,8 @@ async function lastMonthsComparison(db: Db, residentId: string, today: Day): Pro
   return periods && comparison(periods, await stepsIn(periods.thisMonth), await stepsIn(periods.lastMonth))
 }
 
-type RankingReader = (resident: SignedInResident, query: RankingQuery) => Promise<RankingReply>
+/** Gives a `RankingReply` as JSON. */
+type RankingReader = (resident: SignedInResident, query: RankingQuery) => Promise<string>
 
 export function rankingReader({ db, now }: Context): RankingReader {
   const find = coalesce((calls: Asked[]) => findPages(db, JSON.stringify(calls)))
@@ -145,7 +155,7 @@ export function rankingReader({ db, now }: Context): RankingReader {
     const today = dayOf(now())
     const month = firstOfMonth(today, query.month === 'last' ? -1 : 0)
     const groupIds = query.board === 'group' ? await groupIdsOf(db, resident.id) : null
-    const board = boardOf({ ...resident, groupIds }, query, month)
+    const board = boardOf({ birthYear: resident.birthYear, companyId: resident.companyId, groupIds }, query, month)
     if (!board)
       throw new Refusal(403, NOT_A_MEMBER)
 
@@ -153,8 +163,9 @@ export function rankingReader({ db, now }: Context): RankingReader {
     const { rankedAt, size, mine } = found
     // Someone who has joined since the rebuild must not borrow the rank of a member with the same total.
     const rank = mine && boardOf(mine, query, month) === board && mine.rank
-    return {
-      ...shownRows(found),
+    const { rows, myIndex } = shownRows(found)
+    return replyJson(rows, {
+      myIndex,
       rankedAt: rankedAt && new Date(rankedAt).toISOString(),
       month,
       ageBand: ageBandOf(resident.birthYear, month),
@@ -164,6 +175,6 @@ export function rankingReader({ db, now }: Context): RankingReader {
         ? await lastMonthsComparison(db, resident.id, today)
         : thisMonthsComparison(found),
       nextPage: (query.page + 1) * ROWS_PER_PAGE < size ? query.page + 1 : null,
-    }
+    })
   }
 }
