@@ -92,7 +92,7 @@ export type EarningBar = 'beforeRegistration' | 'paidOnThisPhone' | 'tooLate'
 
 /** Why data that is judged at `atMs` earns nothing for `day`, or null if it can earn. */
 export function earningBar(day: Day, bounds: EarningBounds, atMs: number): EarningBar | null {
-  if (endOfDay(day) < startOfDay(bounds.registeredOn))
+  if (day < bounds.registeredOn && addDays(day, 1) < bounds.registeredOn)
     return 'beforeRegistration'
   if (bounds.phonePaidThrough && day <= bounds.phonePaidThrough)
     return 'paidOnThisPhone'

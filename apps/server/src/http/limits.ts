@@ -24,16 +24,17 @@ export function senderOf(request: FastifyRequest): string {
   return token ? hashSecret(token) : addressOf(request)
 }
 
-/** Behind a proxy that is not trusted, the whole city shares that proxy's limits. */
-function warnOfUntrustedProxy(api: Api): void {
+/** As `addressOf`, with one warning: behind a proxy that is not trusted, the whole city shares that proxy's limits. */
+function watchfulAddressOf(api: Api): KeyOf {
   let warned = false
-  api.addHook('onRequest', (request, _reply, done) => {
-    if (!warned && request.headers['x-forwarded-for'] && request.ips?.length === 1) {
+  return ({ ip, headers, socket }) => {
+    const forwarded = headers['x-forwarded-for']
+    if (!warned && forwarded && ip === socket.remoteAddress && !forwarded.includes(ip)) {
       warned = true
-      api.log.warn({ from: request.ip }, 'X-Forwarded-For was ignored. If this is your proxy, add it to TRUST_PROXY.')
+      api.log.warn({ from: ip }, 'X-Forwarded-For was ignored. If this is your proxy, add it to TRUST_PROXY.')
     }
-    done()
-  })
+    return normalizeIP(ip)
+  }
 }
 
 function inMinute(nowMs: number, key: string): string {
@@ -65,10 +66,9 @@ export async function limitRates(api: Api, context: Context): Promise<void> {
     keyGenerator: request => inMinute(context.now(), addressOf(request)),
     errorResponseBuilder: () => untilNextMinute(context.now()),
   })
-  const countByAddress = perMinute(api, context, CALLS_PER_ADDRESS, addressOf)
+  const countByAddress = perMinute(api, context, CALLS_PER_ADDRESS, watchfulAddressOf(api))
   const countByToken = perMinute(api, context, CALLS_PER_TOKEN, senderOf)
 
-  warnOfUntrustedProxy(api)
   api.addHook('onRequest', async (request) => {
     // The resident's own limit comes first, so that their refused calls use up none of their neighbours' share.
     if (request.routeOptions.config.caller === 'resident')
