@@ -7,8 +7,8 @@ export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
   forbidOnly: true,
-  // Each worker runs a browser and a service of its own.
-  workers: Math.max(2, availableParallelism() - 1),
+  // Each worker runs a browser and a service of its own, and spends part of its time waiting.
+  workers: availableParallelism() + 1,
   timeout: 240_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

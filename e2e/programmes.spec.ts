@@ -19,6 +19,8 @@ interface CameraPhone {
   show: (picture: Uint8Array) => Promise<void>
 }
 
+const FAKE_CAMERA = ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream']
+
 /** Chromium takes its fake camera's file at launch, so this phone has a browser of its own. */
 const test = base.extend<{ cameraPhone: CameraPhone }>({
   cameraPhone: async ({ playwright, launchOptions, city, join }, provide, testInfo) => {
@@ -30,7 +32,7 @@ const test = base.extend<{ cameraPhone: CameraPhone }>({
     await show(await sharp({ create: { width: 4, height: 3, channels: 3, background: 'gray' } }).png().toBuffer())
     const browser = await playwright.chromium.launch({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+      args: [...FAKE_CAMERA, `--use-file-for-fake-video-capture=${film}`],
     })
     const context = await browser.newContext({ baseURL: city.url, permissions: ['camera'] })
     await join(context)
