@@ -1,6 +1,7 @@
 import type { Day } from '@health-points/rules/days'
 import type { ReactElement } from 'react'
 import { Image } from 'expo-image'
+import { useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius } from '@/theme/scales'
 import { Mascot } from './mascot'
@@ -28,11 +29,13 @@ interface SceneryProps {
 
 export function Scenery({ day, cheering, flush }: SceneryProps): ReactElement {
   const season = Math.floor(Number(day.slice(5, 7)) % 12 / 3)
+  // A frame late, so that the step count does not wait for the animation and gesture libraries to load.
+  const showsMascot = useDeferredValue(true, false)
   return (
     <View aria-hidden style={[styles.frame, !flush && styles.rounded]}>
       <Image source={FROM_DECEMBER[season]} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
       <View style={styles.mascot}>
-        <Mascot size={108} cheering={cheering} />
+        {showsMascot && <Mascot size={108} cheering={cheering} />}
       </View>
     </View>
   )
