@@ -36,7 +36,13 @@ export async function forEachItem<Item>(
     throw new ItemsFailed(failed)
 }
 
-/** The same for work that takes many items at once, and is safe to repeat: a batch that fails is tried item by item. */
+/** Each batch is given out once, so workers can share them. */
+export function* batchesOf<Item>(items: Item[], size: number): Generator<Item[]> {
+  for (let first = 0; first < items.length; first += size)
+    yield items.slice(first, first + size)
+}
+
+/** As `forEachItem`, for work on many items at once that is safe to repeat: a failed batch is tried item by item. */
 export function forEachBatch<Item>(
   context: Pick<Context, 'log'>,
   batches: Source<Item[]>,

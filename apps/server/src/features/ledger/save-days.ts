@@ -121,7 +121,8 @@ function jsonRows(changes: DayChanges[], rowsOf: (change: DayChanges) => object[
 export async function saveDays(db: Db, changes: DayChanges[]): Promise<boolean[]> {
   // Of two changes for one resident, the second was made without knowing the first.
   const owners = changes.map(change => change.purse.residentId)
-  const firsts = changes.filter((change, index) => owners.indexOf(change.purse.residentId) === index)
+  const unsent = new Set(owners)
+  const firsts = changes.filter(change => unsent.delete(change.purse.residentId))
   const purses = firsts.map(({ purse: { residentId, revision, balance, pendingDay } }) => (
     { id: residentId, revision, balance, pendingDay }
   ))

@@ -6,7 +6,7 @@ import type { ResidentRow } from '../residents/tables'
 import type { RedemptionRow } from './tables'
 import { dayOf } from '@health-points/rules/days'
 import { and, eq, inArray, lte, sql } from 'drizzle-orm'
-import { forEachBatch } from '../../jobs/carry-on'
+import { batchesOf, forEachBatch } from '../../jobs/carry-on'
 import { addEntries } from '../ledger/ledger'
 import { forfeits } from '../ledger/tables'
 import { lockResidents } from '../residents/locks'
@@ -64,8 +64,7 @@ export async function expireCodes(context: Context): Promise<void> {
   const due = await db.select({ id: redemptions.id, residentId: redemptions.residentId })
     .from(redemptions)
     .where(and(IS_OPEN, isDue(nowMs)))
-  const batches = Array.from({ length: Math.ceil(due.length / BATCH_SIZE) }, () => due.splice(0, BATCH_SIZE))
-  await forEachBatch(context, batches, batch => db.transaction(async (tx) => {
+  await forEachBatch(context, batchesOf(due, BATCH_SIZE), batch => db.transaction(async (tx) => {
     const owners = await lockResidents(tx, batch.flatMap(code => code.residentId ?? []))
     await expire(tx, [inArray(redemptions.id, batch.map(code => code.id))], owners, nowMs)
   }))
