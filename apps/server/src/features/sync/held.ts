@@ -21,7 +21,8 @@ export interface DayTally {
   counted: number
 }
 
-interface HeldSteps extends Purse {
+/** What the service holds, as far as the rules need it to judge one sync. */
+export interface Held extends Purse {
   registeredOn: Day
   phoneSerial: number
   phonePaidThrough: Day | null
@@ -29,9 +30,6 @@ interface HeldSteps extends Purse {
   hasMoreToSettle: boolean
   /** Every total since the first day sent, or since the pending day. */
   steps: StepRow[]
-}
-
-interface HeldEntries extends Pick<Purse, 'rows'> {
   /** The earlier versions of the readings sent, without their values. */
   vitals: VitalRow[]
   /** Of the days that those readings are on, or counted on before. */
@@ -40,16 +38,29 @@ interface HeldEntries extends Pick<Purse, 'rows'> {
   meals: MealRow[]
 }
 
-/** What the service holds, as far as the rules need it to judge one sync. */
-export type Held = HeldSteps & HeldEntries
-
 /** A day with more readings than this stays full whatever one sync deletes, so counting can stop there. */
 const TALLY_LIMIT = DAY_READINGS.most + MAX_SYNC_ITEMS
 
 // `lateral (… limit 1)` keeps the planner to an index look-up, however small the table was when it made the plan.
-const selectSteps = prepared<{ position: number, held: HeldSteps }>('held-steps', `
+// `nearest` keeps it to the primary key. With old statistics it would sift a resident's readings for each id.
+const selectHeld = prepared<{ position: number, held: Held }>('held', `
   select call.position, to_json(held) as held
-  from json_to_recordset($1::text::json) as call(position int, "tokenHash" text, "nowMs" float8, "firstDay" date),
+  from json_to_recordset($1::text::json) as call(
+    position int, "tokenHash" text, "nowMs" float8,
+    "firstDay" date, "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]
+  ),
+  lateral (select * from residents where token_hash = call."tokenHash" limit 1) r,
+  lateral (
+    select coalesce(json_agg(vital), '[]') as vitals, call."vitalDays" || array_agg(distinct "countedOn") as days
+    from unnest(call."vitalIds") as sent_id, lateral (
+      select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
+      from (
+        select * from vitals where (resident_id, id) >= (r.id, sent_id) and resident_id <= r.id
+        order by resident_id, id limit 1
+      ) nearest
+      where id = sent_id
+    ) vital
+  ) touched,
   lateral (
     select r.id as "residentId", r.revision, r.balance, r.pending_day as "pendingDay",
       r.registered_on as "registeredOn", r.phone_serial as "phoneSerial", r.phone_paid_through as "phonePaidThrough",
@@ -60,43 +71,22 @@ const selectSteps = prepared<{ position: number, held: HeldSteps }>('held-steps'
       array(select credit from (
         select day, reason, amount from ledger
         where resident_id = r.id and day >= least(call."firstDay", r.pending_day) and reason = 'steps'
+        union all
+        select day, reason, amount from ledger
+        where resident_id = r.id and day = any(touched.days || call."mealDays") and reason <> 'steps' and ref_id = ''
       ) credit) as rows,
       array(select total from (
         select date, steps, source, phone_serial as phone, counted,
           (date_part('epoch', read_at) * 1000)::bigint as "readAtMs"
         from step_days where resident_id = r.id and date >= least(call."firstDay", r.pending_day)
-      ) total) as steps
-    from residents r where token_hash = call."tokenHash" limit 1
-  ) held`)
-
-// `nearest` keeps the planner to the primary key. With old statistics it would sift a resident's readings for each id.
-const selectEntries = prepared<{ position: number, held: HeldEntries }>('held-entries', `
-  select call.position, to_json(held) as held
-  from json_to_recordset($1::text::json)
-    as call(position int, owner uuid, "vitalIds" uuid[], "vitalDays" date[], "mealDays" date[]),
-  lateral (
-    select coalesce(json_agg(vital), '[]') as vitals, call."vitalDays" || array_agg(distinct "countedOn") as days
-    from unnest(call."vitalIds") as sent_id, lateral (
-      select id, measured_at as "measuredAt", updated_at as "updatedAt", counted_on as "countedOn"
-      from (
-        select * from vitals where (resident_id, id) >= (owner, sent_id) and resident_id <= owner
-        order by resident_id, id limit 1
-      ) nearest
-      where id = sent_id
-    ) vital
-  ) touched,
-  lateral (
-    select touched.vitals,
-      array(select credit from (
-        select day, reason, amount from ledger
-        where resident_id = owner and day = any(touched.days || call."mealDays") and reason <> 'steps' and ref_id = ''
-      ) credit) as rows,
+      ) total) as steps,
+      touched.vitals,
       array(select tally from (
         select day, readings, counted
         from unnest(touched.days) as day, lateral (
           select count(*) as readings, count(counted_on) as counted from (
             select counted_on from vitals
-            where resident_id = owner
+            where resident_id = r.id
               and measured_at >= day + timetz '00:00+09' and measured_at < day + timetz '24:00+09'
             order by measured_at limit ${TALLY_LIMIT}
           ) on_day
@@ -105,43 +95,28 @@ const selectEntries = prepared<{ position: number, held: HeldEntries }>('held-en
       array(select meal from (
         select date, slot, id, created_at as "createdAt", eaten, counted,
           eaten_set_at as "eatenSetAt", note_set_at as "noteSetAt"
-        from meals where resident_id = owner and date = any(call."mealDays")
+        from meals where resident_id = r.id and date = any(call."mealDays")
       ) meal) as meals
   ) held`)
 
-function stepKeys({ tokenHash, nowMs, items }: SyncCall, position: number): object {
-  const [firstDay] = items.steps.map(total => total.date).sort()
-  return { position, tokenHash, nowMs, firstDay }
-}
-
-function entryKeys({ vitals, meals }: Items, position: number, held: Held | undefined): object[] {
-  if (!held || vitals.length + meals.length === 0)
-    return []
+function keysOf({ tokenHash, nowMs, items: { steps, vitals, meals } }: SyncCall, position: number): object {
   const vitalDays = vitals.flatMap(vital => vital.deleted ? [] : dayOf(Date.parse(vital.measuredAt)))
-  return [{
+  return {
     position,
-    owner: held.residentId,
+    tokenHash,
+    nowMs,
+    firstDay: steps.map(total => total.date).sort()[0],
     vitalIds: vitals.map(vital => vital.id),
     vitalDays: [...new Set(vitalDays)],
     mealDays: meals.map(meal => meal.date),
-  }]
+  }
 }
 
-/**
- * One statement for any number of syncs, and a second if any has readings or meals. A write between the two shows in
- * the resident's revision, like any later one. A token that no resident holds gives undefined.
- */
+/** One statement for any number of syncs. A token that no resident holds gives undefined. */
 export async function readHeld(db: Db, calls: SyncCall[]): Promise<(Held | undefined)[]> {
   const all: (Held | undefined)[] = []
-  for (const { position, held } of await selectSteps(db, JSON.stringify(calls.map(stepKeys))))
-    all[position] = Object.assign(held, { vitals: [], tallies: [], meals: [] })
-
-  const wanted = calls.flatMap((call, position) => entryKeys(call.items, position, all[position]))
-  const entries = wanted.length ? await selectEntries(db, JSON.stringify(wanted)) : []
-  for (const { position, held } of entries) {
-    const steps = all[position]!
-    Object.assign(steps, held, { rows: [...steps.rows, ...held.rows] })
-  }
+  for (const { position, held } of await selectHeld(db, JSON.stringify(calls.map(keysOf))))
+    all[position] = held
   return all
 }
 
