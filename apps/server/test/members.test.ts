@@ -103,7 +103,7 @@ describe('a credit or debit', () => {
     const requestId = randomUUID()
     const replies = await Promise.all([1, 2, 3].map(() => adjust(phone, 120, requestId)))
     expect(replies.map(reply => reply.status)).toEqual([204, 204, 204])
-    expect((await adjust(phone, 210, requestId)).body.error.code).toBe('request_id_reused')
+    expect((await adjust(phone, 210, requestId)).body.error.code).toBe('request_used')
 
     const history = [{ reason: 'adjustment', amount: 120, title: '窓口での訂正' }]
     expect(await phone.ok('GET', '/points')).toMatchObject({ balance: 120, history })

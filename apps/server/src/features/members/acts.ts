@@ -19,7 +19,7 @@ import { residents } from '../residents/tables'
 const DELETED = problem('account_deleted', 'このアカウントは削除されています。', 'This account has been deleted.')
 const OVER_BALANCE = problem('over_balance', '残高より多くは減らせません。', 'This is more than the resident\'s balance.')
 const SAVED_DIFFERENTLY = problem(
-  'request_id_reused',
+  'request_used',
   '前の入力がすでに保存されています。この画面を閉じて、履歴をお確かめください。',
   'What you entered before was already saved. Close this form and check the history.',
 )
