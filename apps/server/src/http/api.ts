@@ -7,6 +7,7 @@ import { errorReplySchema, SERVICE_TIME_HEADER } from '@health-points/rules/api/
 import { judge } from '@health-points/rules/problems'
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod'
 import { refuseOldApps } from './app-version'
+import { hashTokens } from './bearer'
 import { limitBodies } from './body-room'
 import { guardRoutes } from './callers'
 import { limitRates } from './limits'
@@ -65,6 +66,7 @@ export async function serveApi(api: Api, context: Context, table: RouteEntry[]):
   })
   if (context.minAppVersion)
     refuseOldApps(api, context.minAppVersion)
+  hashTokens(api)
   await limitRates(api, context)
   limitBodies(api, context)
   limitUnreadReplies(api)

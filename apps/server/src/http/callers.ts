@@ -4,7 +4,7 @@ import type { SignedInResident } from '../features/residents/guard'
 import { API_PREFIX } from '@health-points/rules/api/common'
 import { admitOfficer } from '../features/officers/guard'
 import { admitOperator } from '../features/redemptions/operator-guard'
-import { residentFinder, residentToken, tokenHashOf } from '../features/residents/guard'
+import { residentFinder, tokenHashOf } from '../features/residents/guard'
 import { hasSmallBody } from './body-room'
 
 export type Caller = 'public' | 'resident' | 'officer' | 'operator'
@@ -43,7 +43,7 @@ export function guardRoutes(api: Api, context: Context, table: RouteEntry[]): vo
     operator: async request => admitOperator(request, context),
   }
   const guardLargeBody = async (request: FastifyRequest): Promise<unknown> =>
-    hasSmallBody(request) ? residentToken(request) : guards.resident(request)
+    hasSmallBody(request) ? tokenHashOf(request) : guards.resident(request)
 
   api.decorateRequest('resident').decorateRequest('officer')
   api.addHook('onRoute', (route) => {

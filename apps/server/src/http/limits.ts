@@ -2,8 +2,6 @@ import type { FastifyRequest } from 'fastify'
 import type { Api, Context } from '../context'
 import rateLimit, { normalizeIP } from '@fastify/rate-limit'
 import { MINUTE_MS } from '@health-points/rules/days'
-import { hashSecret } from '../secrets'
-import { bearerToken } from './bearer'
 import { TOO_FAST, TooSoon } from './refusal'
 
 export const CALLS_PER_TOKEN = 600
@@ -20,8 +18,8 @@ export function addressOf(request: FastifyRequest): string {
 
 /** Who a call is counted against: its token, however the header spells it, or on a public route its address. */
 export function senderOf(request: FastifyRequest): string {
-  const token = request.routeOptions.config.caller !== 'public' && bearerToken(request)
-  return token ? hashSecret(token) : addressOf(request)
+  const tokenHash = request.routeOptions.config.caller !== 'public' && request.tokenHash
+  return tokenHash || addressOf(request)
 }
 
 /** As `addressOf`, with one warning: behind a proxy that is not trusted, the whole city shares that proxy's limits. */

@@ -2,9 +2,7 @@ import type { FastifyRequest } from 'fastify'
 import type { Context } from '../../context'
 import { problem } from '@health-points/rules/problems'
 import { and, eq, gt } from 'drizzle-orm'
-import { bearerToken } from '../../http/bearer'
 import { Refusal } from '../../http/refusal'
-import { hashSecret } from '../../secrets'
 import { officers, officerSignIns } from './tables'
 
 const SIGNED_OUT = problem('signed_out', 'ログインしてください。', 'Please sign in.')
@@ -15,8 +13,7 @@ export interface Officer {
   tokenHash: string
 }
 
-export async function admitOfficer(request: FastifyRequest, { db, now }: Context): Promise<Officer> {
-  const tokenHash = hashSecret(bearerToken(request) ?? '')
+export async function admitOfficer({ tokenHash = '' }: FastifyRequest, { db, now }: Context): Promise<Officer> {
   const [officer] = await db.select({ id: officers.id, name: officers.name, tokenHash: officerSignIns.tokenHash })
     .from(officerSignIns)
     .innerJoin(officers, eq(officers.id, officerSignIns.officerId))

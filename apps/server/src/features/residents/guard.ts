@@ -7,9 +7,7 @@ import { problem } from '@health-points/rules/problems'
 import { eq } from 'drizzle-orm'
 import { coalesce } from '../../db/coalesce'
 import { prepared } from '../../db/database'
-import { bearerToken } from '../../http/bearer'
 import { Refusal } from '../../http/refusal'
-import { hashSecret } from '../../secrets'
 import { residents, retiredTokens } from './tables'
 
 type Profile = Pick<ResidentRow, 'nickname' | 'birthYear' | 'companyId' | 'heightCm' | 'checkupWeightKg'>
@@ -28,15 +26,10 @@ const SIGN_OUTS: Record<SignOutReason, Problem> = {
   account_deleted: problem('account_deleted', 'このアカウントは削除されました。', 'This account has been deleted.'),
 }
 
-export function residentToken(request: FastifyRequest): string {
-  const token = bearerToken(request)
-  if (!token)
+export function tokenHashOf({ tokenHash }: FastifyRequest): string {
+  if (!tokenHash)
     throw new Refusal(401, SIGN_OUTS.signed_out)
-  return token
-}
-
-export function tokenHashOf(request: FastifyRequest): string {
-  return hashSecret(residentToken(request))
+  return tokenHash
 }
 
 /** The 401 for a token that no resident holds. */
