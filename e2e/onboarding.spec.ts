@@ -13,7 +13,7 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true })
 
 test('registration needs both consents, whichever way it is reached', async ({ page }) => {
-  for (const address of ['/register', '/home']) {
+  for (const address of ['/register', '/points']) {
     await page.goto(address)
     await expect(page.getByRole('checkbox', { checked: false })).toHaveCount(2)
   }
@@ -64,7 +64,7 @@ test('permissions carry on after a restart, and a refusal moves on like a skip',
   await button(page, permissions.ja.skip).click()
   await expect(heading(page, permissions.ja.notifications.title)).toBeVisible()
 
-  await page.goto('/home')
+  await page.goto('/points')
   for (const topic of ['notifications', 'location', 'camera'] as const)
     await button(page, permissions.ja[topic].allow).click()
   await expect(page.getByRole('tablist')).toBeVisible()

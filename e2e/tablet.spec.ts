@@ -30,7 +30,7 @@ for (const [name, options] of Object.entries(TABLETS)) {
     const started: string[] = []
     page.on('request', request => /\/api\/|\.wasm$/.test(request.url()) && started.push(request.url()))
 
-    for (const address of ['/', '/register', '/claim', '/home']) {
+    for (const address of ['/', '/register', '/claim', '/points']) {
       await page.goto(address)
       await expect(notice(page)).toBeVisible()
     }

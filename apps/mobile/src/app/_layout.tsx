@@ -22,7 +22,6 @@ function Stages(): ReactNode {
   }, [])
   return (
     <ScreenStack>
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
       <Stack.Protected guard={stage === 'welcome'}>
         <Stack.Screen name="(welcome)" options={{ animation: 'fade' }} />
       </Stack.Protected>

@@ -1,16 +1,19 @@
 import type { PropsWithChildren, ReactNode } from 'react'
+import { dayOf } from '@health-points/rules/days'
 import NetInfo from '@react-native-community/netinfo'
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { phone } from '@/api/phone'
+import { preloadDayLog } from '@/hooks/queries/use-records'
 import { setBackgroundSync } from '@/lib/background-task'
+import { clock } from '@/lib/clock'
 import { keepInSync } from '@/lib/keep-in-sync'
 import { cachePersistence, queryClient, recordsClient } from '@/lib/query-client'
 import { stepCounters } from '@/lib/steps/step-counters'
 import { watchDay } from '@/lib/watch-day'
-import { useSession } from '@/stores/session-store'
+import { session, useSession } from '@/stores/session-store'
 
 const persistence = { queryClient, ...cachePersistence }
 const rereadRecords = (): void => void recordsClient.invalidateQueries()
@@ -32,6 +35,9 @@ async function restore(): Promise<void> {
   await phone.open()
   // An unreadable cache is thrown away by the library and refilled from the service.
   await persistQueryClientRestore(persistence).catch(() => {})
+  // So that Home is drawn once, with its cards.
+  if (session.store.getState().account)
+    await preloadDayLog(dayOf(clock.now()))
 }
 
 /** Mount it behind the device gate. Children render once the session and the cache have been read from SQLite. */

@@ -17,8 +17,8 @@ export function AppTabs(): ReactNode {
       iconColor={{ default: colors.secondary, selected: colors.accent }}
       labelStyle={{ default: { color: colors.secondary }, selected: { color: colors.accent } }}
     >
-      {TABS.map(({ name, icon, symbol }) => (
-        <NativeTabs.Trigger key={name} name={name}>
+      {TABS.map(({ name, folder, icon, symbol }) => (
+        <NativeTabs.Trigger key={name} name={folder}>
           <NativeTabs.Trigger.Label>{t(`tabs.${name}`)}</NativeTabs.Trigger.Label>
           <NativeTabs.Trigger.Icon sf={symbol} src={<NativeTabs.Trigger.VectorIcon family={Ionicons} name={icon} />} />
         </NativeTabs.Trigger>

@@ -28,20 +28,21 @@ function Scene({ children }: PropsWithChildren): ReactNode {
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const open = (index: number, name: string): void => {
+  const open = (index: number, folder: string): void => {
     // A second press takes the tab's stack back to its first screen.
     navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true })
     if (index !== state.index)
-      navigation.navigate(name)
+      navigation.navigate(folder)
   }
   return (
     <View role="navigation" style={{ borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card }}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon }, index) => {
+        {TABS.map(({ name, folder, icon }, index) => {
           const selected = index === state.index
           const color = selected ? 'accent' : 'secondary'
+          const onPress = (): void => open(index, folder)
           return (
-            <Touch key={name} role="tab" aria-selected={selected} onPress={() => open(index, name)} style={styles.tab}>
+            <Touch key={name} role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
               <Icon name={selected ? icon : `${icon}-outline`} color={color} />
               <Text variant="label" bold={selected} color={color}>{t(`tabs.${name}`)}</Text>
             </Touch>
@@ -59,7 +60,7 @@ export function AppTabs(): ReactNode {
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={props => <TabBar {...props} />}
     >
-      {TABS.map(({ name }) => <Tabs.Screen key={name} name={name} />)}
+      {TABS.map(({ name, folder }) => <Tabs.Screen key={name} name={folder} />)}
     </Tabs>
   )
 }

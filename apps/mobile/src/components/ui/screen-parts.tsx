@@ -3,6 +3,7 @@ import type { Refresh } from './use-refresh'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
+import { useStartOver } from '@/hooks/use-stage'
 import { useColors } from '@/theme/colors'
 import { space } from '@/theme/scales'
 import { IconButton } from './button'
@@ -40,17 +41,12 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, paddingVertical: space.sm },
 })
 
-// After a deep link or a reload there is no screen to go back to.
-function goBack(): void {
-  if (router.canGoBack())
-    router.back()
-  else
-    router.replace('/')
-}
-
 export function ScreenFrame({ back, footer, children }: FrameProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
+  const startOver = useStartOver()
+  // After a deep link or a reload there is no screen to go back to.
+  const goBack = (): void => router.canGoBack() ? router.back() : startOver()
   return (
     <Page>
       <OfflineStrip />

@@ -14,13 +14,22 @@ import { recordsClient } from '@/lib/query-client'
 import { readLeftBehind } from '@/lib/records/record-reads'
 import { database } from '@/lib/storage'
 
-function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>, subscribed = true): UseQueryResult<Data> {
-  return useQuery({ queryKey, queryFn, subscribed }, recordsClient)
+function useRecords<Data>(queryKey: unknown[], queryFn: () => Promise<Data>): UseQueryResult<Data> {
+  return useQuery({ queryKey, queryFn }, recordsClient)
+}
+
+function dayLogQuery(day: Day): { queryKey: unknown[], queryFn: () => Promise<DayLog> } {
+  return { queryKey: ['day', day], queryFn: () => records.dayLog(day) }
+}
+
+/** Never rejects. A read that fails is tried again by the screen, which can say so. */
+export function preloadDayLog(day: Day): Promise<void> {
+  return recordsClient.prefetchQuery(dayLogQuery(day))
 }
 
 /** Home and Records both show it. The hidden one catches up when it is opened, which halves the work of a save. */
 export function useDayLog(day: Day): UseQueryResult<DayLog> {
-  return useRecords(['day', day], () => records.dayLog(day), useIsFocused())
+  return useQuery({ ...dayLogQuery(day), subscribed: useIsFocused() }, recordsClient)
 }
 
 /** Whether every record from that day on is on the phone; with no day, all of them. Undefined until that is known. */

@@ -1,3 +1,3 @@
-export { ScreenStack as default } from '@/components/navigation/screen-stack'
+export { TabStack as default } from '@/components/navigation/screen-stack'
 
 export const unstable_settings = { anchor: 'index' }

@@ -1,3 +1,0 @@
-export { ScreenStack as default } from '@/components/navigation/screen-stack'
-
-export const unstable_settings = { anchor: 'index' }
