@@ -106,6 +106,8 @@ test('a spare code is offered once with the first points, and recovers the accou
   await openTab(page, 'home')
   await page.getByRole('button', { name: spare.offer.accept, exact: true }).click()
   await expect(page.getByRole('heading', { name: spare.title })).toBeVisible()
+  // It leaves Home once the answer is saved.
+  await expect(offer).not.toBeAttached()
   await page.goto('/')
   await openPoints(page, '3')
   await openTab(page, 'home')
