@@ -42,6 +42,20 @@ it('after a screen fails, all five tabs open again with no network, and with no 
   expect([reports, app.around.loaded.has('@bugsnag/expo')]).toEqual([[], false])
 })
 
+it('the contact under More telephones the city and opens its page', async () => {
+  const { see, signIn, press, library } = await launch(PHONE)
+  await see('New registration')
+  await signIn()
+  const { router } = require('expo-router') as typeof import('expo-router')
+  await library.act(async () => router.navigate('/more'))
+  const { Linking } = require('react-native') as typeof import('react-native')
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  await see(/ask the Health Office/)
+  await press('button', 'Call 03-0000-0000')
+  await press('button', 'Open the city\'s page')
+  expect(openURL.mock.calls).toEqual([['tel:03-0000-0000'], ['https://city.example/help']])
+})
+
 it('a crash report carries the user id, and no readings, notes, token or device id', async () => {
   const [body = ''] = await crashHome(await launch(PHONE, { bugsnagKey: BUGSNAG_KEY }))
   const [event] = JSON.parse(body).events

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useMutation } from '@tanstack/react-query'
-import { openURL } from 'expo-linking'
 import { useTranslation } from 'react-i18next'
+import { Linking } from 'react-native'
 import { failureText } from '@/api/failure-text'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
@@ -17,7 +17,7 @@ export function ContactCard(): ReactNode {
   const { name, telephone, url } = env.cityContact
   const desk = name[useLanguage()] ?? t('desk')
   const memberNumber = useMe().data?.memberNumber
-  const open = useMutation({ mutationFn: (address: string) => openURL(address) })
+  const open = useMutation({ mutationFn: (address: string) => Linking.openURL(address) })
   return (
     <Card title={t('title')}>
       <Text variant="note">{t('advice', { desk })}</Text>

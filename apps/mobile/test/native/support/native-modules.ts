@@ -60,6 +60,7 @@ function expoConstants({ bugsnagKey }: Surroundings) {
     android: { playStoreUrl: 'https://store.example/android' },
     extra: {
       bugsnag: { apiKey: bugsnagKey },
+      cityContact: { name: { en: 'the Health Office' }, telephone: '03-0000-0000', url: 'https://city.example/help' },
       localPointApp: { name: { ja: 'さくらペイ', en: 'Sakura Pay' }, url: 'https://pay.example/app' },
     },
   }
