@@ -41,3 +41,18 @@ it('a link into another tab opens its screen, and Back leads to that tab', async
   await screen.findByRole('heading', { name: 'More' })
   expect(screen.queryByRole('heading', { name: 'Reminders' })).toBeNull()
 })
+
+it.each([
+  ['terms', 'Back'],
+  ['no-such-screen', 'Go to the first screen'],
+])('after a link to %s, "%s" leads to the welcome, or to Home once signed in', async (screen, button) => {
+  const link = `healthpoints://${screen}`
+  const newcomer = await launch(PHONE, { link })
+  await newcomer.press('button', button)
+  await newcomer.see('New registration')
+
+  const resident = await restart(link)
+  await resident.press('button', button)
+  await resident.wait(1000)
+  expect(mockEvents).toContain('points shown')
+})
