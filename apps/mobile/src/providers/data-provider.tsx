@@ -32,6 +32,8 @@ function watchConnectivity(): () => void {
 }
 
 async function restore(): Promise<void> {
+  // Before the first read, since a background sync may be under way.
+  phone.records.subscribe(rereadRecords)
   await phone.open()
   // An unreadable cache is thrown away by the library and refilled from the service.
   await persistQueryClientRestore(persistence).catch(() => {})
@@ -55,7 +57,6 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
     const stops = [
       watchConnectivity(),
       persistQueryClientSubscribe(persistence),
-      phone.records.subscribe(rereadRecords),
       // Each midnight ends one day's time for points.
       watchDay(rereadRecords),
     ]
